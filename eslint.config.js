@@ -1,0 +1,87 @@
+// Code style, and the direction in which the folders may import each other.
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from 'eslint-plugin-react-native';
+import globals from 'globals';
+
+const folders = (names, message) => ({ regex: `^\\.[./]*/(src/)?(${names})/`, message });
+
+const devCode = folders('dev|test|bench', 'Nothing that ships imports development code.');
+const adapters = folders('device', 'Only entry points import the adapters; take them from useDevice().');
+const serverCode = folders('functions', 'The app shares only @gongdao/functions/domain with the server.');
+const screens = folders('screens|navigation', 'Screens import this layer, never the reverse.');
+const components = folders('components', 'Components import this layer, never the reverse.');
+const state = folders('store|context|hooks', 'State imports services, never the reverse.');
+const firebase = { regex: '^@?firebase', message: 'In the app only src/services imports Firebase.' };
+const impure = { regex: '^(@?firebase|react|node:)|/src/', message: 'The domain is pure.' };
+const wholeDateFns = { regex: '^date-fns(/locale)?$', message: 'Metro keeps all of it; import one file.' };
+
+const forbid = (files, ...patterns) => ({
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [devCode, wholeDateFns, ...patterns] }] },
+});
+
+export default [
+    { ignores: ['android/', 'ios/', '**/dist/', 'test-results/', '.dev-data/'] },
+    js.configs.recommended,
+    react.configs.flat.recommended,
+    react.configs.flat['jsx-runtime'],
+    {
+        settings: { react: { version: '19.2' } },
+        languageOptions: { globals: globals['shared-node-browser'] },
+        rules: {
+            curly: 'error',
+            eqeqeq: ['error', 'always', { null: 'ignore' }],
+            'no-console': 'error',
+            'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+            'prefer-const': 'error',
+            'react/prop-types': 'off',
+        },
+    },
+    {
+        files: ['src/**', 'backoffice/**', 'dev/browser/**', 'dev/panel/**'],
+        plugins: { 'react-hooks': reactHooks, 'react-native': reactNative },
+        rules: {
+            'react-hooks/rules-of-hooks': 'error',
+            'react-hooks/exhaustive-deps': 'error',
+            'react-native/no-unused-styles': 'error',
+            'react-native/no-color-literals': 'error',
+        },
+    },
+    {
+        files: ['dev/**', 'test/**', 'bench/**', 'scripts/**', 'map/**', '**/*.config.{js,cjs}'],
+        languageOptions: { globals: { ...globals.node, ...globals.browser } },
+        rules: { 'no-console': 'off' },
+    },
+    { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+    { files: ['backoffice/**'], languageOptions: { globals: globals.browser } },
+    { files: ['functions/index.js', 'functions/src/**'], languageOptions: { globals: globals.nodeBuiltin } },
+    forbid(['index.js', 'functions/**', 'backoffice/**']),
+    forbid(['src/**'], serverCode, adapters, firebase),
+    forbid(['src/components/**'], serverCode, adapters, firebase, screens),
+    forbid(
+        ['src/{store,hooks,context,utils,i18n,theme,device}/**'],
+        serverCode,
+        adapters,
+        firebase,
+        screens,
+        components,
+    ),
+    forbid(['src/services/**'], serverCode, adapters, screens, components, state),
+    forbid(['functions/domain/**'], impure),
+    {
+        files: ['functions/domain/**', 'functions/src/**', 'src/**'],
+        ignores: ['src/device/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+                    message: 'Take the time from the clock that is handed in.',
+                },
+            ],
+        },
+    },
+];
