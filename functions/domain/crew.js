@@ -1,0 +1,32 @@
+// The crew record: all that a punch or a payroll run needs to know of one employer and one worker.
+import { searchTermsOf } from './searchTerms.js';
+
+export const PAY_TYPES = ['hourly', 'daily', 'monthly', 'piece'];
+
+export const crewIdOf = (employerId, workerId) => `${employerId}_${workerId}`;
+
+export const timesheetIdOf = (crewId, month) => `${crewId}_${month}`;
+
+export const newCrewRecord = ({ employerId, workerId, workerName, companyName }) => ({
+    employerId,
+    workerId,
+    workerName,
+    companyName,
+    nameTerms: searchTermsOf(workerName),
+    terms: [],
+    lastDate: null,
+    siteIds: [],
+    openShift: null,
+    lastPunch: null,
+    unpaidMonths: [],
+    lastWorkDate: null,
+    lastPaidDate: null,
+    lastPeriodEnd: null,
+    payslipCount: 0,
+    owedAdvances: [],
+    openAdvanceId: null,
+});
+
+// Terms never overlap, so at most one is in force.
+export const termsOn = (crew, date) =>
+    crew.terms.find(({ startDate, endDate }) => startDate <= date && date <= endDate);

@@ -1,0 +1,20 @@
+// The product's limits. Past one, the answer is a quick refusal.
+export const LIMITS = {
+    nameChars: 40,
+    addressChars: 100,
+    reasonChars: 200,
+    messageChars: 2000,
+    descriptionChars: 5000,
+    photoBytes: 5 * 1024 * 1024,
+    signatureBytes: 500 * 1024,
+    lessonBytes: 200 * 1024 * 1024,
+    workersPerRun: 10_000,
+    periodDays: 62,
+    sitesPerEmployer: 200,
+    minRadiusM: 50,
+    maxRadiusM: 5000,
+    checkInsPerDay: 10,
+    wageFen: 100_000_000,
+    tally: 1_000_000,
+    amountFen: 100_000_000_000,
+};

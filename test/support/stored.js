@@ -1,0 +1,9 @@
+// What is in a world's database, read past the rules.
+import { dataOf, rowsOf } from '../../functions/src/core/documents.js';
+
+export const storedDoc = async ({ db }, path) => dataOf(await db.doc(path).get());
+
+export const storedRows = async ({ db }, path) => rowsOf(await db.collection(path).get());
+
+export const alertKindsOf = async (world, { uid }) =>
+    (await storedRows(world, `profiles/${uid}/alerts`)).map(({ kind }) => kind).sort();
