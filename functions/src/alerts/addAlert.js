@@ -1,0 +1,18 @@
+// Puts an alert in a user's inbox, in the transaction or batch that causes it.
+import { MINUTE_MS } from '../../domain/dates.js';
+import { idFrom } from '../core/documents.js';
+
+const SMS_AFTER_MS = 15 * MINUTE_MS;
+
+// `key` names the event, so that a repeat makes no second alert. The app words `kind` and `params`
+// in the reader's language. An `urgent` alert that stays unread also goes out by SMS.
+export const addAlert = (writer, { to, kind, key, params = {}, urgent = false }, { db, clock }) => {
+    const createdAt = clock.now();
+    writer.set(db.doc(`profiles/${to}/alerts/${idFrom(kind, key)}`), {
+        kind,
+        params,
+        createdAt,
+        read: false,
+        ...(urgent && { smsDueAt: createdAt + SMS_AFTER_MS }),
+    });
+};

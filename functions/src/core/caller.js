@@ -1,0 +1,44 @@
+// Who is calling, and whether they may.
+import { refuse } from '../../domain/refusal.js';
+import { isVerified } from '../../domain/verified.js';
+import { readDocs } from './documents.js';
+
+const member = async (token, { who, verified, whileSuspended }, { db }) => {
+    const { uid } = token;
+    const profileRef = db.doc(`profiles/${uid}`);
+    const employerRef = db.doc(`employers/${uid}`);
+    const [profile, asked] = await readDocs(
+        db,
+        who === 'employer' ? [profileRef, employerRef] : [profileRef],
+    );
+    if (!profile || (who !== 'member' && who !== profile.role)) {
+        refuse('forbidden');
+    }
+    // An ID token outlives its revocation by up to an hour, so signing out every device raises the epoch.
+    if (token.sessionEpoch !== profile.sessionEpoch) {
+        refuse('signed-out');
+    }
+    if (profile.suspended && !whileSuspended) {
+        refuse('suspended');
+    }
+    const employer = profile.role === 'employer' ? (asked ?? (await readDocs(db, [employerRef]))[0]) : null;
+    if (verified && !isVerified(profile, employer)) {
+        refuse('unverified');
+    }
+    return { uid, role: profile.role, profile, employer };
+};
+
+const AUDIENCES = {
+    signedIn: (token) => ({ uid: token.uid, token }),
+    operator: (token) => (token.operator === true ? { uid: token.uid, token } : refuse('forbidden')),
+    member,
+    seeker: member,
+    employer: member,
+};
+
+export const admitCaller = async (token, definition, server) => {
+    if (definition.who === 'anyone') {
+        return {};
+    }
+    return token ? AUDIENCES[definition.who](token, definition, server) : refuse('signed-out');
+};

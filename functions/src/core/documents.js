@@ -1,0 +1,39 @@
+// Reads that give plain objects with their id. `reader` is the database or a transaction.
+import { createHash } from 'node:crypto';
+import { refuse } from '../../domain/refusal.js';
+
+export const dataOf = (snapshot) => (snapshot?.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+
+export const rowsOf = (querySnapshot) => querySnapshot.docs.map(dataOf);
+
+export const readDocs = async (reader, refs) =>
+    refs.length === 0 ? [] : (await reader.getAll(...refs)).map(dataOf);
+
+export const readDoc = async (reader, ref) => (await readDocs(reader, [ref]))[0];
+
+// Someone else's document is refused just as a missing one is, so that ids tell nothing.
+export const readOwnDoc = async (reader, ref, uid, ...ownerFields) => {
+    const found = await readDoc(reader, ref);
+    return ownerFields.some((field) => found?.[field] === uid) ? found : refuse('not-found');
+};
+
+// 24 letters and digits that follow from their meaning, so that a repeat writes the same document.
+export const idFrom = (...parts) =>
+    createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 24);
+
+export const chunksOf = (items, size) =>
+    Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+        items.slice(index * size, (index + 1) * size),
+    );
+
+// Walks a whole query, a page of rows at a time.
+export async function* pagesOf(query, size) {
+    let page = await query.limit(size).get();
+    while (!page.empty) {
+        yield rowsOf(page);
+        if (page.size < size) {
+            return;
+        }
+        page = await query.startAfter(page.docs.at(-1)).limit(size).get();
+    }
+}

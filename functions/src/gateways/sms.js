@@ -1,0 +1,15 @@
+// The SMS gateway's client. Chinese carriers send approved templates only, so a text is a
+// template's name and its values.
+import { refuse } from '../../domain/refusal.js';
+import { postSigned } from './signing.js';
+
+export const createSmsGateway = (gateway, clock) => ({
+    async send({ phone, template, language, params }) {
+        const text = { phone, template, language, params };
+        const response = await postSigned(gateway, 'send', text, clock.now()).catch(() => null);
+        await response?.body?.cancel();
+        if (!response?.ok) {
+            refuse('sms-failed');
+        }
+    },
+});

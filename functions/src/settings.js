@@ -1,0 +1,29 @@
+// The server's settings, from its environment. A missing or malformed one is named at start-up.
+import * as z from 'zod/mini';
+
+const secret = z.string().check(z.minLength(32, 'must have at least 32 characters'));
+const httpsUrl = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
+
+const PLAIN = {
+    STORAGE_PATH: z.string().check(z.startsWith('/', 'must be an absolute path')),
+    SMS_URL: httpsUrl,
+    GATEWAY_TIMEOUT_MS: z._default(z.coerce.number().check(z.positive('must be above zero')), 15_000),
+};
+
+const SECRETS = {
+    HASH_KEY: secret,
+    SMS_SECRET: secret,
+};
+
+export const SECRET_NAMES = Object.keys(SECRETS);
+
+export const readSettings = (environment) => {
+    const { data, error } = z.object({ ...PLAIN, ...SECRETS }).safeParse({ ...environment });
+    if (error) {
+        const faults = error.issues.map(({ path: [name], message }) =>
+            environment[name] ? `${name} ${message}` : `${name} is missing`,
+        );
+        throw new Error(`Check the server's settings (docs/deploying.md): ${faults.join('; ')}.`);
+    }
+    return data;
+};
