@@ -1,0 +1,42 @@
+// A short form (see ActionForm) in a bottom dialog. It starts afresh each time it opens, locks while
+// sending, stays open on a refusal and closes when done.
+import { useState } from 'react';
+import { closingWhenDone } from '../ui/ConfirmDialog.js';
+import { BottomDialog, Button, Callout } from '../ui/index.js';
+import ActionForm from './ActionForm.js';
+import { filledIn } from './filledIn.js';
+
+const useTimesOpened = (open) => {
+    const [seen, setSeen] = useState({ open, times: Number(open) });
+    if (seen.open !== open) {
+        setSeen({ open, times: seen.times + Number(open) });
+    }
+    return seen.times;
+};
+
+const FormDialog = ({ open, onClose, title, label, tone, options, children, ...form }) => {
+    const times = useTimesOpened(Boolean(open));
+    return times === 0 ? null : (
+        <ActionForm key={times} {...form} options={closingWhenDone(options, onClose)}>
+            {(state) => (
+                <BottomDialog
+                    open={open}
+                    onClose={onClose}
+                    locked={state.action.busy}
+                    sticky={state.dirty}
+                    title={title}
+                    footer={
+                        <>
+                            <Callout tone="bad" message={state.error} />
+                            <Button label={label} tone={tone} {...state.submitButton} />
+                        </>
+                    }
+                >
+                    {open ? filledIn(children, state) : null}
+                </BottomDialog>
+            )}
+        </ActionForm>
+    );
+};
+
+export default FormDialog;

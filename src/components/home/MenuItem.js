@@ -1,0 +1,16 @@
+// A row that opens a screen, with a count of what waits there.
+import { useNavigation } from '@react-navigation/native';
+import { CountBadge, Item } from '../ui/index.js';
+
+const MenuItem = ({ to, params, count, ...row }) => {
+    const navigation = useNavigation();
+    return (
+        <Item
+            trailing={<CountBadge count={count} />}
+            onPress={() => navigation.navigate(to, params)}
+            {...row}
+        />
+    );
+};
+
+export default MenuItem;

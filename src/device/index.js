@@ -1,0 +1,16 @@
+// The phone's abilities, a thin adapter for each. Only entry points import this folder.
+import { connectivity } from './connectivity.js';
+import DatePicker from './DatePicker.js';
+import { files } from './files.js';
+import { permissions } from './permissions.js';
+import { storage } from './storage.js';
+import { system } from './system.js';
+
+export const nativeDevice = {
+    ...system,
+    connectivity,
+    DatePicker,
+    files,
+    permissions,
+    storage,
+};

@@ -1,0 +1,42 @@
+// Permission for 'camera', 'microphone' or 'location': 'granted', 'denied' (may be asked for),
+// 'blocked' (only Settings can change it) or, for location, 'approximate'.
+import { Platform } from 'react-native';
+import {
+    checkLocationAccuracy,
+    checkMultiple,
+    openSettings,
+    PERMISSIONS,
+    requestMultiple,
+} from 'react-native-permissions';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+// Android grants precise location only when approximate is asked for with it.
+const NEEDS = Platform.select({
+    android: {
+        camera: [ANDROID.CAMERA],
+        microphone: [ANDROID.RECORD_AUDIO],
+        location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+    },
+    ios: { camera: [IOS.CAMERA], microphone: [IOS.MICROPHONE], location: [IOS.LOCATION_WHEN_IN_USE] },
+});
+
+const standing = (ask) => async (name) => {
+    const answers = await ask(NEEDS[name]);
+    const [full, coarse] = NEEDS[name].map((permission) => answers[permission]);
+    if (full === 'granted') {
+        const reduced =
+            name === 'location' && Platform.OS === 'ios' && (await checkLocationAccuracy()) === 'reduced';
+        return reduced ? 'approximate' : 'granted';
+    }
+    if (coarse === 'granted') {
+        return 'approximate';
+    }
+    return full === 'denied' ? 'denied' : 'blocked';
+};
+
+export const permissions = {
+    check: standing(checkMultiple),
+    request: standing(requestMultiple),
+    openSettings: () => openSettings('application'),
+};

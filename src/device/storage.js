@@ -1,0 +1,4 @@
+// The phone's key-value storage.
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export const storage = createAsyncStorage('gongdao');

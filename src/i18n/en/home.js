@@ -1,0 +1,20 @@
+export default {
+    workTab: 'Work',
+    greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+    greetingByName: '{{greeting}}, {{name}}',
+    groups: { hiring: 'Hiring', work: 'At work', pay: 'Pay', myWork: 'My work' },
+    menu: {
+        jobs: 'Jobs and applicants',
+        messages: 'Messages',
+        contracts: 'Contracts',
+        attendance: 'Attendance',
+        crew: 'Crew',
+        sites: 'Sites',
+        payroll: 'Payroll',
+        advances: 'Advances',
+        wallet: 'Company wallet',
+        me: 'Me',
+        calendar: 'My calendar',
+        applications: 'My applications',
+    },
+};

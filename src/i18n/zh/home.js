@@ -1,0 +1,20 @@
+export default {
+    workTab: '上工',
+    greetings: { morning: '早上好', afternoon: '下午好', evening: '晚上好' },
+    greetingByName: '{{name}}，{{greeting}}',
+    groups: { hiring: '招工', work: '用工', pay: '工资', myWork: '我的工作' },
+    menu: {
+        jobs: '岗位和报名',
+        messages: '消息',
+        contracts: '合同',
+        attendance: '考勤',
+        crew: '工人',
+        sites: '打卡地点',
+        payroll: '发工资',
+        advances: '预支',
+        wallet: '企业钱包',
+        me: '我的',
+        calendar: '考勤日历',
+        applications: '我的报名',
+    },
+};

@@ -1,0 +1,42 @@
+// Picks one stack by sign-in and role.
+import { NavigationContainer } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
+import { useSessionHealth } from '../hooks/useSessionHealth.js';
+import OpeningScreen from '../screens/auth/OpeningScreen.js';
+import { navigationTheme } from '../theme/libraryThemes.js';
+import EmployerNavigator from './EmployerNavigator.js';
+import RouteStack from './RouteStack.js';
+import { routesFor } from './routes/index.js';
+import WorkerNavigator from './WorkerNavigator.js';
+
+const navigatorFor = ({ uid, role }) => {
+    if (role) {
+        return role === 'employer' ? <EmployerNavigator /> : <WorkerNavigator />;
+    }
+    return <RouteStack routes={routesFor(uid ? 'newcomer' : 'signedOut')} />;
+};
+
+const RootNavigator = () => {
+    const known = useSelector((state) => state.session.known);
+    const { account, profileRead } = useAccountRead();
+    useSessionHealth(profileRead);
+
+    const { uid, role, profile, employer } = account;
+    if (!known || (uid && profile === undefined) || (role === 'employer' && !employer)) {
+        return <OpeningScreen read={profileRead} />;
+    }
+    return (
+        <AccountContext value={account}>
+            <NavigationContainer
+                key={`${uid} ${role}`}
+                theme={navigationTheme}
+                documentTitle={{ enabled: false }}
+            >
+                {navigatorFor(account)}
+            </NavigationContainer>
+        </AccountContext>
+    );
+};
+
+export default RootNavigator;

@@ -1,0 +1,12 @@
+// Crew records: one for each employer and worker.
+import { liveDoc, liveQuery } from './sources.service.js';
+
+// A worker's employers, those with the latest work first.
+export const employersOf = (workerId) =>
+    liveQuery(
+        'crew',
+        { where: [['workerId', '==', workerId]], orderBy: [['lastDate', 'desc']], limit: 30 },
+        { stored: 'always' },
+    );
+
+export const crewRecord = (crewId) => liveDoc(`crew/${crewId}`);

@@ -1,0 +1,16 @@
+// Who is signed in.
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { throwRefusal } from './calls.service.js';
+import { liveDoc } from './sources.service.js';
+
+export const watchUser = ({ auth }, onChange) =>
+    onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
+
+export const startSession = ({ token }, { backend }) =>
+    signInWithCustomToken(backend.auth, token).catch(throwRefusal);
+
+export const endSession = (_, { backend }) => signOut(backend.auth);
+
+export const ownProfile = (uid) => liveDoc(`profiles/${uid}`, { stored: 'always' });
+
+export const ownCompany = (uid) => liveDoc(`employers/${uid}`, { stored: 'always' });

@@ -1,0 +1,83 @@
+// A source says what to read, and useList or useValue reads it. Each takes these options:
+//   stored    false: never copied to the phone's storage. 'always': the last copy to be dropped for room.
+//   freshFor  seconds for which a fetched answer is reused when its screen comes back into view.
+import {
+    collection,
+    doc,
+    getCountFromServer,
+    getDocFromServer,
+    getDocsFromServer,
+    limit as limitTo,
+    onSnapshot,
+    orderBy,
+    query,
+    Timestamp,
+    where,
+} from 'firebase/firestore';
+import { asRefusal, serverCall, throwRefusal } from './calls.service.js';
+
+const plain = ([field, value]) => [field, value instanceof Timestamp ? Math.floor(value.toMillis()) : value];
+
+export const rowOf = (snapshot) =>
+    snapshot.exists()
+        ? { ...Object.fromEntries(Object.entries(snapshot.data()).map(plain)), id: snapshot.id }
+        : null;
+
+// `shape` is { where: [[field, operator, value]], orderBy: [[field, direction]] }; a falsy filter is skipped.
+export const queryOf = (db, path, shape, limit) =>
+    query(
+        collection(db, path),
+        ...(shape.where ?? []).filter(Boolean).map((filter) => where(...filter)),
+        ...(shape.orderBy ?? []).map((order) => orderBy(...order)),
+        limitTo(limit),
+    );
+
+// With no connection a listener reports an empty snapshot from its cache, and never an error.
+const live = (targetOf, get, valueOf) => ({
+    watch: (reader, { onValue, onUnreachable, onError }) =>
+        onSnapshot(
+            targetOf(reader),
+            { includeMetadataChanges: true },
+            (snapshot) => (snapshot.metadata.fromCache ? onUnreachable() : onValue(valueOf(snapshot))),
+            (error) => onError(asRefusal(error)),
+        ),
+    readOnce: (reader) => get(targetOf(reader)).then(valueOf, throwRefusal),
+});
+
+export const liveDoc = (path, options) => ({
+    key: path,
+    ...live(({ backend }) => doc(backend.db, path), getDocFromServer, rowOf),
+    ...options,
+});
+
+// `shape.limit` fixes the size; without it the list grows as it is scrolled.
+export const liveQuery = (path, shape, options) => ({
+    key: `${path} ${JSON.stringify(shape)}`,
+    ...live(
+        ({ backend, limit }) => queryOf(backend.db, path, shape, shape.limit ?? limit),
+        getDocsFromServer,
+        (snapshot) => snapshot.docs.map(rowOf),
+    ),
+    ...options,
+});
+
+// Read when its screen comes into view, after any action, and when the connection returns.
+// `load` is async ({ backend, limit }) => value.
+export const fetched = (key, load, options) => ({
+    key: JSON.stringify(key),
+    load: (reader) => load(reader).catch(throwRefusal),
+    ...options,
+});
+
+const MOST_COUNTED = 100_000;
+
+export const countOf = (path, shape, options) =>
+    fetched(
+        ['count', path, shape],
+        async ({ backend }) =>
+            (await getCountFromServer(queryOf(backend.db, path, shape, MOST_COUNTED))).data().count,
+        options,
+    );
+
+export const answerOf = (call, input, options) =>
+    fetched([call, input], ({ backend }) => serverCall(call)(input, { backend }), options);

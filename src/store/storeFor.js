@@ -1,0 +1,76 @@
+// The app's state. Each stored slice has a storage key of its own.
+import { configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { followSignal } from '../services/backend.service.js';
+import { watchUser } from '../services/session.service.js';
+import connectivity, { connectivityChanged } from './connectivity.js';
+import preferences from './preferences.js';
+import { reads } from './reads.js';
+import session, { userChanged } from './session.js';
+import storedCopies from './storedCopies.js';
+
+const STORAGE_FORMAT = 1;
+
+const followOutsideWorld = ({ dispatch, getState }, { device, backend }) => {
+    watchUser(backend, (uid) => {
+        const { session: last, storedCopies: copies } = getState();
+        if (!last.known || last.uid !== uid || copies.uid !== uid) {
+            dispatch(userChanged(uid));
+            device.files.clearDownloads().catch(device.reportError);
+        }
+    });
+    device.connectivity.watch((connected) => {
+        dispatch(connectivityChanged({ connected }));
+        followSignal(backend, connected);
+    });
+};
+
+// Thunks get { device, backend } as their third argument.
+const createStore = ({ device, backend }) => {
+    // No time-out: after one, redux-persist would overwrite what a slow phone had not yet read.
+    const stored = (key, reducer, options) =>
+        persistReducer(
+            {
+                key,
+                storage: device.storage,
+                version: STORAGE_FORMAT,
+                timeout: 0,
+                writeFailHandler: device.reportError,
+                ...options,
+            },
+            reducer,
+        );
+
+    const store = configureStore({
+        reducer: {
+            session: stored('session', session),
+            preferences: stored('preferences', preferences),
+            storedCopies: stored('storedCopies', storedCopies, { throttle: 100 }),
+            connectivity,
+            reads: reads.reducer,
+        },
+        // Sources carry functions, and long lists make the immutability check slow.
+        middleware: (usual) =>
+            usual({
+                thunk: { extraArgument: { device, backend } },
+                serializableCheck: false,
+                immutableCheck: false,
+            }).concat(reads.middleware),
+        devTools: false,
+    });
+    let persistor;
+    const restored = new Promise((resolve) => {
+        persistor = persistStore(store, null, resolve);
+    }).then(() => followOutsideWorld(store, { device, backend }));
+    return { store, persistor, restored };
+};
+
+const stores = new WeakMap();
+
+// One store for a backend, so that the screens and a background task in the same process share it.
+export const storeFor = ({ device, backend }) => {
+    if (!stores.has(backend)) {
+        stores.set(backend, createStore({ device, backend }));
+    }
+    return stores.get(backend);
+};
