@@ -1,0 +1,20 @@
+// A browser's versions of the abilities in src/device.
+import { handset } from '../handset.js';
+import DatePicker from './DatePicker.js';
+import { files } from './files.js';
+import { permissions } from './permissions.js';
+import { storage } from './storage.js';
+
+const now = () => handset.get().clock.stoppedAt ?? Date.now() + handset.get().clock.offsetMs;
+
+export const browserDevice = {
+    clock: { now },
+    locale: navigator.language,
+    deviceId: async () => `browser-${handset.name}`,
+    reportError: (error) => console.error(error),
+    connectivity: { watch: (onChange) => handset.follow('signal', onChange) },
+    DatePicker,
+    files,
+    permissions,
+    storage,
+};

@@ -1,0 +1,10 @@
+// Permissions, as the handset is set to answer.
+import { handset } from '../handset.js';
+
+const answer = async (name) => handset.get().permissions[name] ?? 'granted';
+
+export const permissions = {
+    check: answer,
+    request: answer,
+    openSettings: async () => handset.set({ settingsOpened: handset.get().settingsOpened + 1 }),
+};

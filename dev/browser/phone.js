@@ -1,0 +1,17 @@
+// The browser entry: the app, with a browser's versions of the device and a backend on the emulators.
+// Its address is phone.html?name=WHICH_PHONE&world=JSON.
+import { browserLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import App from '../../src/App.js';
+import { startSession } from '../../src/services/session.service.js';
+import { createEmulatorBackend } from '../emulatorBackend.js';
+import { browserDevice } from './device/index.js';
+import { handset } from './handset.js';
+
+const world = JSON.parse(new URLSearchParams(location.search).get('world'));
+const backend = createEmulatorBackend(world, { name: handset.name, persistence: browserLocalPersistence });
+
+// The panel and the tests hold the phone by this handle.
+window.handset = { ...handset, signIn: async (token) => void (await startSession({ token }, { backend })) };
+
+createRoot(document.getElementById('root')).render(<App device={browserDevice} backend={backend} />);

@@ -1,0 +1,14 @@
+// The app's backend, on the emulators at a world's `address`.
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { createBackend } from '../src/services/backend.service.js';
+import { REGION } from './server/project.js';
+
+export const createEmulatorBackend = (address, options) => {
+    const { projectId, host, authPort, firestorePort, functionsPort } = address;
+    const functionsUrl = `http://${host}:${functionsPort}/${projectId}/${REGION}`;
+    const backend = createBackend({ projectId, apiKey: 'emulator', functionsUrl }, options);
+    connectAuthEmulator(backend.auth, `http://${host}:${authPort}`, { disableWarnings: true });
+    connectFirestoreEmulator(backend.db, host, firestorePort);
+    return backend;
+};

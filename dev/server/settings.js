@@ -1,0 +1,13 @@
+// The server's settings in development, where the gateways are the stand-ins.
+import path from 'node:path';
+
+export const DEV_SECRET = 'not-a-secret-and-only-for-development';
+
+export const devSettings = ({ dir, standInsUrl, settings }) => ({
+    STORAGE_PATH: path.join(dir, 'files'),
+    GATEWAY_TIMEOUT_MS: 15_000,
+    HASH_KEY: DEV_SECRET,
+    SMS_URL: `${standInsUrl}/sms`,
+    SMS_SECRET: DEV_SECRET,
+    ...settings,
+});

@@ -1,0 +1,19 @@
+// Answers the SMS gateway's contract, and keeps the texts for people and tests to read.
+import express from 'express';
+import { signedOnly } from './signedOnly.js';
+
+export const createSmsStandIn = ({ clock }) => {
+    const sms = {
+        texts: [],
+        down: false,
+        textsTo: (phone) => sms.texts.filter((text) => text.phone.endsWith(phone)),
+        lastCodeFor: (phone) => sms.textsTo(phone).findLast(({ params }) => params.code)?.params.code,
+    };
+    sms.router = express.Router().post('/send', signedOnly(clock), (request, response) => {
+        if (!sms.down) {
+            sms.texts.push({ ...request.body, at: clock.now() });
+        }
+        response.status(sms.down ? 503 : 200).json({});
+    });
+    return sms;
+};

@@ -1,0 +1,89 @@
+// Opens the app on a pretend phone, in a browser context of its own.
+import { randomUUID } from 'node:crypto';
+import { createI18n } from '../../../src/i18n/createI18n.js';
+import { fingersOn } from './fingers.js';
+import { startRadio } from './radio.js';
+
+// The browser and the SDK report each request that a cut line or a refusal fails, and
+// react-native-modal asks for Android's back button everywhere.
+const NOT_OURS = /Failed to load resource|@firebase\/|WebChannelConnection|BackHandler is not supported/;
+
+export const openPhone = async (browser, world, options = {}) => {
+    const {
+        as: person,
+        language = process.env.E2E_LANGUAGE ?? 'zh',
+        width = Number(process.env.E2E_WIDTH ?? 390),
+        handset,
+        ...contextOptions
+    } = options;
+    const name = randomUUID();
+    const radio = await startRadio(world.address);
+    const context = await browser.newContext({
+        viewport: { width, height: width < 360 ? 640 : 844 },
+        locale: language === 'zh' ? 'zh-CN' : 'en-GB',
+        // Far from China, so that a date taken from the phone's own zone shows up as wrong.
+        timezoneId: 'America/Los_Angeles',
+        ...contextOptions,
+    });
+    const page = await context.newPage();
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    page.on(
+        'console',
+        (line) => line.type() === 'error' && !NOT_OURS.test(line.text()) && errors.push(line.text()),
+    );
+
+    await page.addInitScript(
+        ([key, state]) =>
+            window === window.top && !localStorage.getItem(key) && localStorage.setItem(key, state),
+        [`handset ${name}`, JSON.stringify({ clock: world.clock.setting(), ...handset })],
+    );
+    await page.goto(
+        `${process.env.E2E_APP_URL}/phone.html?${new URLSearchParams({ name, world: JSON.stringify(radio.address) })}`,
+    );
+
+    const set = (changes) => page.evaluate((next) => window.handset.set(next), changes);
+    const signIn = ({ customToken }) => page.evaluate((token) => window.handset.signIn(token), customToken);
+    if (person) {
+        await signIn(person);
+    }
+
+    const i18n = createI18n(language, (error) => {
+        throw error;
+    });
+    return {
+        ...fingersOn(page, i18n),
+        page,
+        errors,
+        language,
+        set,
+        signIn,
+        // `wifi` leaves the phone connected to a network on which the server cannot be reached.
+        async goOffline({ wifi = false } = {}) {
+            radio.set(false);
+            await set({ signal: wifi });
+        },
+        async goOnline() {
+            radio.set(true);
+            await set({ signal: true });
+        },
+        // Waits until the phone's storage holds this text, as it must before a restart can show it.
+        hasStored: (text) =>
+            page.waitForFunction(
+                (part) => Object.values(localStorage).some((value) => value.includes(part)),
+                text,
+            ),
+        restart: () => page.reload(),
+        // With E2E_SHOTS=1, saves a picture under test-results/shots.
+        async look(what) {
+            if (process.env.E2E_SHOTS) {
+                await page.waitForTimeout(400);
+                await page.screenshot({ path: `test-results/shots/${language}-${width}/${what}.png` });
+            }
+        },
+        async close() {
+            await context.close();
+            radio.stop();
+        },
+    };
+};

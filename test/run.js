@@ -1,0 +1,61 @@
+// Runs one suite, or all: node test/run.js SUITE [WORD...] [--option=value...]
+// A word picks files by name, and options go to the suite's own runner.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { withEmulators } from '../dev/world/emulators.js';
+
+const [chosen, ...rest] = process.argv.slice(2);
+const options = rest.filter((argument) => argument.startsWith('-'));
+const words = rest.filter((argument) => !argument.startsWith('-'));
+
+const run = async (command, ...args) =>
+    (await once(spawn(command, args, { stdio: 'inherit' }), 'exit'))[0] === 0;
+
+const nodeTests = (suite) => () => {
+    const files = fs
+        .readdirSync(`test/${suite}`, { recursive: true })
+        .filter(
+            (name) =>
+                name.endsWith('.test.js') &&
+                (words.length === 0 || words.some((word) => name.includes(word))),
+        )
+        .map((name) => `test/${suite}/${name}`);
+    if (files.length === 0) {
+        console.error(`No file in test/${suite} matches "${words.join(' ')}".`);
+        return false;
+    }
+    return run(
+        'node',
+        '--test',
+        '--test-reporter=spec',
+        '--test-concurrency=3',
+        '--test-timeout=300000',
+        ...options,
+        ...files,
+    );
+};
+
+const SUITES = {
+    lint: { start: () => run('npm', 'run', 'lint') },
+    unit: { start: nodeTests('unit') },
+    screens: { start: () => run('npx', 'jest', ...rest) },
+    rules: { start: nodeTests('rules'), emulators: true },
+    server: { start: nodeTests('server'), emulators: true },
+    e2e: { start: () => run('npx', 'playwright', 'test', '--config=test/e2e', ...rest), emulators: true },
+};
+
+const failed = [];
+const names = chosen === 'all' ? Object.keys(SUITES) : [chosen];
+for (const name of names) {
+    const { start, emulators } = SUITES[name];
+    const began = performance.now();
+    if (!(await (emulators ? withEmulators(start) : start()))) {
+        failed.push(name);
+    }
+    console.log(
+        `\n${name} ${failed.includes(name) ? 'FAILED' : 'passed'} in ${Math.round((performance.now() - began) / 1000)} s\n`,
+    );
+}
+console.log(`suites: ${names.length - failed.length} passed, ${failed.length} failed`);
+process.exit(failed.length === 0 ? 0 : 1);

@@ -1,0 +1,5 @@
+// The libraries' own Jest stand-ins for their native halves.
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);

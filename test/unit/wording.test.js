@@ -1,0 +1,62 @@
+import fs from 'node:fs';
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { STRINGS } from '../../src/i18n/strings.js';
+
+const flat = (strings, prefix = '') =>
+    Object.entries(strings).flatMap(([key, value]) =>
+        typeof value === 'string'
+            ? [prefix + key.replace(/_(one|other)$/, '')]
+            : flat(value, `${prefix}${key}.`),
+    );
+
+const [zh, en] = [STRINGS.zh, STRINGS.en].map((strings) => new Set(flat(strings)));
+
+const foundIn = (folders, pattern) =>
+    folders.flatMap((folder) =>
+        fs
+            .readdirSync(folder, { recursive: true })
+            .filter((name) => name.endsWith('.js'))
+            .flatMap((name) =>
+                [...fs.readFileSync(`${folder}/${name}`, 'utf8').matchAll(pattern)].map((match) => match[1]),
+            ),
+    );
+
+const unworded = (keys, language) => [...new Set(keys)].filter((key) => !language.has(key));
+
+test('both languages have the same strings', () => {
+    expect({ noEnglish: unworded(zh, en), noChinese: unworded(en, zh) }).toEqual({
+        noEnglish: [],
+        noChinese: [],
+    });
+});
+
+test('every reason for a refusal is worded', () => {
+    const reasons = foundIn(
+        ['src', 'functions/src', 'functions/domain'],
+        /(?:refuse|new Refusal)\(\s*'([\w-]+)'/g,
+    );
+    expect(reasons).toContain('unverified');
+    expect(
+        unworded(
+            reasons.map((reason) => `refusals.${reason}`),
+            zh,
+        ),
+    ).toEqual([]);
+});
+
+test('no two topics word the same refusal or alert', async () => {
+    const topics = await Promise.all(
+        fs.readdirSync('src/i18n/zh').map((name) => import(`../../src/i18n/zh/${name}`)),
+    );
+    for (const part of ['refusals', 'alertKinds']) {
+        const keys = topics.flatMap((topic) => Object.keys(topic.default[part] ?? {}));
+        expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+    }
+});
+
+test('every string that the app names exists', () => {
+    const keys = foundIn(['src'], /\bt\(\s*'([\w.-]+)'/g);
+    expect(keys).toContain('common.retry');
+    expect(unworded(keys, zh)).toEqual([]);
+});
