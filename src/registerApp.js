@@ -1,0 +1,8 @@
+// Registers the app with the phone, for either phone entry.
+import { AppRegistry } from 'react-native';
+import App from './App.js';
+
+export const registerApp = (outside) => {
+    const Gongdao = () => <App {...outside} />;
+    AppRegistry.registerComponent('Gongdao', () => Gongdao);
+};
