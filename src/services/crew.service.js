@@ -10,3 +10,14 @@ export const employersOf = (workerId) =>
     );
 
 export const crewRecord = (crewId) => liveDoc(`crew/${crewId}`);
+
+// An employer's workers, with those who have left coming last.
+export const workersOf = (employerId, { since, nameFilter } = {}) =>
+    liveQuery(
+        'crew',
+        {
+            where: [['employerId', '==', employerId], nameFilter, since && ['lastDate', '>=', since]],
+            orderBy: [['lastDate', 'desc']],
+        },
+        { stored: !nameFilter },
+    );

@@ -44,6 +44,11 @@ export default {
         reopen: 'Open again',
     },
     checkFields: 'Check the fields marked in red.',
+    crewPicker: {
+        search: 'Search by name',
+        emptyTitle: 'No workers yet',
+        emptyMessage: 'Workers appear here once they sign a contract.',
+    },
     payTypes: { hourly: 'Hourly', daily: 'Daily', monthly: 'Monthly', piece: 'Piece' },
     payRates: {
         hourly: '{{fen, rate}}/hour',

@@ -32,6 +32,11 @@ export default {
     unsaved: { title: '不保存就离开？', message: '已填写的内容会丢失。', stay: '继续填写', leave: '离开' },
     crash: { title: '出了点问题', message: '你的工资和打卡记录都在，重新打开即可继续。', reopen: '重新打开' },
     checkFields: '请检查标红的内容。',
+    crewPicker: {
+        search: '按姓名搜索',
+        emptyTitle: '还没有工人',
+        emptyMessage: '工人签了合同，就会出现在这里。',
+    },
     payTypes: { hourly: '时薪', daily: '日薪', monthly: '月薪', piece: '计件' },
     payRates: {
         hourly: '{{fen, rate}}/小时',
