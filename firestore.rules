@@ -76,6 +76,44 @@ service cloud.firestore {
 
         // ---- Sites
 
+        // A site and its entry in the employer's list change together. An archived site has no entry.
+        function isListedRightly(siteId, site, list) {
+            return list.sites.get(siteId, null) == (site.archived ? null
+                : { 'name': site.name, 'lat': site.lat, 'lng': site.lng, 'radiusM': site.radiusM });
+        }
+
+        match /sites/{siteId} {
+            function isValidSite(site) {
+                return site.keys().hasOnly(['employerId', 'name', 'lat', 'lng', 'radiusM', 'archived'])
+                    && siteId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
+                    && isText(site.name, 1, 40)
+                    && hasPin(site)
+                    && isWhole(site.radiusM, 50, 5000)
+                    && site.archived is bool
+                    && isListedRightly(siteId, site, getAfter(/databases/$(database)/documents/siteLists/$(site.employerId)).data);
+            }
+
+            allow read: if isUser(resource.data.employerId) || worksFor(resource.data.employerId);
+            allow create, update: if writesAsVerifiedEmployer(request.resource.data.employerId)
+                && (resource == null || resource.data.employerId == request.auth.uid)
+                && isValidSite(request.resource.data);
+        }
+
+        match /siteLists/{employerId} {
+            function followsOneSite(list) {
+                let site = getAfter(/databases/$(database)/documents/sites/$(list.changedId)).data;
+                return list.keys().hasOnly(['sites', 'changedId'])
+                    && list.sites.diff(resource == null ? {} : resource.data.sites).affectedKeys().hasOnly([list.changedId])
+                    && site.employerId == employerId
+                    && isListedRightly(list.changedId, site, list);
+            }
+
+            allow get: if isUser(employerId) || worksFor(employerId);
+            allow create, update: if writesAsVerifiedEmployer(employerId)
+                && request.resource.data.sites.size() <= 200
+                && followsOneSite(request.resource.data);
+        }
+
         // ---- Crews and attendance
 
         match /crew/{crewId} {
