@@ -70,6 +70,73 @@ service cloud.firestore {
 
         // ---- Jobs and applications
 
+        function isCityCode(value) {
+            return value is string && value.matches('[1-6][0-9]{5}');
+        }
+
+        function trades() {
+            return ['general', 'factory', 'construction', 'warehouse', 'delivery', 'driver', 'electrician', 'welder',
+                'decorator', 'repair', 'catering', 'cleaning', 'security', 'care', 'retail', 'farming'];
+        }
+
+        match /jobs/{jobId} {
+            function editedFields() {
+                return ['title', 'description', 'trade', 'city', 'address', 'lat', 'lng', 'payType', 'payFen', 'headcount',
+                    'shiftStart', 'shiftEnd', 'flexible', 'firstDate', 'lastDate', 'status', 'companyName'];
+            }
+
+            function isJobTime(value) {
+                return value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+            }
+
+            // timestamp.date() fails on a day that the month does not have.
+            function isJobDate(value) {
+                return value.matches('20[0-9]{2}-[0-9]{2}-[0-9]{2}')
+                    && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
+            }
+
+            function isJob(job) {
+                return isText(job.title, 2, 40) && isText(job.description, 0, 5000) && isText(job.address, 1, 100)
+                    && job.trade in trades() && isCityCode(job.city) && hasPin(job)
+                    && job.payType in ['hourly', 'daily', 'monthly', 'piece'] && isWhole(job.payFen, 1, 100000000)
+                    && isWhole(job.headcount, 1, 10000) && isJobTime(job.shiftStart) && isJobTime(job.shiftEnd)
+                    && job.flexible is bool
+                    && (job.flexible
+                        ? isJobDate(job.firstDate) && isJobDate(job.lastDate) && job.firstDate <= job.lastDate
+                        : job.firstDate == null && job.lastDate == null)
+                    && job.companyName == get(/databases/$(database)/documents/employers/$(job.employerId)).data.companyName;
+            }
+
+            function startsUntouched(job) {
+                return job.keys().hasOnly(editedFields().concat(['employerId', 'createdAt', 'hiredCount', 'offeredCount', 'takenDown']))
+                    && job.status in ['draft', 'open'] && job.createdAt == request.time
+                    && isWhole(job.hiredCount, 0, 0) && isWhole(job.offeredCount, 0, 0) && job.takenDown == false;
+            }
+
+            function keepsItsPlaces(job) {
+                return job.headcount >= job.hiredCount + job.offeredCount
+                    && (job.status != 'open' || job.hiredCount < job.headcount);
+            }
+
+            // A save looks first whether its job is there already.
+            allow get: if signedIn() && resource == null;
+            allow read: if signedIn() && resource.data.status in ['open', 'closed'] && resource.data.takenDown == false
+                || isUser(resource.data.employerId);
+            // The id becomes part of each application's id.
+            allow create: if writesAsVerifiedEmployer(request.resource.data.employerId)
+                && jobId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
+                && startsUntouched(request.resource.data) && isJob(request.resource.data);
+            allow update: if writesAsVerifiedEmployer(resource.data.employerId) && !resource.data.takenDown
+                && changesOnly(editedFields())
+                && request.resource.data.status in ['open', resource.data.status == 'draft' ? 'draft' : 'closed']
+                && keepsItsPlaces(request.resource.data) && isJob(request.resource.data);
+            allow delete: if writesAs(resource.data.employerId) && resource.data.status == 'draft';
+        }
+
+        match /applications/{applicationId} {
+            allow read: if isUser(resource.data.seekerId) || isUser(resource.data.employerId);
+        }
+
         // ---- Messages and interviews
 
         // ---- Contracts

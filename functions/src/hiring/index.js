@@ -1,1 +1,3 @@
-export default {};
+import { apply } from './apply.js';
+
+export default { calls: { apply } };

@@ -1,0 +1,29 @@
+// Applications: one for each seeker and job.
+import { isFull } from './places.js';
+
+export const applicationIdOf = (jobId, seekerId) => `${jobId}_${seekerId}`;
+
+// The employer has still to answer these.
+export const WAITING = ['applied', 'interviewing'];
+
+// Either side can still end these.
+export const UNDECIDED = [...WAITING, 'offered'];
+
+export const ENDED = ['rejected', 'withdrawn'];
+
+export const VACANCIES = ['open', 'filled', 'removed'];
+
+// Whether those who wait can still be hired. They can when the employer has only stopped taking more.
+export const vacancyOf = (job) => {
+    if (job.takenDown) {
+        return 'removed';
+    }
+    return isFull(job) ? 'filled' : 'open';
+};
+
+// All that an employer learns of a seeker, beside the name. Never the phone number.
+export const personCardOf = ({ city = null, trades = [], prefersFlexible = false }) => ({
+    city,
+    trades,
+    prefersFlexible,
+});
