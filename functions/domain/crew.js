@@ -22,6 +22,7 @@ export const newCrewRecord = ({ employerId, workerId, workerName, companyName })
     lastWorkDate: null,
     lastPaidDate: null,
     lastPeriodEnd: null,
+    paidSpans: [],
     payslipCount: 0,
     owedAdvances: [],
     openAdvanceId: null,

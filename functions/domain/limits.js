@@ -15,6 +15,7 @@ export const LIMITS = {
     lessonBytes: 200 * 1024 * 1024,
     workersPerRun: 10_000,
     periodDays: 62,
+    itemsPerPayslip: 20,
     sitesPerEmployer: 200,
     minRadiusM: 50,
     maxRadiusM: 5000,

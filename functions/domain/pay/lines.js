@@ -1,0 +1,85 @@
+// A draft line: what one run would pay one worker.
+import { addDays, earlierOf } from '../dates.js';
+import { earningsOf, totalOf } from './earnings.js';
+import { netOf } from './net.js';
+import { upTo, without } from './spans.js';
+import { earningsIn, traceOf } from './trace.js';
+import { waitingShiftsOf } from './unpaid.js';
+
+const FLAG_CHECKS = {
+    suspect: (line) => line.suspectDates.length > 0,
+    unreviewed: (line) => line.waitingDates.length > 0,
+    earlier: (line) => line.earlierFen > 0,
+    'back-pay': (line) => line.backPayFen > 0,
+    ahead: (line) => line.paysAhead,
+    edited: (line) => line.additions.length + line.deductions.length > 0,
+    changed: (line) => line.previousNetFen !== null,
+    'paid-since': (line) => line.paidSince,
+    'over-deducted': (line) => line.otherDeductFen > line.grossFen,
+};
+
+export const LINE_FLAGS = Object.keys(FLAG_CHECKS);
+
+export const workIn = (earnings) => earnings.flatMap(({ work }) => work);
+
+export const spanOf = ({ date, lastDate = date }) => ({ first: date, last: lastDate });
+
+const datesOf = (items) => [...new Set(items.map(({ date }) => date))].sort();
+
+// Works out a line's totals and flags, after its work or its edits have changed.
+export const totalled = (line, crew) => {
+    const priced = { ...line, ...netOf(line, crew.owedAdvances) };
+    return {
+        ...priced,
+        payable: priced.grossFen > 0,
+        flags: LINE_FLAGS.filter((flag) => FLAG_CHECKS[flag](priced)),
+    };
+};
+
+// `previous` is the line that this one refreshes, whose edits are kept.
+export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today }, previous) => {
+    const eve = addDays(periodStart, -1);
+    const backPay = crew.lastPeriodEnd ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];
+    const earnings = earningsOf(crew, timesheets, [...backPay, { first: periodStart, last: periodEnd }]);
+    const earlier = earningsOf(crew, timesheets, without([upTo(eve)], backPay));
+    const work = workIn(earnings);
+    const line = {
+        workerId: crew.workerId,
+        workerName: crew.workerName,
+        nameTerms: crew.nameTerms,
+        payslipCount: crew.payslipCount,
+        trace: traceOf(earnings),
+        workFen: totalOf(earnings),
+        additions: previous?.additions ?? [],
+        deductions: previous?.deductions ?? [],
+        suspectDates: datesOf(work.filter(({ suspect }) => suspect)),
+        waitingDates: datesOf(waitingShiftsOf(crew, timesheets).filter(({ date }) => date <= periodEnd)),
+        backPayFen: totalOf(earningsOf(crew, timesheets, backPay)),
+        earlierFen: totalOf(earlier),
+        earlierFrom: datesOf(workIn(earlier))[0] ?? null,
+        paysAhead: work.some(({ lastDate }) => lastDate > today),
+        paidSince: Boolean(previous && (previous.paidSince || previous.payslipCount !== crew.payslipCount)),
+    };
+    const changed = previous && previous.netFen !== netOf(line, crew.owedAdvances).netFen;
+    return totalled({ ...line, previousNetFen: changed ? previous.netFen : null }, crew);
+};
+
+const valuesOf = (earnings) =>
+    earnings.map(({ employmentId, amountFen }) => `${employmentId} ${amountFen}`).join();
+
+// The work that a line fixed, valued as the records stand now: { earnings, repayments }, or null if
+// the line is stale. Later work is left out. A day of daily pay is fixed by its date, whichever shift earns it.
+export const recheckLine = (line, crew, timesheets) => {
+    const drafted = earningsIn(line);
+    const work = workIn(drafted);
+    const ids = new Set(work.flatMap((item) => item.ids));
+    const earnings = earningsOf(crew, timesheets, work.map(spanOf), {
+        takes: ({ id }, payType) => payType === 'daily' || ids.has(id),
+    });
+    const { advanceDeductFen, repayments } = netOf(line, crew.owedAdvances);
+    const holds =
+        crew.payslipCount === line.payslipCount &&
+        valuesOf(earnings) === valuesOf(drafted) &&
+        advanceDeductFen === line.advanceDeductFen;
+    return holds ? { earnings, repayments } : null;
+};

@@ -1,0 +1,13 @@
+// Where a worker's wages go, and why they may not arrive.
+export const PAYOUT_CHANNELS = ['alipay', 'wechat'];
+
+export const PROVIDER_FAILURES = ['no-account', 'name-mismatch', 'account-limit', 'declined'];
+
+export const PAYOUT_FAILURES = ['unverified', ...PROVIDER_FAILURES];
+
+// Until a worker chooses otherwise, the Alipay wallet of the sign-in number.
+export const payoutAccountOf = (profile) =>
+    profile.payoutAccount ?? { channel: 'alipay', phone: profile.phone };
+
+// As much of an account as the employer may see.
+export const maskedAccountOf = ({ channel, phone }) => ({ channel, ending: phone.slice(-4) });
