@@ -60,10 +60,19 @@ service cloud.firestore {
         match /profiles/{uid} {
             // Before the role is chosen there is no profile, and the app must be able to learn that.
             allow get: if signedIn() && request.auth.uid == uid && (resource == null || isUser(uid));
+            allow update: if writesAs(uid) && changesOnly(['displayName'])
+                && isText(request.resource.data.displayName, 1, 40);
+            allow update: if isUser(uid) && changesOnly(['language']) && request.resource.data.language in ['zh', 'en'];
+            allow update: if isUser(uid) && changesOnly(['locationConsentAt'])
+                && (request.resource.data.locationConsentAt == null || request.resource.data.locationConsentAt is int);
         }
 
         match /employers/{uid} {
             allow get: if isUser(uid);
+        }
+
+        match /companyCards/{employerId} {
+            allow get: if signedIn();
         }
 
         // ---- Alerts

@@ -4,6 +4,11 @@ import path from 'node:path';
 export const DEV_SECRET = 'not-a-secret-and-only-for-development';
 
 export const devSettings = ({ dir, standInsUrl, settings }) => ({
+    // Sample data and tests sign in hundreds of people, often while the clock stands still.
+    CODE_GAP_SECONDS: 0,
+    CODES_PER_NUMBER_DAY: 1000,
+    CODES_PER_ADDRESS_HOUR: 1_000_000,
+    CODES_PER_HOUR: 1_000_000,
     STORAGE_PATH: path.join(dir, 'files'),
     GATEWAY_TIMEOUT_MS: 15_000,
     HASH_KEY: DEV_SECRET,

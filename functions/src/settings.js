@@ -1,10 +1,16 @@
 // The server's settings, from its environment. A missing or malformed one is named at start-up.
 import * as z from 'zod/mini';
+import { CODE } from '../domain/identity/code.js';
 
 const secret = z.string().check(z.minLength(32, 'must have at least 32 characters'));
 const httpsUrl = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
+const limit = (usual) => z._default(z.coerce.number().check(z.gte(0, 'must be zero or more')), usual);
 
 const PLAIN = {
+    CODE_GAP_SECONDS: limit(CODE.gapSeconds),
+    CODES_PER_NUMBER_DAY: limit(CODE.perDay),
+    CODES_PER_ADDRESS_HOUR: limit(600),
+    CODES_PER_HOUR: limit(20_000),
     STORAGE_PATH: z.string().check(z.startsWith('/', 'must be an absolute path')),
     SMS_URL: httpsUrl,
     GATEWAY_TIMEOUT_MS: z._default(z.coerce.number().check(z.positive('must be above zero')), 15_000),

@@ -1,0 +1,17 @@
+// The log of every look and action of an operator. An entry is { action, subjectId, details }.
+const entryOf = ({ uid, token }, { action, subjectId = null, details = {} }, clock) => ({
+    operatorId: uid,
+    operatorEmail: token.email ?? null,
+    action,
+    subjectId,
+    details,
+    at: clock.now(),
+});
+
+// In the transaction or batch that makes the change, so that there is never one without the other.
+export const auditAction = (writer, operator, entry, { db, clock }) =>
+    writer.create(db.collection('auditLog').doc(), { kind: 'action', ...entryOf(operator, entry, clock) });
+
+// Await it before answering, so that nothing is seen unlogged.
+export const auditLook = (operator, entry, { db, clock }) =>
+    db.collection('auditLog').add({ kind: 'look', ...entryOf(operator, entry, clock) });
