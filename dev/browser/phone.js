@@ -3,7 +3,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import App from '../../src/App.js';
-import { startSession } from '../../src/services/session.service.js';
+import { endSession, startSession } from '../../src/services/session.service.js';
 import { createEmulatorBackend } from '../emulatorBackend.js';
 import { browserDevice } from './device/index.js';
 import { handset } from './handset.js';
@@ -12,6 +12,11 @@ const world = JSON.parse(new URLSearchParams(location.search).get('world'));
 const backend = createEmulatorBackend(world, { name: handset.name, persistence: browserLocalPersistence });
 
 // The panel and the tests hold the phone by this handle.
-window.handset = { ...handset, signIn: async (token) => void (await startSession({ token }, { backend })) };
+window.handset = {
+    ...handset,
+    uid: () => backend.auth.currentUser?.uid,
+    signOut: () => endSession(null, { backend }),
+    signIn: async (token) => void (await startSession({ token }, { backend })),
+};
 
 createRoot(document.getElementById('root')).render(<App device={browserDevice} backend={backend} />);

@@ -1,4 +1,4 @@
-// The app in a browser.
+// The app in a browser. The panel's page is only ever served, never built.
 import path from 'node:path';
 import { defineConfig, mergeConfig } from 'vite';
 import { reactNativeWeb } from '../../vite.shared.config.js';

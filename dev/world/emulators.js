@@ -11,8 +11,11 @@ import { HOST, PROJECT_ID } from '../server/project.js';
 const ROOT = path.resolve(import.meta.dirname, '../..');
 
 // Below the range that the system gives to outgoing connections, which could take a port before the CLI binds it.
-export const freePort = () =>
-    getPort({ host: HOST, port: Array.from({ length: 20 }, () => randomInt(10_000, 32_000)) });
+export const freePort = (...wanted) =>
+    getPort({
+        host: HOST,
+        port: [...wanted, ...Array.from({ length: 20 }, () => randomInt(10_000, 32_000))],
+    });
 
 const writeConfig = async (file, ports) => {
     const config = JSON.parse(fs.readFileSync(path.join(ROOT, 'firebase.dev.json')));

@@ -16,6 +16,7 @@ export const listen = async (app, port = 0) => {
     server.keepAliveTimeout = 0;
     await once(server, 'listening');
     return {
+        server,
         port: server.address().port,
         url: `http://${HOST}:${server.address().port}`,
         stop: () => {
