@@ -196,6 +196,16 @@ service cloud.firestore {
             allow read: if isEmployerOrWorker();
         }
 
+        match /timesheets/{timesheetId} {
+            // A month with no work has no document, and its two parties must be able to learn that.
+            allow get: if resource == null && signedIn() && request.auth.uid in timesheetId.split('_')[0:2];
+            allow read: if isEmployerOrWorker();
+        }
+
+        match /attendance/{punchId} {
+            allow read: if isEmployerOrWorker();
+        }
+
         // ---- Payroll
 
         // ---- The wallet and advances

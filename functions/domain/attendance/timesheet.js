@@ -1,0 +1,65 @@
+// A worker's month with one employer, and the fields by which the attendance table finds it.
+import { searchTermsOf } from '../searchTerms.js';
+import { anomaliesOf, awaitsDecision } from './shifts.js';
+import { LONGEST_SHIFT_MS } from './suspicion.js';
+
+export const newTimesheet = ({ employerId, workerId, workerName }, month) => ({
+    employerId,
+    workerId,
+    workerName,
+    nameTerms: searchTermsOf(workerName),
+    month,
+    shifts: {},
+    tallies: {},
+    requests: {},
+});
+
+const startOf = (entry) => entry.inAt ?? entry.createdAt;
+
+// A sheet's 'shifts', 'tallies' or 'requests' with their ids, earliest first; with `date`, that day's.
+export const entriesOf = (sheet, kind, date) =>
+    Object.entries(sheet?.[kind] ?? {})
+        .filter(([, entry]) => !date || entry.date === date)
+        .map(([id, entry]) => ({ ...entry, id }))
+        .sort((one, other) => startOf(one) - startOf(other));
+
+export const isUnanswered = (request) => request.answer === null;
+
+// A query can ask an array for one value only, so each mix of day, site and flag has a mark of its own.
+export const markOf = ({ date, siteId, flag }) => `${date?.slice(8) ?? ''}|${siteId ?? ''}|${flag ?? ''}`;
+
+const marksOf = (entry, flags) =>
+    [null, entry.date].flatMap((date) =>
+        [null, entry.siteId].flatMap((siteId) =>
+            [null, ...flags].map((flag) => markOf({ date, siteId, flag })),
+        ),
+    );
+
+const flagsOf = (shift) => [
+    ...(shift.outAt === null ? ['open'] : []),
+    ...(anomaliesOf(shift).length > 0 ? ['odd'] : []),
+];
+
+// From when the sheet needs the employer: at once (0), when its open shift lapses, or never (null).
+const reviewAtOf = (shifts, requests) => {
+    if (shifts.some(awaitsDecision) || requests.some(isUnanswered)) {
+        return 0;
+    }
+    const open = shifts.find(({ outAt }) => outAt === null);
+    return open ? open.inAt + LONGEST_SHIFT_MS : null;
+};
+
+// Whoever sets or clears a shift's `payslipId` writes this with it, since paid work waits for nobody.
+export const reviewIndexOf = ({ shifts = {}, requests = {} }) => ({
+    reviewAt: reviewAtOf(Object.values(shifts), Object.values(requests)),
+});
+
+export const timesheetIndexOf = (sheet) => ({
+    ...reviewIndexOf(sheet),
+    marks: [
+        ...new Set([
+            ...Object.values(sheet.shifts).flatMap((shift) => marksOf(shift, flagsOf(shift))),
+            ...Object.values(sheet.tallies).flatMap((tally) => marksOf(tally, [])),
+        ]),
+    ],
+});

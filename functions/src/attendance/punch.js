@@ -1,0 +1,102 @@
+// A worker checks in or out. Only that worker's documents are written: the record, the crew record and
+// the timesheet.
+import { crewChangesOf, judgePunch, missedOutOf } from '../../domain/attendance/punch.js';
+import { closedBy, newShift } from '../../domain/attendance/shifts.js';
+import { crewIdOf, termsOn } from '../../domain/crew.js';
+import { addDays, chinaDate, monthOf } from '../../domain/dates.js';
+import { refuse } from '../../domain/refusal.js';
+import { punchSchema } from '../../domain/schemas/attendance.js';
+import { idFrom, readDocs } from '../core/documents.js';
+import { deviceKeyOf, sharesDevice } from './sharedDevice.js';
+import { crewRef, sheetRef, workBookOf } from './workBook.js';
+
+const recordOf = (crew, { id, ...punch }, receivedAt) => ({
+    employerId: crew.employerId,
+    workerId: crew.workerId,
+    employmentId: termsOn(crew, punch.date)?.employmentId ?? null,
+    siteId: punch.site.id,
+    byServer: false,
+    receivedAt,
+    ...punch,
+});
+
+const replyOf = ({ id, type, at, date, shiftId, site, distanceM, status, reasons, held }) => ({
+    id,
+    type,
+    at,
+    date,
+    shiftId,
+    site,
+    distanceM,
+    status,
+    reasons,
+    held,
+});
+
+const closeShift = (book, out, sharedDevice) => {
+    const shift = book.get('shifts', out.date, out.shiftId);
+    book.put('shifts', closedBy(shift, out, { others: book.allShifts(), sharedDevice }));
+};
+
+// Each enters a punch in the book, and returns the punches to record.
+const ENTER = {
+    async in(book, punch) {
+        const { openShift } = book.crew;
+        const missed = openShift ? [{ ...missedOutOf(openShift), byServer: true }] : [];
+        await book.turnTo([...missed, punch].map(({ date }) => date));
+        missed.forEach((out) => closeShift(book, out, false));
+        book.put('shifts', { ...newShift({ ...punch, inAt: punch.at }), id: punch.shiftId });
+        return [...missed, punch];
+    },
+
+    // With no shift open, the employer has ended it already, and the punch is only recorded.
+    async out(book, punch, db) {
+        if (book.crew.openShift) {
+            const [sharedDevice] = await Promise.all([
+                sharesDevice(db, book.crew, punch),
+                book.turnTo([addDays(punch.date, -1), punch.date, chinaDate(punch.at)]),
+            ]);
+            closeShift(book, punch, sharedDevice);
+        }
+        return [punch];
+    },
+};
+
+export default {
+    who: 'seeker',
+    verified: true,
+    input: punchSchema,
+    run: ({ input, caller }, { db, clock }) =>
+        db.runTransaction(async (transaction) => {
+            const id = idFrom(caller.uid, input.id);
+            const crewId = crewIdOf(input.employerId, caller.uid);
+            const month = monthOf(chinaDate(Math.min(input.queuedAt ?? Infinity, clock.now())));
+            const [first, crew, site, sheet] = await readDocs(transaction, [
+                db.doc(`attendance/${id}`),
+                crewRef(db, crewId),
+                db.doc(`sites/${input.siteId}`),
+                sheetRef(db, crewId, month),
+            ]);
+            if (first) {
+                return replyOf(first);
+            }
+            if (!crew) {
+                refuse('not-employed');
+            }
+
+            // Taken once the crew record is locked, so that racing punches stay in order.
+            const now = clock.now();
+            const sites = site?.employerId === crew.employerId ? [site] : [];
+            const punch = {
+                ...judgePunch({ crew, sites, input: { ...input, id }, now }),
+                deviceKey: deviceKeyOf(input),
+            };
+            const book = workBookOf(transaction, db, crew, { [month]: sheet });
+            for (const made of await ENTER[punch.type](book, punch, db)) {
+                transaction.create(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
+            }
+            book.changeCrew(crewChangesOf(crew, punch));
+            book.save();
+            return replyOf(punch);
+        }),
+};

@@ -1,0 +1,101 @@
+// One worker's crew record and timesheets inside a transaction. Every change to attendance goes through
+// here, so that the indexed fields, `unpaidMonths` and `lastWorkDate` always follow it.
+import { FieldPath } from 'firebase-admin/firestore';
+import { entriesOf, newTimesheet, timesheetIndexOf } from '../../domain/attendance/timesheet.js';
+import { timesheetIdOf } from '../../domain/crew.js';
+import { addDays, laterOf, monthOf } from '../../domain/dates.js';
+import { refuse } from '../../domain/refusal.js';
+import { readDocs } from '../core/documents.js';
+
+const distinct = (items) => [...new Set(items)];
+
+export const crewRef = (db, crewId) => db.doc(`crew/${crewId}`);
+
+export const sheetRef = (db, crewId, month) => db.doc(`timesheets/${timesheetIdOf(crewId, month)}`);
+
+// The dates whose timesheets hold every shift that one on this date could touch.
+export const datesAround = (date) => [addDays(date, -2), addDays(date, 2)];
+
+// `read` is { month: its timesheet or null }, for those read together with the crew record.
+export const workBookOf = (transaction, db, crew, read) => {
+    const sheets = new Map();
+    const crewChanges = {};
+    const keep = (month, stored) =>
+        sheets.set(month, {
+            sheet: { ...newTimesheet(crew, month), ...stored },
+            isNew: !stored,
+            changes: [],
+        });
+    Object.entries(read).forEach(([month, stored]) => keep(month, stored));
+
+    const sheetOn = (date) => sheets.get(monthOf(date)).sheet;
+    const find = (kind, date, id) => entriesOf(sheetOn(date), kind, date).find((entry) => entry.id === id);
+
+    const noteWorkOn = (date) => {
+        const { unpaidMonths, lastWorkDate } = { ...crew, ...crewChanges };
+        if (!unpaidMonths.includes(monthOf(date))) {
+            crewChanges.unpaidMonths = [...unpaidMonths, monthOf(date)].sort();
+        }
+        crewChanges.lastWorkDate = laterOf(lastWorkDate ?? date, date);
+    };
+
+    const saveSheet = ({ sheet, isNew, changes }) => {
+        const ref = sheetRef(db, crew.id, sheet.month);
+        const index = timesheetIndexOf(sheet);
+        if (isNew) {
+            transaction.create(ref, { ...sheet, ...index });
+        } else {
+            transaction.update(ref, ...[...changes, ...Object.entries(index)].flat());
+        }
+    };
+
+    return {
+        crew,
+        sheetOn,
+        find,
+        get: (kind, date, id) => find(kind, date, id) ?? refuse('not-found'),
+        allShifts: () => [...sheets.values()].flatMap(({ sheet }) => entriesOf(sheet, 'shifts')),
+
+        async turnTo(dates) {
+            const months = distinct(dates.map(monthOf)).filter((month) => !sheets.has(month));
+            const found = await readDocs(
+                transaction,
+                months.map((month) => sheetRef(db, crew.id, month)),
+            );
+            months.forEach((month, index) => keep(month, found[index]));
+        },
+
+        put(kind, { id, ...entry }) {
+            const { sheet, changes } = sheets.get(monthOf(entry.date));
+            sheet[kind][id] = entry;
+            changes.push([new FieldPath(kind, id), entry]);
+            if (kind !== 'requests') {
+                noteWorkOn(entry.date);
+            }
+        },
+
+        changeCrew: (changes) => Object.assign(crewChanges, changes),
+
+        save() {
+            [...sheets.values()].filter(({ changes }) => changes.length > 0).forEach(saveSheet);
+            if (Object.keys(crewChanges).length > 0) {
+                transaction.update(crewRef(db, crew.id), crewChanges);
+            }
+        },
+    };
+};
+
+// Opens the books of several workers in one read. Each of `wanted` is { crewId, dates }.
+export const openWorkBooks = async (transaction, db, wanted) => {
+    const monthsOf = (dates) => distinct(dates.map(monthOf));
+    const refs = wanted.flatMap(({ crewId, dates }) => [
+        crewRef(db, crewId),
+        ...monthsOf(dates).map((month) => sheetRef(db, crewId, month)),
+    ]);
+    const found = new Map((await readDocs(transaction, refs)).map((doc, index) => [refs[index].path, doc]));
+    return wanted.map(({ crewId, dates }) => {
+        const crew = found.get(crewRef(db, crewId).path) ?? refuse('not-found');
+        const sheets = monthsOf(dates).map((month) => [month, found.get(sheetRef(db, crewId, month).path)]);
+        return workBookOf(transaction, db, crew, Object.fromEntries(sheets));
+    });
+};

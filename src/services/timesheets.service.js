@@ -1,0 +1,61 @@
+// Timesheets, punches, and the calls that change them.
+import { markOf } from '@gongdao/functions/domain/attendance/timesheet.js';
+import { timesheetIdOf } from '@gongdao/functions/domain/crew.js';
+import { monthOf } from '@gongdao/functions/domain/dates.js';
+import { serverCall } from './calls.service.js';
+import { countOf, liveDoc, liveQuery } from './sources.service.js';
+
+// Null for a month with no work.
+export const timesheetOf = (crewId, month) => liveDoc(`timesheets/${timesheetIdOf(crewId, month)}`);
+
+export const punchesOn = ({ employerId, workerId }, date) =>
+    liveQuery('attendance', {
+        where: [
+            ['employerId', '==', employerId],
+            ['workerId', '==', workerId],
+            ['date', '==', date],
+        ],
+        limit: 40,
+    });
+
+// A query takes one array filter, so a search by name leaves the mark for the screen to apply.
+const tableShape = (employerId, { date, month = monthOf(date), siteId, flag }, nameFilter) => ({
+    where: [
+        ['employerId', '==', employerId],
+        ['month', '==', month],
+        nameFilter || ['marks', 'array-contains', markOf({ date, siteId, flag })],
+    ],
+    orderBy: [['workerName', 'asc']],
+});
+
+// `view` is { date or month, siteId, flag }, where `flag` is 'open' (not checked out) or 'odd'.
+export const timesheetsIn = (employerId, view, nameFilter) =>
+    liveQuery('timesheets', tableShape(employerId, view, nameFilter));
+
+export const workerCountIn = (employerId, view) => countOf('timesheets', tableShape(employerId, view));
+
+const reviewShape = (employerId, now) => ({
+    where: [
+        ['employerId', '==', employerId],
+        ['reviewAt', '<', now],
+    ],
+    orderBy: [['reviewAt', 'asc']],
+});
+
+// The timesheets with a shift that waits or has lapsed, or with an open request. The keys leave out the
+// time, so that its passing neither restarts the read nor loses the stored copy.
+export const timesheetsToReview = (employerId, now) =>
+    liveQuery('timesheets', reviewShape(employerId, now), { key: `timesheets to review ${employerId}` });
+
+export const reviewCount = (employerId, now) =>
+    countOf('timesheets', reviewShape(employerId, now), { key: `count to review ${employerId}` });
+
+export const reviewShifts = serverCall('attendance.review');
+export const correctShift = serverCall('attendance.correctShift');
+export const addShift = serverCall('attendance.addShift');
+export const addTallies = serverCall('attendance.addTallies');
+export const mendTally = serverCall('attendance.mendTally');
+export const askCorrection = serverCall('attendance.askCorrection');
+export const replyToRequest = serverCall('attendance.replyToRequest');
+export const assignSites = serverCall('attendance.assignSites');
+export const assignWorkers = serverCall('attendance.assignWorkers');
