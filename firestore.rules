@@ -150,6 +150,14 @@ service cloud.firestore {
 
         // ---- Contracts
 
+        match /contracts/{contractId} {
+            allow read: if isEmployerOrWorker();
+        }
+
+        match /employments/{employmentId} {
+            allow read: if isEmployerOrWorker();
+        }
+
         // ---- Sites
 
         // A site and its entry in the employer's list change together. An archived site has no entry.

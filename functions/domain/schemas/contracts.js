@@ -1,0 +1,98 @@
+// The inputs of contracts and employments.
+import { CONTRACT_KINDS, PAY_CYCLES } from '../contracts/kinds.js';
+import { endOfTerm } from '../contracts/prefill.js';
+import { PAY_TYPES } from '../crew.js';
+import { LIMITS } from '../limits.js';
+import { refuse } from '../refusal.js';
+import {
+    date,
+    documentId,
+    language,
+    line,
+    paragraph,
+    readWith,
+    reasonText,
+    time,
+    wageFen,
+    wholeNumber,
+    z,
+} from './fields.js';
+
+export const MOST_OFFERS_AT_ONCE = 100;
+export const LAST_PAYDAYS = { month: 28, week: 7 };
+
+const LONGEST_TERM_YEARS = 10;
+const EXTRA_TERMS_CHARS = 1000;
+
+const VALUES = {
+    kind: z.enum(Object.keys(CONTRACT_KINDS)),
+    language,
+    jobTitle: line(LIMITS.nameChars),
+    workplace: line(LIMITS.addressChars),
+    shiftStart: time,
+    shiftEnd: time,
+    payType: z.enum(PAY_TYPES),
+    wageFen,
+    monthStartDay: wholeNumber(1, 28),
+    payCycle: z.enum(PAY_CYCLES),
+    payday: z.nullish(wholeNumber(1, LAST_PAYDAYS.month)),
+    startDate: date,
+    endDate: date,
+    extraTerms: z.optional(paragraph(EXTRA_TERMS_CHARS, { min: 0 })),
+};
+
+const paySuitsKind = ({ kind, payType, payCycle }) => {
+    const { payTypes, payCycles } = CONTRACT_KINDS[kind];
+    if (!payTypes.includes(payType)) {
+        refuse('not-for-template', { field: 'payType' });
+    }
+    if (!payCycles.includes(payCycle)) {
+        refuse('not-for-template', { field: 'payCycle' });
+    }
+};
+
+const paydayIsInCycle = ({ payCycle, payday }) => {
+    if (payCycle !== 'day' && !(payday && payday <= LAST_PAYDAYS[payCycle])) {
+        refuse('required', { field: 'payday' });
+    }
+};
+
+const termIsSound = ({ startDate, endDate }) => {
+    if (endDate < startDate) {
+        refuse('term-backwards', { field: 'endDate' });
+    }
+    if (endDate > endOfTerm(startDate, 12 * LONGEST_TERM_YEARS)) {
+        refuse('term-too-long', { field: 'endDate', years: LONGEST_TERM_YEARS });
+    }
+};
+
+const contractTo = (recipients) =>
+    readWith(z.object({ ...recipients, ...VALUES }), (input) => {
+        [paySuitsKind, paydayIsInCycle, termIsSound].forEach((check) => check(input));
+        const payday = input.payCycle === 'day' ? null : input.payday;
+        return { ...input, payday, extraTerms: input.extraTerms ?? '' };
+    });
+
+export const offerInput = contractTo({
+    jobId: documentId,
+    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(MOST_OFFERS_AT_ONCE)),
+});
+
+export const newTermsInput = contractTo({ crewId: documentId });
+
+export const contractInput = z.object({ contractId: documentId });
+
+export const signInput = z.object({
+    contractId: documentId,
+    docHash: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+    // A PNG, as a data address.
+    signature: z.string(),
+});
+
+export const declineInput = z.object({ contractId: documentId, reason: reasonText });
+
+export const endEmploymentInput = z.object({
+    crewId: documentId,
+    lastDate: date,
+    reason: z.optional(paragraph(LIMITS.reasonChars, { min: 0 })),
+});

@@ -1,0 +1,47 @@
+// Keeps Employment documents in step with a crew record's terms. An employment has its contract's id.
+import { isActive, lastDateOfTerms } from '../../domain/contracts/terms.js';
+import { chinaDate } from '../../domain/dates.js';
+
+export const termsOf = ({ id: employmentId, jobId, values }) => {
+    const { jobTitle, payType, wageFen, startDate, endDate, monthStartDay, payCycle, payday } = values;
+    return {
+        employmentId,
+        jobId,
+        jobTitle,
+        payType,
+        wageFen,
+        startDate,
+        endDate,
+        monthStartDay,
+        payCycle,
+        payday,
+    };
+};
+
+export const crewFieldsFor = (terms) => ({ terms, lastDate: lastDateOfTerms(terms) });
+
+export const startEmployment = (transaction, contract, { db }) => {
+    const { employerId, workerId, crewId } = contract;
+    const { employmentId, ...terms } = termsOf(contract);
+    transaction.create(db.doc(`employments/${employmentId}`), {
+        ...terms,
+        employerId,
+        workerId,
+        crewId,
+        contractId: contract.id,
+        active: true,
+        ending: null,
+    });
+};
+
+// `ending` says why: { by: 'employer' | 'seeker' | 'new-terms' }, and a reason or the new contract's id.
+export const endEarly = (transaction, terms, { endDate, ...ending }, { db, clock }) => {
+    if (endDate < terms.endDate) {
+        const at = clock.now();
+        transaction.update(db.doc(`employments/${terms.employmentId}`), {
+            endDate,
+            active: isActive({ ...terms, endDate }, chinaDate(at)),
+            ending: { ...ending, at },
+        });
+    }
+};

@@ -1,0 +1,103 @@
+// Signing. One transaction stores the signature, creates the Employment, counts the hire and closes a full job.
+import { randomUUID } from 'node:crypto';
+import { termsAfterSigning } from '../../domain/contracts/terms.js';
+import { newCrewRecord } from '../../domain/crew.js';
+import { addDays, chinaDate } from '../../domain/dates.js';
+import { isFull } from '../../domain/jobs/places.js';
+import { Refusal, refuse } from '../../domain/refusal.js';
+import { signInput } from '../../domain/schemas/contracts.js';
+import { addAlert } from '../alerts/addAlert.js';
+import { readDoc, readOwnDoc } from '../core/documents.js';
+import { settleContract } from './closeOffer.js';
+import { hashOfText } from './contractText.js';
+import { alertAbout } from './drafting.js';
+import { crewFieldsFor, endEarly, startEmployment, termsOf } from './employments.js';
+import { readSignature } from './signature.js';
+
+const countHire = (transaction, { applicationId }, job, { db, clock }) => {
+    if (!job || job.takenDown) {
+        refuse('job-removed');
+    }
+    const hiredCount = job.hiredCount + 1;
+    transaction.update(db.doc(`jobs/${job.id}`), {
+        hiredCount,
+        offeredCount: job.offeredCount - 1,
+        ...(isFull({ ...job, hiredCount }) && { status: 'closed' }),
+    });
+    transaction.update(db.doc(`applications/${applicationId}`), { status: 'hired', updatedAt: clock.now() });
+};
+
+const joinCrew = (transaction, contract, crew, server) => {
+    const { replaces, values } = contract;
+    const ref = server.db.doc(`crew/${contract.crewId}`);
+    const record = crew ?? newCrewRecord(contract);
+    const today = chinaDate(server.clock.now());
+    const fields = crewFieldsFor(termsAfterSigning(record, termsOf(contract), { replaces, today }));
+    if (crew) {
+        transaction.update(ref, fields);
+    } else {
+        transaction.create(ref, { ...record, ...fields });
+    }
+    startEmployment(transaction, contract, server);
+    const replaced = record.terms.find(({ employmentId }) => employmentId === replaces);
+    if (replaced) {
+        const ending = { endDate: addDays(values.startDate, -1), by: 'new-terms', contractId: contract.id };
+        endEarly(transaction, replaced, ending, server);
+    }
+};
+
+// Resolves to the file key of the signature that stands, which is an earlier one on a repeat.
+const signOnce = async (transaction, { contractId, docHash, workerId, workerSignatureUrl }, server) => {
+    const { db, clock } = server;
+    const contract = await readOwnDoc(transaction, db.doc(`contracts/${contractId}`), workerId, 'workerId');
+    if (docHash !== hashOfText(contract.text)) {
+        refuse('text-differs');
+    }
+    if (contract.status === 'signed') {
+        return contract.workerSignatureUrl;
+    }
+    const signedAt = clock.now();
+    if (contract.status !== 'sent' || contract.lapsesAt <= signedAt) {
+        refuse('offer-closed');
+    }
+    const job = contract.applicationId && (await readDoc(transaction, db.doc(`jobs/${contract.jobId}`)));
+    const crew = await readDoc(transaction, db.doc(`crew/${contract.crewId}`));
+    if (contract.applicationId) {
+        countHire(transaction, contract, job, server);
+    }
+    joinCrew(transaction, contract, crew, server);
+    settleContract(
+        transaction,
+        contract,
+        { status: 'signed', signedAt, workerSignatureUrl, docHash },
+        server,
+    );
+    addAlert(transaction, alertAbout(contract, 'contract-signed', contract.employerId), server);
+    return workerSignatureUrl;
+};
+
+export const sign = {
+    who: 'seeker',
+    verified: true,
+    input: signInput,
+    async run({ input: { contractId, docHash, signature }, caller }, server) {
+        const { db, files } = server;
+        // The file comes first, under a name of its own, so that no signed contract lacks one or has it replaced.
+        const workerSignatureUrl = `signatures/${caller.uid}/${randomUUID()}.png`;
+        await files.write(workerSignatureUrl, readSignature(signature));
+        const signing = { contractId, docHash, workerId: caller.uid, workerSignatureUrl };
+        try {
+            const standing = await db.runTransaction((transaction) => signOnce(transaction, signing, server));
+            if (standing !== workerSignatureUrl) {
+                await files.remove(workerSignatureUrl);
+            }
+        } catch (error) {
+            // After any other error the transaction may have been committed.
+            if (error instanceof Refusal) {
+                await files.remove(workerSignatureUrl);
+            }
+            throw error;
+        }
+        return { contractId, employmentId: contractId };
+    },
+};
