@@ -1,6 +1,6 @@
 // The employer enters a shift that has no punches.
 import { added } from '../../domain/attendance/decisions.js';
-import { isDatePaid } from '../../domain/attendance/paid.js';
+import { isDatePaid } from '../../domain/pay/unpaid.js';
 import { checkRoomFor } from '../../domain/attendance/room.js';
 import { termsOn } from '../../domain/crew.js';
 import { chinaDate } from '../../domain/dates.js';
