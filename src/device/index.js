@@ -3,6 +3,7 @@ import { connectivity } from './connectivity.js';
 import DatePicker from './DatePicker.js';
 import { files } from './files.js';
 import { permissions } from './permissions.js';
+import { photos } from './photos.js';
 import { storage } from './storage.js';
 import { system } from './system.js';
 
@@ -12,5 +13,6 @@ export const nativeDevice = {
     DatePicker,
     files,
     permissions,
+    photos,
     storage,
 };

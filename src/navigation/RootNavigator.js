@@ -1,7 +1,9 @@
 // Picks one stack by sign-in and role.
 import { NavigationContainer } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import SuspensionDialog from '../components/account/SuspensionDialog.js';
 import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
+import { useLanguageOnProfile } from '../hooks/useLanguageOnProfile.js';
 import { useSessionHealth } from '../hooks/useSessionHealth.js';
 import OpeningScreen from '../screens/auth/OpeningScreen.js';
 import { navigationTheme } from '../theme/libraryThemes.js';
@@ -21,6 +23,7 @@ const RootNavigator = () => {
     const known = useSelector((state) => state.session.known);
     const { account, profileRead } = useAccountRead();
     useSessionHealth(profileRead);
+    useLanguageOnProfile(profileRead);
 
     const { uid, role, profile, employer } = account;
     if (!known || (uid && profile === undefined) || (role === 'employer' && !employer)) {
@@ -35,6 +38,7 @@ const RootNavigator = () => {
             >
                 {navigatorFor(account)}
             </NavigationContainer>
+            {profile?.suspended ? <SuspensionDialog /> : null}
         </AccountContext>
     );
 };

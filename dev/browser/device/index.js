@@ -3,6 +3,7 @@ import { handset } from '../handset.js';
 import DatePicker from './DatePicker.js';
 import { files } from './files.js';
 import { permissions } from './permissions.js';
+import { photos } from './photos.js';
 import { storage } from './storage.js';
 
 const now = () => handset.get().clock.stoppedAt ?? Date.now() + handset.get().clock.offsetMs;
@@ -16,5 +17,6 @@ export const browserDevice = {
     DatePicker,
     files,
     permissions,
+    photos,
     storage,
 };

@@ -8,3 +8,9 @@ export const kindOfSlot = (slot) => (PHOTO_SLOTS.person.includes(slot) ? 'person
 
 // `subject` is a profile or an employer.
 export const maySubmit = (subject) => ['none', 'rejected'].includes(subject.verifyStatus);
+
+// One status for the whole account: whichever part most needs its owner.
+export const overallStatus = ({ profile, employer }) =>
+    ['rejected', 'none', 'pending', 'verified'].find((status) =>
+        [profile, employer].some((subject) => subject?.verifyStatus === status),
+    );

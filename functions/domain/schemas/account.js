@@ -5,6 +5,7 @@ import { readIdNumber } from '../identity/idNumber.js';
 import { withMiddleDots } from '../identity/names.js';
 import { PHOTO_SLOTS } from '../identity/verification.js';
 import { LIMITS } from '../limits.js';
+import { refuse } from '../refusal.js';
 import { language, line, readWith, z } from './fields.js';
 
 const typedNumber = line(LIMITS.nameChars);
@@ -31,6 +32,18 @@ export const companyDetails = z.object({
     address: line(LIMITS.addressChars),
     creditCode: readWith(typedNumber, readCreditCode),
 });
+
+// On the forms each photo is a field too, which holds how its upload stands.
+const uploaded = readWith(z.string(), (state) => {
+    if (state === 'sending') {
+        refuse('photo-sending');
+    }
+    return state === 'sent' ? state : refuse('photo-missing');
+});
+
+export const personForm = z.extend(personDetails, { front: uploaded, back: uploaded });
+
+export const companyForm = z.extend(companyDetails, { licence: uploaded });
 
 export const displayNameChange = z.object({ displayName: personName });
 

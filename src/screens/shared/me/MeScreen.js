@@ -1,0 +1,104 @@
+// The account, for both roles: who this is, their settings and their data.
+import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import { overallStatus } from '@gongdao/functions/domain/identity/verification.js';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import SuspensionCallout from '../../../components/account/SuspensionCallout.js';
+import VerifyStatus from '../../../components/account/VerifyStatus.js';
+import MenuItem from '../../../components/home/MenuItem.js';
+import { Item, Page, Section } from '../../../components/ui/index.js';
+import { useDevice } from '../../../context/OutsideContext.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { exportMyData } from '../../../services/account.service.js';
+import { spacedPhone } from '../../../utils/spacedPhone.js';
+import MeDialogs from './MeDialogs.js';
+import MeHeading from './MeHeading.js';
+
+const MeScreen = () => {
+    const { t, language } = useWords();
+    const { clock } = useDevice();
+    const { profile, employer, role } = useAccount();
+    const [dialog, setDialog] = useState(null);
+    const exporting = useAction(exportMyData);
+    const { suspended } = profile;
+    return (
+        <Page>
+            <MeHeading />
+            <SuspensionCallout />
+            <Section title={t('account.me.account')}>
+                <MenuItem
+                    to="Verification"
+                    icon="shield"
+                    title={t('account.verify.title')}
+                    status={<VerifyStatus status={overallStatus({ profile, employer })} />}
+                    disabled={suspended}
+                />
+                <Item
+                    icon="user"
+                    title={t('account.me.displayName')}
+                    value={profile.displayName}
+                    disabled={suspended}
+                    onPress={() => setDialog('name')}
+                />
+                <MenuItem
+                    to="ChangeNumber"
+                    icon="smartphone"
+                    title={t('account.phone')}
+                    value={spacedPhone(profile.phone)}
+                    disabled={suspended}
+                />
+            </Section>
+            <Section title={t('account.me.settings')}>
+                {role === 'seeker' ? (
+                    <MenuItem to="JobPreferences" icon="sliders" title={t('account.me.jobPreferences')} />
+                ) : null}
+                <Item
+                    icon="globe"
+                    title={t('account.me.language')}
+                    value={t(`account.languages.${language}`)}
+                    onPress={() => setDialog('language')}
+                />
+            </Section>
+            <Section title={t('account.me.data')}>
+                <MenuItem to="Privacy" icon="lock" title={t('account.privacy.title')} />
+                {profile.locationConsentAt ? (
+                    <Item
+                        icon="map-pin"
+                        title={t('account.location.label')}
+                        onPress={() => setDialog('location')}
+                    />
+                ) : null}
+                <Item
+                    icon="download"
+                    title={t('account.me.export')}
+                    trailing={
+                        exporting.busy ? (
+                            <ActivityIndicator size={18} aria-label={t('common.loading')} />
+                        ) : null
+                    }
+                    disabled={exporting.disabled}
+                    onPress={() => exporting.run({ fileName: `gongdao-${chinaDate(clock.now())}.zip` })}
+                />
+                <MenuItem
+                    to="DeleteAccount"
+                    icon="user-x"
+                    title={t('account.deletion.title')}
+                    disabled={suspended}
+                />
+            </Section>
+            <Section>
+                <Item
+                    icon="log-out"
+                    tone="bad"
+                    title={t('account.signOut.label')}
+                    onPress={() => setDialog('signOut')}
+                />
+            </Section>
+            <MeDialogs open={dialog} onClose={() => setDialog(null)} />
+        </Page>
+    );
+};
+
+export default MeScreen;

@@ -1,0 +1,33 @@
+// A person's legal name, ID number and both sides of the card.
+import { personForm } from '@gongdao/functions/domain/schemas/account.js';
+import { FormText } from '../../../components/form/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { submitPerson } from '../../../services/verification.service.js';
+import SubmissionForm from './SubmissionForm.js';
+
+const PersonForm = () => {
+    const { t } = useWords();
+    const { rejectReason } = useAccount().profile;
+    return (
+        <SubmissionForm kind="person" schema={personForm} service={submitPerson} rejectReason={rejectReason}>
+            <FormText
+                name="legalName"
+                label={t('account.verify.legalName')}
+                hint={t('account.verify.legalNameHint')}
+                autoComplete="name"
+            />
+            {/* The whole keyboard, since a number pad has no X. */}
+            <FormText
+                name="idNumber"
+                label={t('account.verify.idNumber')}
+                hint={t('account.verify.idNumberHint')}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+            />
+        </SubmissionForm>
+    );
+};
+
+export default PersonForm;

@@ -1,0 +1,34 @@
+// What the person's and the company's forms share: why the last try was rejected, the details, the photos.
+import { PHOTO_SLOTS } from '@gongdao/functions/domain/identity/verification.js';
+import FormPhoto from '../../../components/account/FormPhoto.js';
+import { FormPage } from '../../../components/form/index.js';
+import { AppText, Callout, Section } from '../../../components/ui/index.js';
+import { useWords } from '../../../hooks/useWords.js';
+
+const SubmissionForm = ({ kind, rejectReason, initialValues, children, ...form }) => {
+    const { t } = useWords();
+    const slots = PHOTO_SLOTS[kind];
+    return (
+        <FormPage
+            {...form}
+            label={t('account.verify.submit')}
+            options={{ success: t('account.verify.submitted') }}
+            initialValues={{ ...initialValues, ...Object.fromEntries(slots.map((slot) => [slot, 'none'])) }}
+        >
+            {rejectReason ? (
+                <Callout tone="bad" title={t('account.verify.rejected')} message={rejectReason} />
+            ) : null}
+            <Section padded title={t(`account.verify.${kind}`)}>
+                {children}
+            </Section>
+            <Section padded title={t('account.photo.title')}>
+                <AppText kind="detail">{t('account.photo.framing')}</AppText>
+                {slots.map((slot) => (
+                    <FormPhoto key={slot} name={slot} />
+                ))}
+            </Section>
+        </FormPage>
+    );
+};
+
+export default SubmissionForm;
