@@ -1,9 +1,11 @@
 // The phone's abilities, a thin adapter for each. Only entry points import this folder.
 import { connectivity } from './connectivity.js';
 import DatePicker from './DatePicker.js';
+import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
+import SignaturePad from './SignaturePad.js';
 import { storage } from './storage.js';
 import { system } from './system.js';
 
@@ -11,8 +13,10 @@ export const nativeDevice = {
     ...system,
     connectivity,
     DatePicker,
+    DocumentFrame,
     files,
     permissions,
     photos,
+    SignaturePad,
     storage,
 };

@@ -1,9 +1,11 @@
 // A browser's versions of the abilities in src/device.
 import { handset } from '../handset.js';
 import DatePicker from './DatePicker.js';
+import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
+import SignaturePad from './SignaturePad.js';
 import { storage } from './storage.js';
 
 const now = () => handset.get().clock.stoppedAt ?? Date.now() + handset.get().clock.offsetMs;
@@ -15,8 +17,10 @@ export const browserDevice = {
     reportError: (error) => console.error(error),
     connectivity: { watch: (onChange) => handset.follow('signal', onChange) },
     DatePicker,
+    DocumentFrame,
     files,
     permissions,
     photos,
+    SignaturePad,
     storage,
 };

@@ -15,3 +15,5 @@ const USUAL_KINDS = {
 };
 
 export const usualKindFor = ({ payType, flexible }) => USUAL_KINDS[flexible ? 'flexible' : 'steady'][payType];
+
+export const hasPayMonth = ({ payType, payCycle }) => payType === 'monthly' || payCycle === 'month';

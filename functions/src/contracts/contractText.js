@@ -1,9 +1,10 @@
 // Fills a template in. The result is plain text, and what people typed is never read as a template.
 import { createHash } from 'node:crypto';
 import Mustache from 'mustache';
-import Nzh from 'nzh';
+import { yuanInCapitals } from '../../domain/contracts/capitals.js';
+import { hasPayMonth } from '../../domain/contracts/kinds.js';
 import { addDays } from '../../domain/dates.js';
-import { formatYuan, plainYuan } from '../../domain/money.js';
+import { formatYuan } from '../../domain/money.js';
 import { varsOf, WORDINGS } from './templates/index.js';
 
 const A_SUNDAY = '2023-01-01';
@@ -23,12 +24,12 @@ const variablesOf = ({ values, company, workerName, replaced }) => {
         replacedStartDate: replaced ? written(replaced.startDate) : '',
         overnight: values.shiftEnd <= values.shiftStart,
         wage: formatYuan(wageFen),
-        wageInCapitals: Nzh.cn.toMoney(plainYuan(wageFen)),
+        wageInCapitals: yuanInCapitals(wageFen),
         hourly: payType === 'hourly',
         daily: payType === 'daily',
         monthly: payType === 'monthly',
         piece: payType === 'piece',
-        hasPayMonth: payType === 'monthly' || payCycle === 'month',
+        hasPayMonth: hasPayMonth(values),
         paidEachMonth: payCycle === 'month',
         paidEachWeek: payCycle === 'week',
         paidEachDay: payCycle === 'day',

@@ -1,1 +1,7 @@
-export default {};
+// PDFs and spreadsheets.
+import { attendanceSheet } from './attendanceSheet.js';
+import { contractPdf } from './contractPdf.js';
+import { payslipPdf } from './payslipPdf.js';
+import { wageLedger } from './wageLedger.js';
+
+export default { downloads: { contractPdf, payslipPdf, wageLedger, attendanceSheet } };

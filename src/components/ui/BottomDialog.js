@@ -48,7 +48,11 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
                         </AppText>
                         <IconButton icon="x" label={t('common.close')} disabled={locked} onPress={dismiss} />
                     </View>
-                    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                    <ScrollView
+                        overScrollMode="never"
+                        contentContainerStyle={styles.content}
+                        keyboardShouldPersistTaps="handled"
+                    >
                         {children}
                     </ScrollView>
                     {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -18,7 +18,12 @@ const Page = ({ header, footer, fixed, white, children }) => {
             {fixed ? (
                 <View style={styles.fill}>{children}</View>
             ) : (
-                <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                <ScrollView
+                    // Android’s stretch at either end crashes with a web view in the content.
+                    overScrollMode="never"
+                    contentContainerStyle={styles.content}
+                    keyboardShouldPersistTaps="handled"
+                >
                     {children}
                 </ScrollView>
             )}

@@ -1,0 +1,67 @@
+// A payslip as a PDF, for either party: from gross to net, the payment, and each piece of work.
+import { chinaDate, chinaTime } from '../../domain/dates.js';
+import { formatYuan } from '../../domain/money.js';
+import { earningsIn } from '../../domain/pay/trace.js';
+import { payslipPdfInput } from '../../domain/schemas/paper.js';
+import { readOwnDoc } from '../core/documents.js';
+import { earningInWords, quantityInWords } from './payInWords.js';
+import { pdfOf } from './pdf.js';
+import { accountInWords, itemInWords, momentOf, payoutInWords, periodOf, WORDS } from './words/index.js';
+
+const line = (label, fen, strong) => ({ label, value: formatYuan(fen), strong });
+
+const whenOf = ({ date, lastDate, inAt, outAt }) => {
+    if (inAt) {
+        return `${date} ${chinaTime(inAt)} – ${chinaTime(outAt)}`;
+    }
+    return lastDate ? `${date} – ${lastDate}` : date;
+};
+
+export const payslipBlocks = (payslip, words) => {
+    const { additions, deductions, repayments } = payslip;
+    const earnings = earningsIn(payslip);
+    const fact = (label, value) => value && { text: words.fact(label, value) };
+    return [
+        fact(words.employer, payslip.companyName),
+        fact(words.worker, payslip.workerName),
+        fact(words.period, periodOf(payslip)),
+        { heading: words.gross },
+        ...earnings.map((earning) => line(earningInWords(earning, words), earning.amountFen)),
+        ...additions.map((item) => line(itemInWords(item, words), item.amountFen)),
+        line(words.total, payslip.grossFen),
+        deductions.length + repayments.length > 0 && { heading: words.deductions },
+        ...deductions.map((item) => line(itemInWords(item, words), -item.amountFen)),
+        ...repayments.map(({ approvedAt, amountFen }) =>
+            line(words.advanceOf(chinaDate(approvedAt)), -amountFen),
+        ),
+        line(words.net, payslip.netFen, true),
+        { heading: words.payment },
+        fact(words.status, payoutInWords(payslip, words)),
+        fact(words.paidAt, momentOf(payslip.paidAt)),
+        fact(words.account, accountInWords(payslip, words)),
+        fact(words.reference, payslip.payoutRef),
+        earnings.length > 0 && { heading: words.workDone },
+        ...earnings.flatMap(({ payType, work }) =>
+            work.map((item) =>
+                line(`${whenOf(item)} · ${quantityInWords(payType, item.quantity, words)}`, item.amountFen),
+            ),
+        ),
+    ];
+};
+
+export const payslipPdf = {
+    who: 'member',
+    whileSuspended: true,
+    input: payslipPdfInput,
+    async run({ input: { payslipId, language }, caller }, { db }) {
+        const payslip = await readOwnDoc(
+            db,
+            db.doc(`payslips/${payslipId}`),
+            caller.uid,
+            'employerId',
+            'workerId',
+        );
+        const words = WORDS[language];
+        return pdfOf({ title: words.payslip, language, blocks: payslipBlocks(payslip, words) });
+    },
+};

@@ -1,0 +1,36 @@
+// What a worker most needs to know of a contract, in large type.
+import { View } from 'react-native';
+import { useWords } from '../../hooks/useWords.js';
+import { AppText, BigFigure, Hairline, Section } from '../ui/index.js';
+import { paydayInWords } from './paydayInWords.js';
+
+const KeyTerms = ({ values, party }) => {
+    const { t, format } = useWords();
+    const facts = {
+        term: t('contracts.termSpan', { startDate: values.startDate, endDate: values.endDate }),
+        payday: paydayInWords(values, t),
+        hours: `${values.shiftStart} – ${values.shiftEnd}`,
+        workplace: values.workplace,
+        extraTerms: values.extraTerms,
+    };
+    return (
+        <Section padded>
+            <BigFigure label={values.jobTitle} value={format.pay(values)}>
+                <AppText tone="secondary" centred>
+                    {party}
+                </AppText>
+            </BigFigure>
+            <Hairline />
+            {Object.entries(facts)
+                .filter(([, fact]) => fact)
+                .map(([name, fact]) => (
+                    <View key={name}>
+                        <AppText kind="caption">{t(`contracts.fields.${name}`)}</AppText>
+                        <AppText kind="title">{fact}</AppText>
+                    </View>
+                ))}
+        </Section>
+    );
+};
+
+export default KeyTerms;
