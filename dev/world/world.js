@@ -58,15 +58,16 @@ const prepare = async ({ projectId, functionsPort, keepIn, settings }) => {
 };
 
 // An empty world, in this process, on Auth and Firestore emulators that are running already.
-export const startWorld = async ({ settings } = {}) => {
+// With `triggers: false`, triggers run only when the caller runs them.
+export const startWorld = async ({ settings, triggers = true } = {}) => {
     const app = express();
     const http = await listen(app);
     const projectId = `${PROJECT_ID}-${randomBytes(4).toString('hex')}`;
     const { config, assemble } = await prepare({ projectId, functionsPort: http.port, settings });
     const server = createDevServer(config);
-    const triggers = await hostTriggers(server);
+    const hosted = triggers ? await hostTriggers(server) : { stop: async () => {} };
     app.use(functionsRouter(server));
-    const world = assemble(server, () => triggers.stop().finally(http.stop));
+    const world = assemble(server, () => hosted.stop().finally(http.stop));
     await loadRules(projectId);
     world.onStop(() => dropData(projectId));
     return world;
