@@ -220,6 +220,74 @@ service cloud.firestore {
 
         // ---- Training
 
+        function takesCourse(courseId) {
+            return signedIn() && isUser(request.auth.uid)
+                && exists(/databases/$(database)/documents/courseAssignments/$(courseId + '_' + request.auth.uid));
+        }
+
+        match /courses/{courseId} {
+            function isCourse(course) {
+                return isText(course.title, 1, 40) && isText(course.description, 0, 200) && course.archived is bool;
+            }
+
+            // A lesson's id refers to a file, so the employer may reorder and remove ids, but never add one.
+            function keepsToItsLessons(ids) {
+                return ids is list && ids.hasOnly(resource.data.lessonIds) && ids.toSet().size() == ids.size();
+            }
+
+            allow read: if isUser(resource.data.employerId);
+            allow get: if takesCourse(courseId);
+            allow create: if writesAsVerifiedEmployer(request.resource.data.employerId)
+                && courseId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
+                && request.resource.data.keys().hasOnly(['employerId', 'title', 'description', 'archived', 'lessonIds', 'createdAt'])
+                && isCourse(request.resource.data)
+                && request.resource.data.lessonIds == []
+                && request.resource.data.createdAt == request.time;
+            allow update: if writesAsVerifiedEmployer(resource.data.employerId)
+                && changesOnly(['title', 'description', 'archived', 'lessonIds'])
+                && isCourse(request.resource.data)
+                && keepsToItsLessons(request.resource.data.lessonIds);
+            // So that a repeated save can learn whether the first one arrived.
+            allow get: if signedIn() && resource == null;
+        }
+
+        match /lessons/{lessonId} {
+            allow read: if isUser(resource.data.employerId) || takesCourse(resource.data.courseId);
+            allow update: if writesAsVerifiedEmployer(resource.data.employerId)
+                && changesOnly(['title']) && isText(request.resource.data.title, 1, 40);
+        }
+
+        match /lessonUploads/{lessonId} {
+            allow read: if isUser(resource.data.employerId);
+        }
+
+        match /courseAudiences/{audienceId} {
+            allow read: if isUser(resource.data.employerId);
+        }
+
+        match /courseAssignments/{assignmentId} {
+            allow read: if isEmployerOrWorker();
+        }
+
+        match /progress/{progressId} {
+            // Complete once 90% has been played, and from then on.
+            function isProgressIn(lesson, progress) {
+                return progress.keys().hasOnly(['workerId', 'lessonId', 'courseId', 'employerId', 'spans', 'playedMs', 'positionS', 'playedAt', 'completed'])
+                    && progress.courseId == lesson.courseId && progress.employerId == lesson.employerId
+                    && progress.spans is list && progress.spans.size() <= 100
+                    && progress.playedMs is int && progress.playedAt is int
+                    && isWhole(progress.positionS, 0, lesson.durationS)
+                    && progress.completed == ((resource != null && resource.data.completed) || progress.playedMs >= 900 * lesson.durationS);
+            }
+
+            allow read: if isEmployerOrWorker();
+            allow get: if signedIn() && resource == null && progressId.matches(request.auth.uid + '_[^_]+');
+            allow create, update: if writesAs(request.resource.data.workerId)
+                && progressId == request.auth.uid + '_' + request.resource.data.lessonId
+                && takesCourse(request.resource.data.courseId)
+                && isProgressIn(get(/databases/$(database)/documents/lessons/$(request.resource.data.lessonId)).data, request.resource.data);
+        }
+
         // ---- Disputes
     }
 }

@@ -13,6 +13,8 @@ export const LIMITS = {
     photoBytes: 5 * 1024 * 1024,
     signatureBytes: 500 * 1024,
     lessonBytes: 200 * 1024 * 1024,
+    lessonsPerCourse: 30,
+    workersPerAssignment: 1000,
     workersPerRun: 10_000,
     periodDays: 62,
     itemsPerPayslip: 20,

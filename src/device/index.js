@@ -8,6 +8,8 @@ import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
 import { storage } from './storage.js';
 import { system } from './system.js';
+import VideoPlayer from './VideoPlayer.js';
+import { videos } from './videos.js';
 
 export const nativeDevice = {
     ...system,
@@ -19,4 +21,6 @@ export const nativeDevice = {
     photos,
     SignaturePad,
     storage,
+    VideoPlayer,
+    videos,
 };

@@ -33,6 +33,12 @@ export const FORMATS = {
         const form = hours === 0 ? 'minutes' : minutes === 0 ? 'hours' : 'hoursAndMinutes';
         return t(`common.units.${form}`, { hours, minutes });
     },
+    playTime: (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
+    // Rounded up, so that a file just over a limit never reads as the limit itself.
+    fileSize: (bytes) =>
+        bytes < 1000 * 1024
+            ? `${Math.ceil(bytes / 1024)} KB`
+            : `${Math.ceil((10 * bytes) / 1024 ** 2) / 10} MB`,
     distance: (metres, t) =>
         metres < 10_000
             ? t('common.units.metres', { metres: Math.round(metres) })

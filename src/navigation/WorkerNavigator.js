@@ -1,13 +1,17 @@
 // The worker's side: the tabs, with every other screen stacked over them.
+import { useProgressSender } from '../hooks/useProgressSender.js';
 import RouteStack from './RouteStack.js';
 import { routesFor } from './routes/index.js';
 import WorkerTabsNavigator from './WorkerTabsNavigator.js';
 
-const WorkerNavigator = () => (
-    <RouteStack
-        first="Tabs"
-        routes={{ Tabs: { screen: () => WorkerTabsNavigator }, ...routesFor('worker', 'shared') }}
-    />
-);
+const WorkerNavigator = () => {
+    useProgressSender();
+    return (
+        <RouteStack
+            first="Tabs"
+            routes={{ Tabs: { screen: () => WorkerTabsNavigator }, ...routesFor('worker', 'shared') }}
+        />
+    );
+};
 
 export default WorkerNavigator;

@@ -4,6 +4,9 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { followSignal } from '../services/backend.service.js';
 import { watchUser } from '../services/session.service.js';
 import connectivity, { connectivityChanged } from './connectivity.js';
+import lessonDownloads from './lessonDownloads.js';
+import lessonProgress from './lessonProgress.js';
+import lessonTransfers from './lessonTransfers.js';
 import preferences from './preferences.js';
 import { reads } from './reads.js';
 import session, { userChanged } from './session.js';
@@ -48,6 +51,9 @@ const createStore = ({ device, backend }) => {
             storedCopies: stored('storedCopies', storedCopies, { throttle: 100 }),
             connectivity,
             reads: reads.reducer,
+            lessonDownloads: stored('lessonDownloads', lessonDownloads),
+            lessonProgress: stored('lessonProgress', lessonProgress, { blacklist: ['attempts'] }),
+            lessonTransfers,
         },
         // Sources carry functions, and long lists make the immutability check slow.
         middleware: (usual) =>

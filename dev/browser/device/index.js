@@ -7,6 +7,8 @@ import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
 import { storage } from './storage.js';
+import VideoPlayer from './VideoPlayer.js';
+import { videos } from './videos.js';
 
 const now = () => handset.get().clock.stoppedAt ?? Date.now() + handset.get().clock.offsetMs;
 
@@ -23,4 +25,6 @@ export const browserDevice = {
     photos,
     SignaturePad,
     storage,
+    VideoPlayer,
+    videos,
 };

@@ -3,13 +3,15 @@ import { crewIdOf } from '../../domain/crew.js';
 import { refuse } from '../../domain/refusal.js';
 import { assignSitesSchema } from '../../domain/schemas/attendance.js';
 import { readDocs, readOwnDoc } from '../core/documents.js';
+import { enrolLatecomers } from '../training/enrolLatecomers.js';
 import { crewRef } from './workBook.js';
 
 export default {
     who: 'employer',
     verified: true,
     input: assignSitesSchema,
-    async run({ input, caller: { uid } }, { db }) {
+    async run({ input, caller: { uid } }, server) {
+        const { db } = server;
         const siteIds = [...new Set(input.siteIds)];
         const ref = crewRef(db, crewIdOf(uid, input.workerId));
         await readOwnDoc(db, ref, uid, 'employerId');
@@ -21,6 +23,7 @@ export default {
             refuse('not-found');
         }
         await ref.update({ siteIds });
+        await enrolLatecomers(uid, [ref], server);
         return { siteIds };
     },
 };

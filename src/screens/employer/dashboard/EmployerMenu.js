@@ -16,6 +16,7 @@ const EmployerMenu = () => {
                 <MenuItem to="Attendance" icon="clock" title={t('home.menu.attendance')} />
                 <MenuItem to="Crew" icon="users" title={t('home.menu.crew')} />
                 <MenuItem to="Sites" icon="map-pin" title={t('home.menu.sites')} />
+                <MenuItem to="TrainingAdmin" icon="play-circle" title={t('training.title')} />
             </Section>
             <Section title={t('home.groups.pay')}>
                 <MenuItem to="PayrollRuns" icon="send" title={t('home.menu.payroll')} />
