@@ -216,7 +216,32 @@ service cloud.firestore {
 
         // ---- Payroll
 
+        match /payrollRuns/{runId} {
+            // A draft that was discarded reads as missing, so that its open screen can say so.
+            allow read: if signedIn() && (resource == null || isUser(resource.data.employerId));
+        }
+
+        match /employers/{employerId}/drafts/{draftId}/lines/{workerId} {
+            allow read: if isUser(employerId);
+        }
+
+        match /payslips/{payslipId} {
+            allow read: if isEmployerOrWorker();
+        }
+
         // ---- The wallet and advances
+
+        match /employers/{employerId}/ledger/{entryId} {
+            allow read: if isUser(employerId);
+        }
+
+        match /topUps/{topUpId} {
+            allow read: if isUser(resource.data.employerId);
+        }
+
+        match /advances/{advanceId} {
+            allow read: if isEmployerOrWorker();
+        }
 
         // ---- Training
 

@@ -14,5 +14,8 @@ export const devSettings = ({ dir, standInsUrl, settings }) => ({
     HASH_KEY: DEV_SECRET,
     SMS_URL: `${standInsUrl}/sms`,
     SMS_SECRET: DEV_SECRET,
+    PAYOUT_URL: `${standInsUrl}/payouts`,
+    PAYOUT_SECRET: DEV_SECRET,
+    PAYOUTS_PER_SECOND: 100_000,
     ...settings,
 });

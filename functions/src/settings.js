@@ -13,12 +13,15 @@ const PLAIN = {
     CODES_PER_HOUR: limit(20_000),
     STORAGE_PATH: z.string().check(z.startsWith('/', 'must be an absolute path')),
     SMS_URL: httpsUrl,
+    PAYOUT_URL: httpsUrl,
+    PAYOUTS_PER_SECOND: z._default(z.coerce.number().check(z.gte(1, 'must be 1 or more')), 50),
     GATEWAY_TIMEOUT_MS: z._default(z.coerce.number().check(z.positive('must be above zero')), 15_000),
 };
 
 const SECRETS = {
     HASH_KEY: secret,
     SMS_SECRET: secret,
+    PAYOUT_SECRET: secret,
 };
 
 export const SECRET_NAMES = Object.keys(SECRETS);

@@ -34,7 +34,7 @@ const daily = ({ wageFen }, { shifts, isPaid }) => {
 
 const piece = ({ wageFen }, { tallies, isPaid }) =>
     tallies
-        .filter((tally) => !isPaid(tally))
+        .filter((tally) => tally.count > 0 && !isPaid(tally))
         .map(({ id, date, count }) => ({ date, quantity: count, amountFen: count * wageFen, ids: [id] }));
 
 // One entry for each unbroken stretch of days in a pay month.

@@ -34,7 +34,7 @@ export const waitingShiftsOf = (crew, timesheets) =>
 
 // A rejected shift does not keep its month open: a later approval opens the month again.
 export const mayStillEarn = (crew, timesheet) =>
-    valuesIn(timesheet, 'tallies').some(({ payslipId }) => !payslipId) ||
+    valuesIn(timesheet, 'tallies').some(({ count, payslipId }) => count > 0 && !payslipId) ||
     valuesIn(timesheet, 'shifts').some(
         (shift) =>
             !shift.payslipId &&

@@ -1,0 +1,71 @@
+// The payout gateway's client. Only a well-formed answer about the right key is certain. Anything
+// else, a time-out or an error status too, leaves a transfer pending.
+import { warn } from 'firebase-functions/logger';
+import PQueue from 'p-queue';
+import pRetry from 'p-retry';
+import * as z from 'zod/mini';
+import { PROVIDER_FAILURES } from '../../domain/pay/payoutAccount.js';
+import { refuse } from '../../domain/refusal.js';
+import { postSigned } from './signing.js';
+
+const TOO_MANY_REQUESTS = 429;
+
+const BACK_OFF = {
+    retries: 6,
+    minTimeout: 250,
+    randomize: true,
+    shouldRetry: ({ status }) => status === TOO_MANY_REQUESTS,
+};
+
+const about = (status, facts) => z.object({ key: z.string(), status: z.literal(status), ...facts });
+
+const transferReply = z.discriminatedUnion('status', [
+    about('paid', { reference: z.string().check(z.minLength(1), z.maxLength(100)) }),
+    about('failed', { failure: z.catch(z.enum(PROVIDER_FAILURES), 'declined') }),
+    about('pending'),
+    about('missing'),
+]);
+
+const checkoutReply = z.object({ url: z.url({ protocol: /^https?$/ }) });
+
+const totalsReply = z.object({ paidInFen: z.int(), paidOutFen: z.int() });
+
+export const createPayoutGateway = ({ perSecond, ...gateway }, clock) => {
+    const ask = async (action, payload, reply) => {
+        const response = await postSigned(gateway, action, payload, clock.now());
+        const { status } = response;
+        if (status !== 200) {
+            await response.body?.cancel();
+            throw Object.assign(new Error(`The payout gateway answered ${action} with ${status}.`), {
+                status,
+            });
+        }
+        return reply.parse(await response.json());
+    };
+
+    const pace = new PQueue({ intervalCap: perSecond, interval: 1000 });
+
+    const askAboutTransfer = async (action, payload) => {
+        try {
+            const paced = () => pace.add(() => ask(action, payload, transferReply));
+            const { key, ...answer } = await pRetry(paced, BACK_OFF);
+            return key === payload.key
+                ? answer
+                : { status: 'pending', doubt: 'The answer names another key.' };
+        } catch (error) {
+            return { status: 'pending', doubt: error.message };
+        }
+    };
+
+    return {
+        transfer: ({ key, employerId, workerId, amountFen, payee }) =>
+            askAboutTransfer('transfer', { key, employerId, workerId, amountFen, payee }),
+        statusOf: ({ key }) => askAboutTransfer('status', { key }),
+        totalsOf: (employerId) => pRetry(() => ask('totals', { employerId }, totalsReply), BACK_OFF),
+        checkout: (topUp) =>
+            ask('checkout', topUp, checkoutReply).catch((error) => {
+                warn('A top-up could not be started.', error);
+                return refuse('provider-unavailable');
+            }),
+    };
+};

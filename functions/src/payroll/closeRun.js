@@ -1,0 +1,29 @@
+// Gives a run its outcome once no payout is pending, and tells the employer.
+import { confirmedStatusOf } from '../../domain/pay/runs.js';
+import { addAlert, dropAlert } from '../alerts/addAlert.js';
+import { readDoc } from '../core/documents.js';
+import { runRefOf } from './runRecords.js';
+
+const tellEmployer = (transaction, { id: runId, employerId, count, totalFen, failedCount }, server) => {
+    const alert = (kind, params) => ({ to: employerId, kind, key: runId, params: { runId, ...params } });
+    const failed = alert('run-failed', { count: failedCount });
+    if (failedCount > 0) {
+        addAlert(transaction, { ...failed, urgent: true }, server);
+    } else {
+        dropAlert(transaction, failed, server);
+        addAlert(transaction, alert('run-paid', { count, amountFen: totalFen }), server);
+    }
+};
+
+// Resolves to whether the run has ended.
+export const closeRun = (runId, server) =>
+    server.db.runTransaction(async (transaction) => {
+        const ref = runRefOf(runId, server);
+        const run = await readDoc(transaction, ref);
+        const status = confirmedStatusOf(run);
+        if (status !== run.status) {
+            transaction.update(ref, { status });
+            tellEmployer(transaction, run, server);
+        }
+        return status !== 'paying';
+    });

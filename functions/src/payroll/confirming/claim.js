@@ -1,0 +1,116 @@
+// Claims a part of a draft, or releases it. A claim marks the work as paid and takes the advance
+// deductions, in one commit with a note of how to undo that.
+import { isDeepStrictEqual } from 'node:util';
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { reviewIndexOf } from '../../../domain/attendance/timesheet.js';
+import { crewIdOf } from '../../../domain/crew.js';
+import {
+    crewChangesForPayslip,
+    crewChangesForSelection,
+    recordsPaidBy,
+    withPayslipId,
+} from '../../../domain/pay/claim.js';
+import { recheckLine } from '../../../domain/pay/lines.js';
+import { earningsIn, traceOf } from '../../../domain/pay/trace.js';
+import { idFrom, readDoc } from '../../core/documents.js';
+import { lineRefOf, partsOf, readLines } from '../runRecords.js';
+import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
+import { inTurn } from './turns.js';
+
+export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
+
+// Returns the timesheets as they then are.
+const markWork = (transaction, { crew, timesheets }, earnings, payslipId, server) =>
+    timesheets.map((timesheet) => {
+        const records = recordsPaidBy(earnings, timesheet.month);
+        const marked = withPayslipId(timesheet, records, payslipId);
+        if (records.length > 0) {
+            transaction.update(
+                timesheetRefOf(crew, timesheet.month, server),
+                ...records.flatMap(([kind, id]) => [new FieldPath(kind, id, 'payslipId'), payslipId]),
+                ...Object.entries(reviewIndexOf(marked)).flat(),
+            );
+        }
+        return marked;
+    });
+
+// Returns the crew record's changes.
+const claimPay = (transaction, run, worker, server) => {
+    const { crew, line, pay } = worker;
+    // The records may have changed without changing the figures, and the payslip traces them as they are.
+    const traced = { trace: traceOf(pay.earnings), repayments: pay.repayments };
+    if (!isDeepStrictEqual(traced, { trace: line.trace, repayments: line.repayments })) {
+        transaction.update(lineRefOf(run, line.workerId, server), traced);
+    }
+    return crewChangesForPayslip(
+        crew,
+        markWork(transaction, worker, pay.earnings, payslipIdOf(run, line), server),
+        pay,
+    );
+};
+
+// Resolves to false, with nothing claimed, if any of the part's lines is stale.
+export const claimPart = async (turn, run, { id, workerIds }, server) => {
+    const ref = partsOf(run, server).doc(id);
+    // Lines cannot be edited during a turn, so they need no lock.
+    const lines = await readLines(run, workerIds, server);
+    return inTurn(turn, server, async (transaction) => {
+        const [part, crews] = await Promise.all([
+            readDoc(transaction, ref),
+            readCrews(transaction, run.employerId, workerIds, server),
+        ]);
+        if (part.stage !== 'drafted') {
+            return true;
+        }
+        const workers = (await readUnpaidTimesheets(transaction, crews, server)).map((timesheets, index) => {
+            const [crew, line] = [crews[index], lines[index]];
+            return { crew, line, timesheets, pay: line.payable && recheckLine(line, crew, timesheets) };
+        });
+        if (workers.some(({ line, pay }) => line.payable && !pay)) {
+            return false;
+        }
+        const undo = workers.map((worker) => {
+            const { crew, pay } = worker;
+            const changes = {
+                ...crewChangesForSelection(crew, run),
+                ...(pay && claimPay(transaction, run, worker, server)),
+            };
+            transaction.update(server.db.doc(`crew/${crew.id}`), changes);
+            return Object.fromEntries(Object.keys(changes).map((field) => [field, crew[field]]));
+        });
+        transaction.update(ref, { stage: 'claimed', undo: JSON.stringify(undo) });
+        return true;
+    });
+};
+
+export const releasePart = (turn, run, { id, workerIds }, server) =>
+    inTurn(turn, server, async (transaction) => {
+        const ref = partsOf(run, server).doc(id);
+        const part = await readDoc(transaction, ref);
+        if (part.stage !== 'claimed') {
+            return;
+        }
+        const undo = JSON.parse(part.undo);
+        const lines = await readLines(run, workerIds, server);
+        const crews = undo.map(({ unpaidMonths = [] }, index) => ({
+            id: crewIdOf(run.employerId, workerIds[index]),
+            unpaidMonths,
+        }));
+        const unpaid = await readUnpaidTimesheets(transaction, crews, server);
+        crews.forEach((crew, index) => {
+            markWork(
+                transaction,
+                { crew, timesheets: unpaid[index] },
+                earningsIn(lines[index]),
+                null,
+                server,
+            );
+            // Only a confirm changes the other fields, but a punch may have opened a new month meanwhile.
+            const { unpaidMonths, ...fields } = undo[index];
+            transaction.update(server.db.doc(`crew/${crew.id}`), {
+                ...fields,
+                ...(unpaidMonths?.length > 0 && { unpaidMonths: FieldValue.arrayUnion(...unpaidMonths) }),
+            });
+        });
+        transaction.update(ref, { stage: 'drafted', undo: null });
+    });

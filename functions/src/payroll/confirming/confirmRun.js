@@ -1,0 +1,110 @@
+// Confirming is all or nothing: claim every part, then hold the total and queue the payouts in one
+// commit. A refusal releases what was claimed. If the function dies, the sweep carries on from there.
+import { Refusal, refuse } from '../../../domain/refusal.js';
+import { addAlert } from '../../alerts/addAlert.js';
+import { readDoc } from '../../core/documents.js';
+import { moveMoney, readWallet } from '../../wallet/ledger.js';
+import { queuePayoutJob } from '../../wallet/payouts/queueJob.js';
+import { inLanes, resumeEach } from '../longWork.js';
+import { readOwnRun, readParts, runRefOf } from '../runRecords.js';
+import { claimPart, releasePart } from './claim.js';
+import { inTurn, takeTurn, takeTurnOver, turnRefOf } from './turns.js';
+
+const checkDraft = (run, { revision }) => {
+    if (run.count === 0) {
+        refuse('nothing-to-pay');
+    }
+    if (run.revision !== revision) {
+        refuse('stale-draft');
+    }
+    if (run.flagCounts['over-deducted'] > 0) {
+        refuse('deduction-too-large');
+    }
+};
+
+const claimAll = async (turn, run, server) => {
+    // Not thrown from a lane: claims under way must end before any is released.
+    let stale = false;
+    await inLanes(await readParts(run, 'drafted', server), async (part) => {
+        if (!stale && !(await claimPart(turn, run, part, server))) {
+            stale = true;
+        }
+    });
+    if (stale) {
+        refuse('stale-draft');
+    }
+};
+
+const holdTotal = (turn, run, server) =>
+    inTurn(turn, server, async (transaction) => {
+        const { id: runId, periodStart, periodEnd, count, totalFen: amountFen } = run;
+        const wallet = await readWallet(transaction, run.employerId, server);
+        if (amountFen > 0) {
+            moveMoney(
+                transaction,
+                wallet,
+                { kind: 'hold', key: runId, amountFen, runId, periodStart, periodEnd, count },
+                server,
+            );
+        }
+        const changes = {
+            status: 'paying',
+            confirmedAt: server.clock.now(),
+            companyName: wallet.companyName,
+        };
+        transaction.update(runRefOf(runId, server), changes);
+        queuePayoutJob(transaction, { runId }, server);
+        transaction.delete(turnRefOf(turn, server));
+        return { ...run, ...changes };
+    });
+
+const endTurn = (turn, alert, server) =>
+    inTurn(turn, server, (transaction) => {
+        transaction.delete(turnRefOf(turn, server));
+        if (alert) {
+            addAlert(transaction, alert, server);
+        }
+    });
+
+const confirmInTurn = async (turn, alertIfRefused, server) => {
+    const run = await readDoc(server.db, runRefOf(turn.runId, server));
+    // It was confirmed or discarded while this confirm waited.
+    if (run?.status !== 'draft') {
+        await endTurn(turn, null, server);
+        return run ?? refuse('not-found');
+    }
+    try {
+        checkDraft(run, turn);
+        await claimAll(turn, run, server);
+        return await holdTotal(turn, run, server);
+    } catch (error) {
+        if (error instanceof Refusal) {
+            await inLanes(await readParts(run, 'claimed', server), (part) =>
+                releasePart(turn, run, part, server),
+            );
+            await endTurn(turn, alertIfRefused, server);
+        }
+        throw error;
+    }
+};
+
+// `confirm` is { employerId, runId, revision }.
+export const confirmRun = async (confirm, server) => {
+    const run = await readOwnRun(server.db, confirm, server);
+    return run.status === 'draft' ? confirmInTurn(await takeTurn(confirm, server), null, server) : run;
+};
+
+// Nobody is waiting for the answer any more, so a refusal becomes an alert.
+const resumeConfirm = async (lapsed, server) => {
+    const { employerId, runId } = lapsed;
+    const alert = { to: employerId, kind: 'run-stopped', key: runId, params: { runId } };
+    try {
+        await confirmInTurn(await takeTurnOver(lapsed, server), alert, server);
+    } catch (error) {
+        if (!(error instanceof Refusal)) {
+            throw error;
+        }
+    }
+};
+
+export const resumeConfirms = (server) => resumeEach('payrollTurns', resumeConfirm, server);

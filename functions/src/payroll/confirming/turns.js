@@ -1,0 +1,55 @@
+// An employer's confirms take turns. Each commit of a confirm shows its turn's token, so once the
+// sweep has taken a turn over, a function that was only slow can change nothing more.
+import { randomUUID } from 'node:crypto';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
+import { refuse } from '../../../domain/refusal.js';
+import { readDoc } from '../../core/documents.js';
+import { leaseEnd } from '../longWork.js';
+
+// About 25 seconds in all, which is less than the app waits for an answer.
+const PATIENCE = {
+    retries: 28,
+    minTimeout: 50,
+    maxTimeout: 1000,
+    shouldRetry: ({ reason }) => reason === 'payroll-busy',
+};
+
+export const turnRefOf = ({ employerId }, { db }) => db.doc(`payrollTurns/${employerId}`);
+
+const newTurn = ({ employerId, runId, revision }, server) => ({
+    employerId,
+    runId,
+    revision,
+    token: randomUUID(),
+    resumeAt: leaseEnd(server),
+});
+
+export const takeTurn = (confirm, server) =>
+    pRetry(async () => {
+        const turn = newTurn(confirm, server);
+        await turnRefOf(turn, server)
+            .create(turn)
+            .catch((error) =>
+                error.code === GrpcStatus.ALREADY_EXISTS ? refuse('payroll-busy') : Promise.reject(error),
+            );
+        return turn;
+    }, PATIENCE);
+
+// A transaction that runs only while the stored turn has this token.
+export const inTurn = (turn, server, work) =>
+    server.db.runTransaction(async (transaction) => {
+        const stored = await readDoc(transaction, turnRefOf(turn, server));
+        return stored?.token === turn.token ? work(transaction) : refuse('payroll-busy');
+    });
+
+export const takeTurnOver = (lapsed, server) =>
+    inTurn(lapsed, server, (transaction) => {
+        const turn = newTurn(lapsed, server);
+        transaction.set(turnRefOf(turn, server), turn);
+        return turn;
+    });
+
+// A transaction for what a confirm relies on, or may have to put back: a draft, and what workers owe.
+export const betweenConfirms = (employerId, server, work) =>
+    pRetry(() => inTurn({ employerId, token: undefined }, server, work), PATIENCE);

@@ -1,0 +1,71 @@
+// Changing one worker's line, and the run's totals with it.
+import { monthOf } from '../../../domain/dates.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { draftLineOf, totalled } from '../../../domain/pay/lines.js';
+import { totalsWith } from '../../../domain/pay/runs.js';
+import { hasPaidWorkOn } from '../../../domain/pay/unpaid.js';
+import { refuse } from '../../../domain/refusal.js';
+import { readDoc } from '../../core/documents.js';
+import { betweenConfirms } from '../confirming/turns.js';
+import { addPart, lineRefOf, readOwnDraft, runRefOf } from '../runRecords.js';
+import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
+import { checkRunSize } from './selection.js';
+import { periodOf } from './writeDraft.js';
+
+const changeLine = (target, server, change) =>
+    betweenConfirms(target.employerId, server, async (transaction) => {
+        const { employerId, workerId } = target;
+        const run = await readOwnDraft(transaction, target, server);
+        const [crew] = await readCrews(transaction, employerId, [workerId], server);
+        const ref = lineRefOf(run, workerId, server);
+        const previous = (await transaction.get(ref)).data();
+        const redraft = async () => {
+            const [timesheets] = await readUnpaidTimesheets(transaction, [crew], server);
+            return draftLineOf(crew, timesheets, periodOf(run, server), previous);
+        };
+        const line = await change({ crew, previous, redraft });
+
+        const changes = {
+            ...totalsWith(run, [line], previous ? [previous] : []),
+            revision: run.revision + 1,
+        };
+        checkRunSize(changes.lineCount);
+        if (!previous) {
+            addPart(transaction, run, [workerId], server);
+        }
+        transaction.set(ref, line);
+        transaction.update(runRefOf(run.id, server), changes);
+        return { ...run, ...changes };
+    });
+
+const checkMendedDates = async (crew, additions, server) => {
+    for (const { date } of additions.filter(({ kind }) => kind === 'mend')) {
+        const timesheet = await readDoc(server.db, timesheetRefOf(crew, monthOf(date), server));
+        if (!hasPaidWorkOn(crew, timesheet, date)) {
+            refuse('mend-unpaid', { date, field: 'date' });
+        }
+    }
+};
+
+const checkAmounts = ({ grossFen, otherDeductFen }) => {
+    if (grossFen > LIMITS.amountFen) {
+        refuse('amount-too-large', { maxFen: LIMITS.amountFen });
+    }
+    if (otherDeductFen > grossFen) {
+        refuse('deduction-too-large', { grossFen });
+    }
+};
+
+export const refreshLine = (target, server) => changeLine(target, server, ({ redraft }) => redraft());
+
+export const editLine = ({ additions, deductions, ...target }, server) =>
+    changeLine(target, server, async ({ crew, previous, redraft }) => {
+        await checkMendedDates(crew, additions, server);
+        const line = totalled({ ...(previous ?? (await redraft())), additions, deductions }, crew);
+        // A line that a refresh left over-deducted may be mended one item at a time.
+        const excessOf = ({ otherDeductFen, grossFen }) => otherDeductFen - grossFen;
+        if (!(previous && excessOf(line) > 0 && excessOf(line) < excessOf(previous))) {
+            checkAmounts(line);
+        }
+        return line;
+    });

@@ -1,0 +1,57 @@
+// Which workers a new draft selects.
+import { LIMITS } from '../../../domain/limits.js';
+import { refuse } from '../../../domain/refusal.js';
+import { chunksOf, pagesOf } from '../../core/documents.js';
+import { CHUNK_SIZE } from '../longWork.js';
+import { readCrews } from '../workRecords.js';
+
+const CREW_PAGE = 2000;
+
+export const checkRunSize = (workerCount) => {
+    if (workerCount > LIMITS.workersPerRun) {
+        refuse('run-too-large', { max: LIMITS.workersPerRun });
+    }
+};
+
+const isAtSite = ({ crew, timesheets }, { siteId, periodStart, periodEnd }) =>
+    crew.siteIds.includes(siteId) ||
+    timesheets
+        .flatMap(({ shifts }) => Object.values(shifts))
+        .some(
+            ({ date, ...shift }) =>
+                shift.siteId === siteId && !shift.payslipId && periodStart <= date && date <= periodEnd,
+        );
+
+// Someone who left before the period, has been through a run since, and has nothing left to be paid.
+const isClosedAccount = ({ crew, line }, { periodStart }) =>
+    crew.lastDate < periodStart &&
+    crew.lastDate <= (crew.lastPeriodEnd ?? '') &&
+    !line.payable &&
+    line.flags.length === 0;
+
+async function* wholeCrew({ employerId, siteId, periodStart }, { db }) {
+    const everyone = db.collection('crew').where('employerId', '==', employerId);
+    if (!siteId) {
+        const employed = everyone.where('lastDate', '>=', periodStart).limit(LIMITS.workersPerRun + 1);
+        checkRunSize((await employed.count().get()).data().count);
+    }
+    for await (const page of pagesOf(everyone, CREW_PAGE)) {
+        yield* chunksOf(page, CHUNK_SIZE);
+    }
+}
+
+// What `writeDraft` takes.
+export const selectionOf = (order, server) => {
+    const { employerId, siteId, workerIds } = order;
+    if (workerIds) {
+        return {
+            chunks: chunksOf([...new Set(workerIds)], CHUNK_SIZE),
+            load: async (chunk) => ({ crews: await readCrews(server.db, employerId, chunk, server) }),
+        };
+    }
+    return {
+        chunks: wholeCrew(order, server),
+        load: (crews) => ({ crews }),
+        selects: (worker) => !isClosedAccount(worker, order) && (!siteId || isAtSite(worker, order)),
+    };
+};

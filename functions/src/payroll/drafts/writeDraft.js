@@ -1,0 +1,67 @@
+// Writes a draft's lines where nobody looks yet. A run points to the draft only when it is whole, so a
+// function that dies here leaves nothing but scrap, which the sweep clears.
+import { chinaDate, HOUR_MS } from '../../../domain/dates.js';
+import { draftLineOf } from '../../../domain/pay/lines.js';
+import { draftPathOf, totalsWith } from '../../../domain/pay/runs.js';
+import { inLanes } from '../longWork.js';
+import { addPart, lineRefOf } from '../runRecords.js';
+import { readUnpaidTimesheets } from '../workRecords.js';
+import { checkRunSize } from './selection.js';
+
+const SCRAPPED_PER_SWEEP = 20;
+
+export const periodOf = ({ periodStart, periodEnd }, { clock }) => ({
+    periodStart,
+    periodEnd,
+    today: chinaDate(clock.now()),
+});
+
+// `load` turns each of `chunks` into { crews, previousLines }. Resolves to the `draftId` and the run's totals.
+export const writeDraft = async (run, { chunks, load, selects = () => true }, server) => {
+    const { db, clock } = server;
+    const period = periodOf(run, server);
+    const draft = { employerId: run.employerId, draftId: db.collection('drafts').doc().id };
+    await db.doc(draftPathOf(draft)).create({ scrapAt: clock.now() + HOUR_MS });
+
+    let totals = totalsWith({}, []);
+    await inLanes(chunks, async (chunk) => {
+        const { crews, previousLines = [] } = await load(chunk);
+        const unpaid = await readUnpaidTimesheets(db, crews, server);
+        const lines = crews.flatMap((crew, index) => {
+            const timesheets = unpaid[index];
+            const line = draftLineOf(crew, timesheets, period, previousLines[index]);
+            return selects({ crew, timesheets, line }) ? [line] : [];
+        });
+        totals = totalsWith(totals, lines);
+        checkRunSize(totals.lineCount);
+        if (lines.length > 0) {
+            const batch = db.batch();
+            lines.forEach((line) => batch.set(lineRefOf(draft, line.workerId, server), line));
+            addPart(
+                batch,
+                draft,
+                lines.map(({ workerId }) => workerId),
+                server,
+            );
+            await batch.commit();
+        }
+    });
+    return { draftId: draft.draftId, ...totals };
+};
+
+export const keepDraft = (transaction, run, { db }) =>
+    transaction.update(db.doc(draftPathOf(run)), { scrapAt: null });
+
+export const scrapDraft = (transaction, run, { db, clock }) =>
+    transaction.update(db.doc(draftPathOf(run)), { scrapAt: clock.now() });
+
+export const clearScrappedDrafts = async ({ db, clock }) => {
+    const { docs } = await db
+        .collectionGroup('drafts')
+        .where('scrapAt', '<=', clock.now())
+        .limit(SCRAPPED_PER_SWEEP)
+        .get();
+    for (const { ref } of docs) {
+        await db.recursiveDelete(ref);
+    }
+};

@@ -1,0 +1,31 @@
+// A payout's attempts. Each has a key and a payee, which are stored before the provider hears of them.
+import { payoutAccountOf } from '../../../domain/pay/payoutAccount.js';
+import { isVerified } from '../../../domain/verified.js';
+
+// With no payee the attempt fails, and nothing is sent.
+export const nextAttemptOf = ({ id, attempt }, profile) => ({
+    status: 'pending',
+    attempt: attempt + 1,
+    key: `${id}N${attempt + 1}`,
+    payee: isVerified(profile) ? { ...payoutAccountOf(profile), name: profile.legalName } : null,
+    failure: null,
+});
+
+// `cause` is a payslip or an advance, whose id the payout shares.
+export const newPayout = (cause, amountFen, profile, { clock }) => {
+    const { id, employerId, workerId, workerName, companyName, runId = null, periodStart, periodEnd } = cause;
+    return {
+        employerId,
+        workerId,
+        workerName,
+        companyName,
+        runId,
+        period: runId && { periodStart, periodEnd },
+        amountFen,
+        reference: null,
+        outside: null,
+        createdAt: clock.now(),
+        paidAt: null,
+        ...nextAttemptOf({ id, attempt: 0 }, profile),
+    };
+};
