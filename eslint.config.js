@@ -23,7 +23,7 @@ const forbid = (files, ...patterns) => ({
 });
 
 export default [
-    { ignores: ['android/', 'ios/', '**/dist/', 'test-results/', '.dev-data/'] },
+    { ignores: ['android/', 'ios/', 'map/assets/', '**/dist/', 'test-results/', '.dev-data/'] },
     js.configs.recommended,
     react.configs.flat.recommended,
     react.configs.flat['jsx-runtime'],

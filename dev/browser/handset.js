@@ -9,6 +9,7 @@ let state = {
     signal: true,
     clock: { offsetMs: 0 },
     position: { ...SHENZHEN, accuracyM: 10, mocked: false },
+    indoors: false,
     // What the person answers when asked; anything left out is granted.
     permissions: {},
     settingsOpened: 0,

@@ -1,13 +1,20 @@
 // The app in a browser. The panel's page is only ever served, never built.
 import path from 'node:path';
-import { defineConfig, mergeConfig } from 'vite';
+import { build, defineConfig, mergeConfig } from 'vite';
 import { reactNativeWeb } from '../../vite.shared.config.js';
 
 const here = (name) => path.join(import.meta.dirname, name);
 
+const mapPage = {
+    name: 'map-page',
+    configResolved: async () => void (await build({ configFile: here('../../map/vite.config.js') })),
+};
+
 export default defineConfig(({ mode }) =>
     mergeConfig(reactNativeWeb(mode), {
         root: here('.'),
+        publicDir: here('../../map/assets'),
+        plugins: [mapPage],
         build: { outDir: here('../../dist/browser'), rolldownOptions: { input: [here('phone.html')] } },
     }),
 );

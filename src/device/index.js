@@ -3,9 +3,11 @@ import { connectivity } from './connectivity.js';
 import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
+import MapFrame from './MapFrame.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
+import { position } from './position.js';
 import { storage } from './storage.js';
 import { system } from './system.js';
 import VideoPlayer from './VideoPlayer.js';
@@ -17,9 +19,11 @@ export const nativeDevice = {
     DatePicker,
     DocumentFrame,
     files,
+    MapFrame,
     permissions,
     photos,
     SignaturePad,
+    position,
     storage,
     VideoPlayer,
     videos,

@@ -3,9 +3,11 @@ import { handset } from '../handset.js';
 import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
+import MapFrame from './MapFrame.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
+import { position } from './position.js';
 import { storage } from './storage.js';
 import VideoPlayer from './VideoPlayer.js';
 import { videos } from './videos.js';
@@ -21,9 +23,11 @@ export const browserDevice = {
     DatePicker,
     DocumentFrame,
     files,
+    MapFrame,
     permissions,
     photos,
     SignaturePad,
+    position,
     storage,
     VideoPlayer,
     videos,

@@ -1,0 +1,1 @@
+gongdaoTiles.pack("streets",4,[]);
