@@ -88,6 +88,19 @@ service cloud.firestore {
                 'decorator', 'repair', 'catering', 'cleaning', 'security', 'care', 'retail', 'farming'];
         }
 
+        match /profiles/{uid} {
+            function arePreferences(seeker) {
+                return isCityCode(seeker.city)
+                    && seeker.get('trades', []) is list && seeker.get('trades', []).hasOnly(trades())
+                    && seeker.get('trades', []).size() == seeker.get('trades', []).toSet().size()
+                    && seeker.get('prefersFlexible', false) is bool && seeker.get('jobAlerts', true) is bool
+                    && seeker.get('findable', null) in [null, true, false];
+            }
+
+            allow update: if changesOnly(['city', 'trades', 'prefersFlexible', 'jobAlerts', 'findable'])
+                && writesAs(uid) && resource.data.role == 'seeker' && arePreferences(request.resource.data);
+        }
+
         match /jobs/{jobId} {
             function editedFields() {
                 return ['title', 'description', 'trade', 'city', 'address', 'lat', 'lng', 'payType', 'payFen', 'headcount',

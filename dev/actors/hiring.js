@@ -2,6 +2,7 @@
 import { parseInput } from '../../functions/domain/schemas/check.js';
 import { jobSchema } from '../../functions/domain/schemas/jobs.js';
 import { jobById, saveJob } from '../../src/services/jobs.service.js';
+import { saveJobPreferences } from '../../src/services/matching.service.js';
 import { SHENZHEN } from './places.js';
 
 export const CITY = { shenzhen: '440300', dongguan: '441900', guangzhou: '440100' };
@@ -24,9 +25,14 @@ export const USUAL_JOB = {
 
 // Resolves to the job as it is stored, with its id. With a `jobId` among the fields it is an edit.
 export const postJob = async (employer, fields) => {
-    const { jobId } = await employer.act(saveJob, parseInput(jobSchema, { ...USUAL_JOB, ...fields }));
+    const { lat, lng, ...job } = { ...USUAL_JOB, ...fields };
+    const { jobId } = await employer.act(saveJob, parseInput(jobSchema, { pin: { lat, lng }, ...job }));
     return employer.read(jobById(jobId));
 };
 
 export const apply = async (seeker, job) =>
     (await seeker.call('hiring.apply', { jobId: job.id })).applicationId;
+
+// Any of city, trades, prefersFlexible, jobAlerts and findable. The city is Shenzhen unless it is named.
+export const prefer = (seeker, preferences) =>
+    seeker.act(saveJobPreferences, { city: CITY.shenzhen, ...preferences });

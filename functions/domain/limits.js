@@ -6,7 +6,7 @@ export const LIMITS = {
     messageChars: 2000,
     descriptionChars: 5000,
     headcount: 10_000,
-    rejectionsAtOnce: 200,
+    applicantsAtOnce: 100,
     suggestedPeople: 200,
     invitationsPerDay: 100,
     matchAlertsPerDay: 3,

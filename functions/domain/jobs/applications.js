@@ -22,8 +22,18 @@ export const vacancyOf = (job) => {
 };
 
 // All that an employer learns of a seeker, beside the name. Never the phone number.
-export const personCardOf = ({ city = null, trades = [], prefersFlexible = false }) => ({
-    city,
-    trades,
-    prefersFlexible,
-});
+export const personCardOf = ({ city = null, trades = [] }) => ({ city, trades });
+
+// Its status, unless it waits on a job that is 'filled' or 'removed'.
+export const applicationStandingOf = ({ status, vacancy }) =>
+    UNDECIDED.includes(status) && vacancy !== 'open' ? vacancy : status;
+
+// Why one contract cannot be sent to all of these: 'nobody', 'jobs', 'offered', 'filled' or 'removed'.
+export const hiringObstacleOf = (applications) => {
+    if (applications.length === 0) {
+        return 'nobody';
+    }
+    return applications.some(({ jobId }) => jobId !== applications[0].jobId)
+        ? 'jobs'
+        : applications.map(applicationStandingOf).find((standing) => !WAITING.includes(standing));
+};

@@ -17,10 +17,16 @@ const plainly = (text) =>
         .replace(/[\u0300-\u036f\s'’-]/g, '')
         .replace(/v/g, 'u');
 
-export const CITIES = CITY_TABLE.split(',').map((entry) => {
-    const [code, zh, pinyin] = entry.trim().split(' ');
-    return { code, zh, pinyin };
-});
+export const CITIES = CITY_TABLE.split(',')
+    .map((entry) => {
+        const [code, zh, pinyin] = entry.trim().split(' ');
+        return { code, zh, pinyin };
+    })
+    .sort((one, other) => (one.pinyin < other.pinyin ? -1 : Number(one.pinyin > other.pinyin)));
+
+const SHARED_PINYIN = new Set(
+    CITIES.map(({ pinyin }) => pinyin).filter((pinyin, index, all) => pinyin === all[index - 1]),
+);
 
 const BY_CODE = new Map(CITIES.map((city) => [city.code, city]));
 
@@ -32,8 +38,7 @@ export const cityName = (code, language) => {
     if (!city || language === 'zh') {
         return city?.zh ?? '';
     }
-    const shared = CITIES.some((other) => other !== city && other.pinyin === city.pinyin);
-    return shared ? `${inLatin(city.pinyin)} (${city.zh})` : inLatin(city.pinyin);
+    return SHARED_PINYIN.has(city.pinyin) ? `${inLatin(city.pinyin)} (${city.zh})` : inLatin(city.pinyin);
 };
 
 // Finds 深圳 by "深", "广东省深圳市", "Shen zh" or "sz".

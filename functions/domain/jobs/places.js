@@ -11,13 +11,10 @@ export const isOver = (job, today) => Boolean(job.lastDate) && job.lastDate < to
 export const takesApplications = (job, today) =>
     job.status === 'open' && !job.takenDown && !isFull(job) && !isOver(job, today);
 
-// What people are told of a job: 'draft', 'open', or why it is closed.
+// What people are told of a job: its status, or what keeps it from being open.
 export const jobStandingOf = (job, today) => {
     if (job.takenDown) {
         return 'removed';
-    }
-    if (job.status === 'draft') {
-        return 'draft';
     }
     if (isFull(job)) {
         return 'filled';

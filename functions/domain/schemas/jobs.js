@@ -5,23 +5,10 @@ import { isOver } from '../jobs/places.js';
 import { TRADES } from '../jobs/trades.js';
 import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
-import {
-    date,
-    documentId,
-    latitude,
-    line,
-    longitude,
-    paragraph,
-    readWith,
-    time,
-    wageFen,
-    wholeNumber,
-    z,
-} from './fields.js';
+import { date, documentId, line, paragraph, readWith, time, wageFen, wholeNumber, z } from './fields.js';
+import { pin } from './sites.js';
 
 const city = z.string().check(z.refine(isCity));
-
-const hasPin = ({ lat, lng }) => lat !== 0 || lng !== 0 || refuse('required', { field: 'lat' });
 
 const hasItsDates = (job) =>
     ['firstDate', 'lastDate'].forEach(
@@ -40,8 +27,7 @@ export const jobSchema = readWith(
         trade: z.enum(TRADES),
         city,
         address: line(LIMITS.addressChars),
-        lat: latitude,
-        lng: longitude,
+        pin,
         payType: z.enum(PAY_TYPES),
         payFen: wageFen,
         headcount: wholeNumber(1, LIMITS.headcount),
@@ -51,9 +37,9 @@ export const jobSchema = readWith(
         firstDate: z.nullish(date),
         lastDate: z.nullish(date),
     }),
-    (job) => {
-        [hasPin, hasItsDates, datesAreInOrder].forEach((check) => check(job));
-        return job.flexible ? job : { ...job, firstDate: null, lastDate: null };
+    ({ pin: place, ...job }) => {
+        [hasItsDates, datesAreInOrder].forEach((check) => check(job));
+        return { ...job, ...place, ...(!job.flexible && { firstDate: null, lastDate: null }) };
     },
 );
 
@@ -75,7 +61,7 @@ export const applySchema = z.object({ jobId: documentId });
 export const withdrawSchema = z.object({ applicationId: documentId });
 
 export const rejectSchema = z.object({
-    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(LIMITS.rejectionsAtOnce)),
+    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(LIMITS.applicantsAtOnce)),
     reason: z._default(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
 });
 

@@ -6,6 +6,8 @@ const SMS_AFTER_MS = 15 * MINUTE_MS;
 
 const alertRef = ({ to, kind, key }, db) => db.doc(`profiles/${to}/alerts/${idFrom(kind, key)}`);
 
+export const alertRefOf = (db, { to, kind, key }) => db.doc(`profiles/${to}/alerts/${idFrom(kind, key)}`);
+
 // `key` names the event, so that a repeat makes no second alert. The app words `kind` and `params`
 // in the reader's language. An `urgent` alert that stays unread also goes out by SMS.
 export const addAlert = (writer, { to, kind, key, params = {}, urgent = false }, { db, clock }) => {

@@ -2,6 +2,8 @@
 import { createHash } from 'node:crypto';
 import { refuse } from '../../domain/refusal.js';
 
+export { chunksOf } from '../../domain/chunks.js';
+
 export const dataOf = (snapshot) => (snapshot?.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 
 export const rowsOf = (querySnapshot) => querySnapshot.docs.map(dataOf);
@@ -20,11 +22,6 @@ export const readOwnDoc = async (reader, ref, uid, ...ownerFields) => {
 // 24 letters and digits that follow from their meaning, so that a repeat writes the same document.
 export const idFrom = (...parts) =>
     createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 24);
-
-export const chunksOf = (items, size) =>
-    Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-        items.slice(index * size, (index + 1) * size),
-    );
 
 // Walks a whole query, a page of rows at a time.
 export async function* pagesOf(query, size) {

@@ -1,0 +1,11 @@
+// Ends an application as 'withdrawn' or 'rejected', voiding its offer if one is open.
+import { voidOffer } from '../contracts/closeOffer.js';
+
+export const endApplication = (transaction, application, ending, server) => {
+    voidOffer(transaction, application, ending.status, server);
+    transaction.update(server.db.doc(`applications/${application.id}`), {
+        ...ending,
+        contractId: null,
+        updatedAt: server.clock.now(),
+    });
+};

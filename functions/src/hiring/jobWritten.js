@@ -1,0 +1,44 @@
+// What follows from a change to a job: its search terms, word to its applicants, and alerts to its city.
+import { isDeepStrictEqual } from 'node:util';
+import { vacancyOf } from '../../domain/jobs/applications.js';
+import { searchTermsOf } from '../../domain/searchTerms.js';
+import { untilUnopposed, writeIfUnchanged } from './conflicts.js';
+import { runMatching } from './matchRuns.js';
+import { tellApplicants } from './tellApplicants.js';
+
+const derivedFrom = (job) => ({
+    titleTerms: searchTermsOf(job.title),
+    status: job.status === 'open' && vacancyOf(job) !== 'open' ? 'closed' : job.status,
+});
+
+const isUpToDate = (job) => isDeepStrictEqual(job, { ...job, ...derivedFrom(job) });
+
+const bringUpToDate = (jobId, { db }) =>
+    untilUnopposed(async () => {
+        const latest = await db.doc(`jobs/${jobId}`).get();
+        if (latest.exists && !isUpToDate(latest.data())) {
+            await writeIfUnchanged(db.batch(), latest, derivedFrom(latest.data())).commit();
+        }
+    });
+
+// A job is news when it is first published, and again if it moves to another city or trade.
+const audienceOf = (job) => (job && job.status !== 'draft' ? `${job.city} ${job.trade}` : null);
+
+export const jobWritten = {
+    on: 'written',
+    document: 'jobs/{jobId}',
+    async run({ before, after: job }, server) {
+        if (!job) {
+            return;
+        }
+        if (!isUpToDate(job)) {
+            await bringUpToDate(job.id, server);
+        }
+        if (before && vacancyOf(before) !== vacancyOf(job)) {
+            await tellApplicants(job.id, server);
+        }
+        if (job.status === 'open' && audienceOf(job) !== audienceOf(before)) {
+            await runMatching({ direction: 'job', subjectId: job.id, grounds: audienceOf(job) }, server);
+        }
+    },
+};

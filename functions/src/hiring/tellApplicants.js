@@ -1,0 +1,47 @@
+// Tells those who wait that a job has filled or was taken down. Their applications stay, in case a place opens again.
+import { UNDECIDED, VACANCIES, vacancyOf } from '../../domain/jobs/applications.js';
+import { addAlert } from '../alerts/addAlert.js';
+import { readDoc } from '../core/documents.js';
+import { jobInAlerts } from './jobInAlerts.js';
+
+const PAGE = 200;
+
+// The job is read afresh, since triggers can come out of order. Resolves to how many were told.
+const tellPage = (jobId, server) =>
+    server.db.runTransaction(async (transaction) => {
+        const job = await readDoc(transaction, server.db.doc(`jobs/${jobId}`));
+        if (!job) {
+            return 0;
+        }
+        const vacancy = vacancyOf(job);
+        const untold = await transaction.get(
+            server.db
+                .collection('applications')
+                .where('jobId', '==', jobId)
+                .where('status', 'in', UNDECIDED)
+                .where(
+                    'vacancy',
+                    'in',
+                    VACANCIES.filter((other) => other !== vacancy),
+                )
+                .limit(PAGE),
+        );
+        const params = jobInAlerts(job);
+        for (const application of untold.docs) {
+            transaction.update(application.ref, { vacancy });
+            if (vacancy !== 'open') {
+                addAlert(
+                    transaction,
+                    { to: application.get('seekerId'), kind: `job-${vacancy}`, key: jobId, params },
+                    server,
+                );
+            }
+        }
+        return untold.size;
+    });
+
+export const tellApplicants = async (jobId, server) => {
+    if ((await tellPage(jobId, server)) === PAGE) {
+        await tellApplicants(jobId, server);
+    }
+};

@@ -1,0 +1,19 @@
+// How the parts of a job and of a person's card are written.
+import { cityName } from '@gongdao/functions/domain/jobs/cities.js';
+import { useWords } from '../../hooks/useWords.js';
+
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const useJobWords = () => {
+    const { t, format, language } = useWords();
+    const city = (code) => cityName(code, language);
+    const trades = (names) => names.map((name) => t(`jobs.trades.${name}`)).join(t('jobs.listSeparator'));
+    return {
+        city,
+        trades,
+        card: (card) => dotted(city(card.city), trades(card.trades)),
+        shift: ({ shiftStart: start, shiftEnd: end }) =>
+            t(end > start ? 'jobs.dayShift' : 'jobs.nightShift', { start, end }),
+        dates: (job) => (job.flexible ? format.period([job.firstDate, job.lastDate]) : null),
+    };
+};

@@ -1,0 +1,101 @@
+// One segment of the applicants. A row opens the person's card; after Select, rows are ticked to act on many.
+import { UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
+import { LIMITS } from '@gongdao/functions/domain/limits.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Callout, LiveList, Page } from '../../../components/ui/index.js';
+import { useSelection } from '../../../hooks/useSelection.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { jobById } from '../../../services/jobs.service.js';
+import { gap, TOUCH } from '../../../theme/look.js';
+import ApplicantDialog from './ApplicantDialog.js';
+import ApplicantItem from './ApplicantItem.js';
+import DecisionBar from './DecisionBar.js';
+
+const ApplicantsPage = ({ list, jobId, segment, segments }) => {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const { value: job } = useValue(jobId && jobById(jobId));
+    const [openId, setOpenId] = useState(null);
+    const [wantsMany, setWantsMany] = useState(false);
+    const selection = useSelection();
+
+    const selectable = list.rows.filter(({ status }) => UNDECIDED.includes(status));
+    const selecting = wantsMany && selectable.length > 0;
+    const chosen = selectable.filter(({ id }) => selection.has(id));
+    const most = LIMITS.applicantsAtOnce;
+    const stopSelecting = () => {
+        setWantsMany(false);
+        selection.clear();
+    };
+
+    const link = (label, onPress) => (
+        <Button kind="text" label={label} onPress={onPress} style={styles.link} />
+    );
+    const toolbar = (
+        <View style={styles.toolbar}>
+            <AppText kind="label" style={styles.caption}>
+                {selecting
+                    ? t('jobs.applicants.selected', { people: chosen.length })
+                    : jobId
+                      ? job?.title
+                      : t('jobs.applicants.allJobs')}
+            </AppText>
+            {selecting &&
+                link(t('jobs.applicants.selectAll'), () =>
+                    selection.set(selectable.slice(0, most).map(({ id }) => id)),
+                )}
+            {selecting && link(t('common.cancel'), stopSelecting)}
+            {!selecting &&
+                selectable.length > 1 &&
+                link(t('jobs.applicants.select'), () => setWantsMany(true))}
+        </View>
+    );
+    const footer =
+        chosen.length > most ? (
+            <Callout tone="wait" message={t('refusals.too-many', { max: most })} />
+        ) : (
+            <DecisionBar applications={chosen} onDone={stopSelecting} />
+        );
+    const suggest = {
+        label: t('jobs.suggested.see'),
+        onPress: () => navigation.navigate('SuggestedPeople', { jobId }),
+    };
+
+    return (
+        <Page fixed header={segments} footer={selecting && footer}>
+            <LiveList
+                list={list}
+                header={toolbar}
+                renderRow={(application) => (
+                    <ApplicantItem
+                        application={application}
+                        withJob={!jobId}
+                        checked={selecting ? selection.has(application.id) : undefined}
+                        onPress={() => (selecting ? selection.toggle : setOpenId)(application.id)}
+                    />
+                )}
+                empty={{
+                    icon: 'users',
+                    title: t(`jobs.applicants.empty.${segment}.title`),
+                    message: t(`jobs.applicants.empty.${segment}.message`),
+                    link: segment === 'fresh' && job?.status === 'open' ? suggest : undefined,
+                }}
+            />
+            <ApplicantDialog
+                application={list.rows.find(({ id }) => id === openId)}
+                onClose={() => setOpenId(null)}
+            />
+        </Page>
+    );
+};
+
+const styles = StyleSheet.create({
+    toolbar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH, marginVertical: -gap.md },
+    caption: { flex: 1, paddingLeft: gap.xs },
+    link: { paddingHorizontal: gap.md },
+});
+
+export default ApplicantsPage;

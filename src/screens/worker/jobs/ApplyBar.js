@@ -1,0 +1,54 @@
+// Apply in one tap; or, where that cannot be, why not.
+import { useNavigation } from '@react-navigation/native';
+import { jobStandingOf } from '@gongdao/functions/domain/jobs/places.js';
+import { ActionButton, Button, Callout } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useToday } from '../../../hooks/useNow.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { applyForJob, ownApplicationFor } from '../../../services/applications.service.js';
+import NextStep from './NextStep.js';
+
+const ApplyBar = ({ job }) => {
+    const { t } = useWords();
+    const { uid } = useAccount();
+    const navigation = useNavigation();
+    const standing = jobStandingOf(job, useToday());
+    const application = useValue(ownApplicationFor(uid, job.id)).value?.[0];
+    // The list takes this screen's place, so that going back leads straight to more jobs.
+    const showApplications = (status) => navigation.popTo('MyApplications', { status });
+    const apply = useAction(applyForJob, {
+        verified: true,
+        success: t('jobs.detail.applied'),
+        onDone: () => navigation.isFocused() && showApplications('applied'),
+    });
+
+    if (application && application.status !== 'withdrawn' && !apply.busy) {
+        return (
+            <>
+                <NextStep application={application} />
+                <Button
+                    kind="outlined"
+                    label={t('jobs.detail.seeApplication')}
+                    onPress={() => showApplications(application.status)}
+                />
+            </>
+        );
+    }
+    const open = standing === 'open';
+    return (
+        <>
+            {open ? null : <Callout tone="wait" message={t(`jobs.detail.notOpen.${standing}`)} />}
+            {open && apply.disabled ? <Callout tone="wait" message={t('jobs.detail.offline')} /> : null}
+            <ActionButton
+                action={apply}
+                input={{ jobId: job.id }}
+                disabled={!open}
+                label={t('jobs.detail.apply')}
+            />
+        </>
+    );
+};
+
+export default ApplyBar;

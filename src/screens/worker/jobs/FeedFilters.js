@@ -1,0 +1,42 @@
+// The feed's filters: pay type, trade and flexible work.
+import { StyleSheet, View } from 'react-native';
+import { useJobOptions } from '../../../components/jobs/useJobOptions.js';
+import { ChoiceChip, Dropdown, Inline } from '../../../components/ui/index.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { corner, gap, hue, wash } from '../../../theme/look.js';
+
+export const NO_FILTERS = { payType: null, trade: null, flexible: false };
+
+const FeedFilters = ({ filters, onChange }) => {
+    const { t } = useWords();
+    const { trades, payTypes } = useJobOptions();
+    const picker = (name, options) => (
+        <View style={[styles.picker, filters[name] && styles.chosen]}>
+            <Dropdown
+                label={t(`jobs.fields.${name}`)}
+                options={[{ value: null, label: t(`jobs.feed.any.${name}`) }, ...options]}
+                value={filters[name]}
+                onChange={(value) => onChange({ ...filters, [name]: value })}
+            />
+        </View>
+    );
+    return (
+        <Inline style={styles.filters}>
+            {picker('trade', trades)}
+            {picker('payType', payTypes)}
+            <ChoiceChip
+                label={t('jobs.flexible')}
+                chosen={filters.flexible}
+                onPress={() => onChange({ ...filters, flexible: !filters.flexible })}
+            />
+        </Inline>
+    );
+};
+
+const styles = StyleSheet.create({
+    filters: { rowGap: gap.sm },
+    picker: { flexGrow: 1, borderRadius: corner.md, backgroundColor: hue.surface },
+    chosen: { backgroundColor: wash.accent },
+});
+
+export default FeedFilters;

@@ -1,0 +1,63 @@
+// The seeker's feed: the open jobs of one city, best score first and newest first within a score.
+import { chunksOf, IDS_PER_QUERY } from '@gongdao/functions/domain/chunks.js';
+import { feedClasses } from '@gongdao/functions/domain/jobs/feedClasses.js';
+import { reasonsFor } from '@gongdao/functions/domain/jobs/matching.js';
+import { indexTermFor } from '@gongdao/functions/domain/searchTerms.js';
+import { fetched, liveQuery } from './sources.service.js';
+
+// One class at a time, each asked only for the rows still missing, so a page costs what it shows.
+const bestJobs = async ({ seeker, filters, limit }, read) => {
+    const jobs = [];
+    for (const { payTypes, flexible } of feedClasses(seeker, filters)) {
+        const where = [
+            ['city', '==', filters.city],
+            ['status', '==', 'open'],
+            ['takenDown', '==', false],
+            ['payType', 'in', payTypes],
+            ['flexible', 'in', flexible],
+            filters.trade && ['trade', '==', filters.trade],
+            filters.term && ['titleTerms', 'array-contains', filters.term],
+        ];
+        if (jobs.length < limit) {
+            const shape = { where, orderBy: [['createdAt', 'desc']], limit: limit - jobs.length };
+            jobs.push(...(await read(liveQuery('jobs', shape))));
+        }
+    }
+    return jobs;
+};
+
+const appliedAmong = async (jobs, seeker, read) => {
+    const ownFor = (ids) =>
+        liveQuery('applications', {
+            where: [
+                ['seekerId', '==', seeker.id],
+                ['jobId', 'in', ids],
+            ],
+            limit: ids.length,
+        });
+    const jobIds = jobs.map(({ id }) => id);
+    const pages = await Promise.all(chunksOf(jobIds, IDS_PER_QUERY).map((ids) => read(ownFor(ids))));
+    return new Set(pages.flat().flatMap(({ status, jobId }) => (status === 'withdrawn' ? [] : jobId)));
+};
+
+// `read` gives the rows of one query.
+export const readFeed = async (page, read) => {
+    const jobs = await bestJobs(page, read);
+    const applied = await appliedAmong(jobs, page.seeker, read);
+    return jobs.map(({ description, titleTerms, ...job }) => ({
+        ...job,
+        reasons: reasonsFor(job, page.seeker),
+        applied: applied.has(job.id),
+    }));
+};
+
+// `seeker` is the profile, and the filters are { city, payType, trade, flexible, search }. The key leaves
+// out the pay types applied for, so that the stored copy outlives an application.
+export const jobFeed = (seeker, { search = '', ...chosen }) => {
+    const filters = { ...chosen, term: indexTermFor(search) };
+    return fetched(
+        ['feed', filters, seeker.city, seeker.trades, seeker.prefersFlexible],
+        ({ backend, limit }) => readFeed({ seeker, filters, limit }, (query) => query.readOnce({ backend })),
+        { freshFor: 30 },
+    );
+};

@@ -1,0 +1,18 @@
+// What a seeker is looking for, and the people suggested to an employer.
+import { LIMITS } from '@gongdao/functions/domain/limits.js';
+import { commitWrites, serverCall } from './calls.service.js';
+import { fetched } from './sources.service.js';
+
+// Any of city, trades, prefersFlexible, jobAlerts and findable. The city comes first.
+export const saveJobPreferences = (preferences, { backend, uid }) =>
+    commitWrites(backend, (transaction, at) => void transaction.update(at(`profiles/${uid}`), preferences));
+
+export const suggestedPeople = (jobId) =>
+    fetched(['suggestedPeople', jobId], ({ backend, limit }) =>
+        serverCall('hiring.suggestPeople')(
+            { jobId, limit: Math.min(limit, LIMITS.suggestedPeople) },
+            { backend },
+        ),
+    );
+
+export const inviteToApply = serverCall('hiring.inviteToApply');
