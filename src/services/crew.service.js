@@ -21,3 +21,27 @@ export const workersOf = (employerId, { since, nameFilter } = {}) =>
         },
         { stored: !nameFilter },
     );
+
+// These two give more than is asked for, and their screens narrow the rows by the terms in force.
+export const pieceWorkersOf = (employerId, date, nameFilter) =>
+    liveQuery(
+        'crew',
+        {
+            where: [['employerId', '==', employerId], nameFilter, ['lastPieceDate', '>=', date]],
+            orderBy: [['lastPieceDate', 'desc']],
+        },
+        { stored: !nameFilter },
+    );
+
+export const workersByLastWork = (employerId, date, nameFilter) =>
+    liveQuery(
+        'crew',
+        {
+            where: [['employerId', '==', employerId], nameFilter, ['lastDate', '>=', date]],
+            orderBy: [
+                ['lastWorkDate', 'asc'],
+                ['lastDate', 'asc'],
+            ],
+        },
+        { stored: !nameFilter },
+    );

@@ -30,7 +30,7 @@ const tableShape = (employerId, { date, month = monthOf(date), siteId, flag }, n
 
 // `view` is { date or month, siteId, flag }, where `flag` is 'open' (not checked out) or 'odd'.
 export const timesheetsIn = (employerId, view, nameFilter) =>
-    liveQuery('timesheets', tableShape(employerId, view, nameFilter));
+    liveQuery('timesheets', tableShape(employerId, view, nameFilter), { stored: !nameFilter });
 
 export const workerCountIn = (employerId, view) => countOf('timesheets', tableShape(employerId, view));
 
@@ -53,9 +53,16 @@ export const reviewCount = (employerId, now) =>
 export const reviewShifts = serverCall('attendance.review');
 export const correctShift = serverCall('attendance.correctShift');
 export const addShift = serverCall('attendance.addShift');
-export const addTallies = serverCall('attendance.addTallies');
 export const mendTally = serverCall('attendance.mendTally');
 export const askCorrection = serverCall('attendance.askCorrection');
 export const replyToRequest = serverCall('attendance.replyToRequest');
 export const assignSites = serverCall('attendance.assignSites');
 export const assignWorkers = serverCall('attendance.assignWorkers');
+
+// A form would take a key of digits alone for a place in a list.
+export const tallyKeyOf = (workerId) => `w${workerId}`;
+
+export const addTallies = ({ date, counts }, context) => {
+    const tallies = Object.entries(counts).map(([key, count]) => ({ workerId: key.slice(1), count }));
+    return serverCall('attendance.addTallies')({ date, tallies }, context);
+};

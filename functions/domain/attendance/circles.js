@@ -3,13 +3,12 @@ import { metresBetween } from '../distance.js';
 
 const circleOf = ({ id, name, lat, lng, radiusM }) => ({ id, name, lat, lng, radiusM });
 
-const isOpenTo = (crew, site) =>
-    !site.archived && (crew.siteIds.length === 0 || crew.siteIds.includes(site.id));
+export const mayPunchAt = ({ siteIds }, siteId) => siteIds.length === 0 || siteIds.includes(siteId);
 
 // For a check-out, the circle that was checked into serves whatever has become of its site.
 export const circlesFor = (crew, sites, type) => [
     ...(type === 'out' && crew.openShift ? [crew.openShift.site] : []),
-    ...sites.filter((site) => isOpenTo(crew, site)).map(circleOf),
+    ...sites.filter((site) => !site.archived && mayPunchAt(crew, site.id)).map(circleOf),
 ];
 
 // Returns { site, distanceM, inside }: a circle that holds the position, or else the one whose edge is

@@ -3,6 +3,8 @@
 import { chinaDate, chinaTime, DAY_MS } from '../dates.js';
 import { refuse, Refusal } from '../refusal.js';
 import { newShift, overlapOf, takesTime } from './shifts.js';
+import { standingOf } from './standing.js';
+import { entriesOf } from './timesheet.js';
 import { NIGHT_ENDS, workDateOf } from './workDate.js';
 
 const MOST_DECISIONS = 20;
@@ -18,12 +20,15 @@ export const withDecision = ({ decisions = [], ...entry }, decision) =>
         : refuse('too-many-decisions', { max: MOST_DECISIONS });
 
 // Why a shift cannot be approved as it is, or null.
-export const obstacleToApproving = (shift, others) => {
+const obstacleToApproving = (shift, others) => {
     if (shift.outAt === null || (shift.reasons.includes('missed-out') && shift.outAt === shift.inAt)) {
         return new Refusal('shift-unended');
     }
     return overlapOf(shift, others) > 0 ? new Refusal('shift-overlap') : null;
 };
+
+export const canApprove = (sheet, shift) =>
+    standingOf(shift) !== 'ok' && !obstacleToApproving(shift, entriesOf(sheet, 'shifts'));
 
 export const approved = (shift, decision, { others }) => {
     const obstacle = obstacleToApproving(shift, others);

@@ -28,17 +28,17 @@ export const isUnanswered = (request) => request.answer === null;
 // A query can ask an array for one value only, so each mix of day, site and flag has a mark of its own.
 export const markOf = ({ date, siteId, flag }) => `${date?.slice(8) ?? ''}|${siteId ?? ''}|${flag ?? ''}`;
 
-const marksOf = (entry, flags) =>
-    [null, entry.date].flatMap((date) =>
-        [null, entry.siteId].flatMap((siteId) =>
-            [null, ...flags].map((flag) => markOf({ date, siteId, flag })),
-        ),
-    );
-
 const flagsOf = (shift) => [
     ...(shift.outAt === null ? ['open'] : []),
     ...(anomaliesOf(shift).length > 0 ? ['odd'] : []),
 ];
+
+export const marksOf = (kind, entry) => {
+    const flags = [null, ...(kind === 'shifts' ? flagsOf(entry) : [])];
+    return [null, entry.date].flatMap((date) =>
+        [null, entry.siteId].flatMap((siteId) => flags.map((flag) => markOf({ date, siteId, flag }))),
+    );
+};
 
 // From when the sheet needs the employer: at once (0), when its open shift lapses, or never (null).
 const reviewAtOf = (shifts, requests) => {
@@ -54,12 +54,7 @@ export const reviewIndexOf = ({ shifts = {}, requests = {} }) => ({
     reviewAt: reviewAtOf(Object.values(shifts), Object.values(requests)),
 });
 
-export const timesheetIndexOf = (sheet) => ({
-    ...reviewIndexOf(sheet),
-    marks: [
-        ...new Set([
-            ...Object.values(sheet.shifts).flatMap((shift) => marksOf(shift, flagsOf(shift))),
-            ...Object.values(sheet.tallies).flatMap((tally) => marksOf(tally, [])),
-        ]),
-    ],
-});
+export const timesheetIndexOf = (sheet) => {
+    const marksIn = (kind) => Object.values(sheet[kind]).flatMap((entry) => marksOf(kind, entry));
+    return { ...reviewIndexOf(sheet), marks: [...new Set([...marksIn('shifts'), ...marksIn('tallies')])] };
+};

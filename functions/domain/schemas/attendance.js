@@ -69,9 +69,17 @@ export const addShiftSchema = z.object({
     answers,
 });
 
+const pieces = wholeNumber(1, LIMITS.tally);
+
+// The same as a form holds it: a count, or none, under a key for each worker.
+export const tallyCountsSchema = z.object({
+    date,
+    counts: z.optional(z.record(z.string(), z.optional(pieces))),
+});
+
 export const talliesSchema = z.object({
     date,
-    tallies: several(z.object({ workerId: documentId, count: wholeNumber(1, LIMITS.tally) })),
+    tallies: several(z.object({ workerId: documentId, count: pieces })),
 });
 
 export const mendTallySchema = z.object({

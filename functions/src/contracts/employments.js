@@ -18,7 +18,11 @@ export const termsOf = ({ id: employmentId, jobId, values }) => {
     };
 };
 
-export const crewFieldsFor = (terms) => ({ terms, lastDate: lastDateOfTerms(terms) });
+export const crewFieldsFor = (terms) => ({
+    terms,
+    lastDate: lastDateOfTerms(terms),
+    lastPieceDate: lastDateOfTerms(terms.filter(({ payType }) => payType === 'piece')),
+});
 
 export const startEmployment = (transaction, contract, { db }) => {
     const { employerId, workerId, crewId } = contract;

@@ -1,0 +1,29 @@
+// The employer's workers with their job and pay, searchable. With a `date`, those employed on it.
+import { termsOn } from '@gongdao/functions/domain/crew.js';
+import { useState } from 'react';
+import { useCrewSearch } from '../../hooks/useCrewSearch.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useWords } from '../../hooks/useWords.js';
+import { LiveList, SearchBox } from '../ui/index.js';
+import CrewItem from './CrewItem.js';
+
+const CrewList = ({ date, onPick }) => {
+    const { t } = useWords();
+    const now = useNow();
+    const [typed, setTyped] = useState('');
+    const { rows, ...found } = useCrewSearch(typed, { since: date });
+    const [search, title, message] = ['search', 'emptyTitle', 'emptyMessage'].map((key) =>
+        t(`common.crewPicker.${key}`),
+    );
+    return (
+        <LiveList
+            {...found}
+            rows={rows.filter((crew) => !date || termsOn(crew, date))}
+            header={<SearchBox label={search} value={typed} onChange={setTyped} />}
+            empty={{ icon: 'users', title, message }}
+            renderRow={(crew) => <CrewItem crew={crew} now={now} onPress={() => onPick(crew)} />}
+        />
+    );
+};
+
+export default CrewList;

@@ -1,0 +1,29 @@
+// Shifts and days in words and tones.
+import { chinaDate, chinaTime, daysBetween, HOUR_MS } from '@gongdao/functions/domain/dates.js';
+
+export const STANDING_TONES = {
+    ok: 'good',
+    open: 'info',
+    suspect: 'wait',
+    held: 'wait',
+    missed: 'wait',
+    lapsed: 'wait',
+    rejected: 'bad',
+    evidence: 'quiet',
+};
+
+export const DAY_TONES = { paid: 'good', unpaid: 'info', review: 'wait', open: 'info', nothing: 'quiet' };
+
+export const hoursIn = (ms) => Math.round((10 * ms) / HOUR_MS) / 10;
+
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+// A time as seen from a work date: "17:00", "06:00 next day", or in full.
+export const timeFrom = (date, at, { t, format }) =>
+    [chinaTime(at), t('attendance.nextDay', { at })][daysBetween(date, chinaDate(at))] ?? format.moment(at);
+
+export const spanOf = ({ date, inAt, outAt }, words) =>
+    [inAt, outAt !== inAt && outAt].map((at) => (at ? timeFrom(date, at, words) : '--:--')).join(' – ');
+
+export const workWords = ({ timeMs, pieces }, { t, format }) =>
+    dotted(timeMs > 0 && format.duration(timeMs), pieces > 0 && t('attendance.pieces', { count: pieces }));

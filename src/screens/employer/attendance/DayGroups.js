@@ -1,0 +1,28 @@
+// Chooses whom a day's table shows, with how many workers each choice has.
+import { Segments } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { workerCountIn } from '../../../services/timesheets.service.js';
+
+const DayGroups = ({ date, siteId, groups, ...segments }) => {
+    const { t } = useWords();
+    const { uid } = useAccount();
+    const counts = {
+        came: useValue(workerCountIn(uid, { date, siteId })).value,
+        open: useValue(workerCountIn(uid, { date, siteId, flag: 'open' })).value,
+        odd: useValue(workerCountIn(uid, { date, siteId, flag: 'odd' })).value,
+    };
+    return (
+        <Segments
+            {...segments}
+            options={groups.map((value) => ({
+                value,
+                label: t(`attendance.table.groups.${value}`),
+                count: counts[value],
+            }))}
+        />
+    );
+};
+
+export default DayGroups;

@@ -1,0 +1,60 @@
+// The piece workers of a date, each with what is entered already and a field for more.
+import { workIn } from '@gongdao/functions/domain/attendance/days.js';
+import { termsOn } from '@gongdao/functions/domain/crew.js';
+import { monthOf } from '@gongdao/functions/domain/dates.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dotted } from '../../../components/attendance/shiftWords.js';
+import { FormCount } from '../../../components/form/index.js';
+import { LiveList, SearchBox } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useNameSearch } from '../../../hooks/useNameSearch.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { pieceWorkersOf } from '../../../services/crew.service.js';
+import { tallyKeyOf, timesheetOf } from '../../../services/timesheets.service.js';
+import { gap } from '../../../theme/look.js';
+
+const TallyField = ({ crew, date }) => {
+    const { t, format } = useWords();
+    const { pieces } = workIn(useValue({ ...timesheetOf(crew.id, monthOf(date)), stored: false }).value, {
+        date,
+    });
+    return (
+        <View style={styles.field}>
+            <FormCount
+                name={`counts.${tallyKeyOf(crew.workerId)}`}
+                label={crew.workerName}
+                suffix={t('attendance.tally.unit')}
+                hint={dotted(
+                    format.pay(termsOn(crew, date)),
+                    pieces > 0 && t('attendance.tally.already', { pieces }),
+                )}
+            />
+        </View>
+    );
+};
+
+const TallyList = ({ date }) => {
+    const { t } = useWords();
+    const { uid } = useAccount();
+    const [typed, setTyped] = useState('');
+    const { rows, ...found } = useNameSearch(typed, (nameFilter) => pieceWorkersOf(uid, date, nameFilter));
+    return (
+        <LiveList
+            {...found}
+            rows={rows.filter((crew) => termsOn(crew, date)?.payType === 'piece')}
+            header={<SearchBox label={t('common.crewPicker.search')} value={typed} onChange={setTyped} />}
+            empty={{
+                icon: 'package',
+                title: t('attendance.tally.emptyTitle'),
+                message: t('attendance.tally.emptyMessage'),
+            }}
+            renderRow={(crew) => <TallyField crew={crew} date={date} />}
+        />
+    );
+};
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: gap.lg, paddingVertical: gap.md } });
+
+export default TallyList;

@@ -1,0 +1,70 @@
+// One worker's page: this month's work, their sites and terms, new terms, and ending the employment.
+import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
+import CrewItem from '../../../components/attendance/CrewItem.js';
+import MonthFigures from '../../../components/attendance/MonthFigures.js';
+import { dotted } from '../../../components/attendance/shiftWords.js';
+import MenuItem from '../../../components/home/MenuItem.js';
+import { Loaded, Page, Section } from '../../../components/ui/index.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { crewRecord } from '../../../services/crew.service.js';
+import MemberSites from './MemberSites.js';
+
+const MemberPage = ({ crew }) => {
+    const { t, format } = useWords();
+    const now = useNow();
+    const today = chinaDate(now);
+    const { id: crewId, lastWorkDate } = crew;
+    const termOf = ({ startDate, endDate }) =>
+        endDate < startDate
+            ? t('attendance.member.neverBegan')
+            : `${format.date(startDate)} – ${format.date(endDate)}`;
+    return (
+        <Page>
+            <Section>
+                <CrewItem crew={crew} now={now} />
+            </Section>
+            <MonthFigures crew={crew} month={monthOf(today)} />
+            <Section>
+                <MenuItem
+                    to="WorkCalendar"
+                    params={{ crewId, date: lastWorkDate ?? today }}
+                    icon="calendar"
+                    title={t('attendance.calendar.title')}
+                    detail={t(lastWorkDate ? 'attendance.table.lastCame' : 'attendance.table.neverCame', {
+                        lastWorkDate,
+                    })}
+                />
+                <MemberSites crew={crew} />
+            </Section>
+            <Section title={t('attendance.member.terms')}>
+                {[...crew.terms].reverse().map((terms) => (
+                    <MenuItem
+                        key={terms.employmentId}
+                        to="Contract"
+                        params={{ contractId: terms.employmentId }}
+                        icon="file-text"
+                        title={dotted(terms.jobTitle, format.pay(terms))}
+                        detail={termOf(terms)}
+                    />
+                ))}
+                <MenuItem
+                    to="ContractIssue"
+                    params={{ crewId }}
+                    icon="file-plus"
+                    title={t('attendance.member.newTerms')}
+                    detail={t('attendance.member.newTermsFor')}
+                />
+            </Section>
+        </Page>
+    );
+};
+
+const CrewMemberScreen = ({ route }) => (
+    <Loaded page read={useValue(crewRecord(route.params.crewId))}>
+        {(crew) => <MemberPage crew={crew} />}
+    </Loaded>
+);
+
+export default CrewMemberScreen;

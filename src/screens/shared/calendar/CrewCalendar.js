@@ -1,0 +1,54 @@
+// One worker's month with one employer, as either of them sees it.
+import { datesOfMonth, dayOf } from '@gongdao/functions/domain/attendance/days.js';
+import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
+import { StyleSheet, View } from 'react-native';
+import AskCorrectionButton from '../../../components/attendance/AskCorrectionButton.js';
+import MonthFigures from '../../../components/attendance/MonthFigures.js';
+import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
+import { Page, ReadState } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { timesheetOf } from '../../../services/timesheets.service.js';
+import { gap, hue } from '../../../theme/look.js';
+import AddShiftButton from './AddShiftButton.js';
+import DayEntries from './DayEntries.js';
+import MonthGrid from './MonthGrid.js';
+
+const CrewCalendar = ({ crew, date, onChange, header }) => {
+    const DayButton = useAccount().role === 'employer' ? AddShiftButton : AskCorrectionButton;
+    const now = useNow();
+    const today = chinaDate(now);
+    const month = monthOf(date);
+    const read = useValue(timesheetOf(crew.id, month));
+    const { value: sheet } = read;
+    const days =
+        read.state === 'ready' && datesOfMonth(month).map((one) => dayOf(crew, sheet, one, { now, today }));
+    return (
+        <Page header={header} footer={<DayButton crew={crew} sheet={sheet} date={date} />}>
+            <View style={styles.calendar}>
+                <PeriodStepper by="month" date={date} onChange={onChange} />
+                {days ? <MonthGrid days={days} date={date} today={today} onChange={onChange} /> : null}
+            </View>
+            <ReadState {...read} />
+            {days ? (
+                <>
+                    <DayEntries crew={crew} sheet={sheet} day={days.find((day) => day.date === date)} />
+                    <MonthFigures crew={crew} month={month} />
+                </>
+            ) : null}
+        </Page>
+    );
+};
+
+// Edge to edge, so that seven days across are still wide enough for a thumb.
+const styles = StyleSheet.create({
+    calendar: {
+        marginHorizontal: -gap.lg,
+        marginTop: -gap.lg,
+        paddingHorizontal: 2,
+        backgroundColor: hue.surface,
+    },
+});
+
+export default CrewCalendar;
