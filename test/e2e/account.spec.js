@@ -1,4 +1,7 @@
-import { newOperator, newSeeker } from '../../dev/actors/accounts.js';
+import fs from 'node:fs';
+import { unzipSync } from 'fflate';
+import { newEmployer, newOperator, newSeeker } from '../../dev/actors/accounts.js';
+import { endEmployment, hire } from '../../dev/actors/contracts.js';
 import { storedDoc } from '../support/stored.js';
 import { signIn, signOut } from './steps/accounts.js';
 import { expect, test } from './support/fixtures.js';
@@ -124,4 +127,36 @@ test('Me changes the name, the number and the language, and follows the operator
     await phone.hasStored('王师傅');
     await signOut(phone);
     await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('王师傅');
+});
+
+test('a worker exports their data, and deletes the account once the contract has ended', async ({
+    world,
+    newPhone,
+    setTime,
+}) => {
+    const [employer, worker] = await Promise.all([newEmployer(world), newSeeker(world, { phone: NUMBER })]);
+    const { crewId } = await hire(world, employer, worker);
+    const phone = await newPhone({ as: worker });
+    await phone.tap('account.me.title');
+    const download = phone.page.waitForEvent('download');
+    await phone.tap('account.me.export');
+    const zip = unzipSync(fs.readFileSync(await (await download).path()));
+    expect(Object.keys(zip)).toContain('contracts-1.json');
+
+    await phone.tap('account.deletion.title');
+    await phone.sees('account.deletion.obstacles.employment.title');
+    await phone.look('me-delete-blocked');
+    await phone.back();
+    await endEmployment(worker, crewId, '2027-03-01');
+    await setTime('2027-03-02T08:00');
+
+    await phone.tap('account.deletion.title');
+    await phone.tap('account.code.send');
+    await phone.sees('account.code.resendIn', { seconds: 60 });
+    await phone.type(phone.t('account.code.for', { phone: NUMBER }), world.sms.lastCodeFor(worker.phone));
+    await phone.look('me-delete');
+    await phone.tap('account.deletion.confirm');
+    await phone.sees('account.deletion.done');
+    await phone.sees('common.motto');
+    expect(await storedDoc(world, `profiles/${worker.uid}`)).toMatchObject({ phone: null, legalName: '' });
 });

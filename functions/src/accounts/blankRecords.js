@@ -23,17 +23,13 @@ export const blankProfile = ({ role, phone, language, createdAt }) => ({
     }),
 });
 
-export const BLANK_COMPANY = {
+export const blankEmployer = (ownerProfileId) => ({
+    ownerProfileId,
     companyName: '',
     address: '',
     creditCode: '',
     verifyStatus: 'none',
     rejectReason: null,
-};
-
-export const blankEmployer = (ownerProfileId) => ({
-    ownerProfileId,
-    ...BLANK_COMPANY,
     walletBalanceFen: 0,
     heldFen: 0,
     paidInFen: 0,

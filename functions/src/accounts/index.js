@@ -1,5 +1,8 @@
 import { changeNumber } from './changeNumber.js';
 import { chooseRole } from './chooseRole.js';
+import { deleteAccount, deletionObstacles } from './data/deleteAccount.js';
+import { finishErasures } from './data/erase.js';
+import { exportData } from './data/exportData.js';
 import { sendCode, sendNewNumberCode, sendOwnCode } from './sendCodes.js';
 import { signIn } from './signIn.js';
 import { submitCompany, submitPerson } from './verification/submit.js';
@@ -15,6 +18,10 @@ export default {
         sendOwnCode,
         sendNewNumberCode,
         changeNumber,
+        deletionObstacles,
+        deleteAccount,
     },
     uploads: { verificationPhoto: uploadPhoto },
+    downloads: { myData: exportData },
+    sweeps: [finishErasures],
 };

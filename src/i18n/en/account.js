@@ -64,6 +64,7 @@ export default {
         address: 'Company address',
         creditCode: 'Unified social credit code',
         creditCodeHint: '18 characters, near the top of the licence',
+        step: 'Step {{step}} of 2 · {{part}}',
         submit: 'Send for review',
         submitted: 'Sent for review',
         rejected: 'Verification was rejected',
@@ -163,7 +164,7 @@ export default {
             },
             advance: {
                 title: 'An advance is not settled',
-                detail: 'It must be cancelled, or paid and then deducted or written off.',
+                detail: 'It must be cancelled or rejected, or its money must arrive.',
             },
             wallet: { title: 'The wallet still holds money', detail: 'Ask Gongdao’s staff to return it.' },
         },
@@ -243,6 +244,7 @@ export default {
         'photo-camera-failed': 'The camera gave no photo. Try again, or pick from your album.',
         'verification-sent': 'This was already sent for review.',
         'verification-decided': 'This was decided or changed meanwhile. Open it again.',
+        'data-too-large': 'Your data is too large for one file. Ask Gongdao’s staff for it.',
         'account-unsettled': 'Work or money is still outstanding. Settle it first.',
     },
 };

@@ -3,11 +3,16 @@ import { PHOTO_SLOTS } from '@gongdao/functions/domain/identity/verification.js'
 import FormPhoto from '../../../components/account/FormPhoto.js';
 import { FormPage } from '../../../components/form/index.js';
 import { AppText, Callout, Section } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
 import { useWords } from '../../../hooks/useWords.js';
+
+const STEPS = { person: 1, company: 2 };
 
 const SubmissionForm = ({ kind, rejectReason, initialValues, children, ...form }) => {
     const { t } = useWords();
+    const { employer } = useAccount();
     const slots = PHOTO_SLOTS[kind];
+    const part = t(`account.verify.${kind}`);
     return (
         <FormPage
             {...form}
@@ -18,7 +23,7 @@ const SubmissionForm = ({ kind, rejectReason, initialValues, children, ...form }
             {rejectReason ? (
                 <Callout tone="bad" title={t('account.verify.rejected')} message={rejectReason} />
             ) : null}
-            <Section padded title={t(`account.verify.${kind}`)}>
+            <Section padded title={employer ? t('account.verify.step', { step: STEPS[kind], part }) : part}>
                 {children}
             </Section>
             <Section padded title={t('account.photo.title')}>
