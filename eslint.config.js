@@ -61,7 +61,7 @@ export default [
     forbid(['src/**'], serverCode, adapters, firebase),
     forbid(['src/components/**'], serverCode, adapters, firebase, screens),
     forbid(
-        ['src/{store,hooks,context,utils,i18n,theme,device}/**'],
+        ['src/{store,background,hooks,context,utils,i18n,theme,device}/**'],
         serverCode,
         adapters,
         firebase,

@@ -15,6 +15,8 @@ const jsxInJs = {
 
 export const reactNativeWeb = (mode) => ({
     plugins: [jsxInJs],
+    // As under Metro, a default import of a compiled CommonJS library is its default export.
+    legacy: { inconsistentCjsInterop: true },
     define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } } },

@@ -1,13 +1,21 @@
 // The app. Its entry point hands in the device and the backend.
+import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
+import { runTasks } from './background/runTasks.js';
 import Providers from './components/shell/Providers.js';
 import RootNavigator from './navigation/RootNavigator.js';
 
-const App = ({ device, backend }) => (
-    <Providers device={device} backend={backend}>
-        <StatusBar barStyle="dark-content" />
-        <RootNavigator />
-    </Providers>
-);
+const App = ({ device, backend }) => {
+    useEffect(() => {
+        device.background.schedule(() => runTasks({ device, backend }));
+    }, [device, backend]);
+
+    return (
+        <Providers device={device} backend={backend}>
+            <StatusBar barStyle="dark-content" />
+            <RootNavigator />
+        </Providers>
+    );
+};
 
 export default App;

@@ -14,6 +14,8 @@ let state = {
     permissions: {},
     settingsOpened: 0,
     storageFull: false,
+    // The app starts with no screen, as Android starts it for a background fetch.
+    closed: false,
     ...JSON.parse(localStorage.getItem(KEY)),
 };
 

@@ -3,8 +3,10 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import App from '../../src/App.js';
+import { runTasks } from '../../src/background/runTasks.js';
 import { endSession, startSession } from '../../src/services/session.service.js';
 import { createEmulatorBackend } from '../emulatorBackend.js';
+import { wake } from './device/background.js';
 import { browserDevice } from './device/index.js';
 import { handset } from './handset.js';
 
@@ -14,9 +16,13 @@ const backend = createEmulatorBackend(world, { name: handset.name, persistence: 
 // The panel and the tests hold the phone by this handle.
 window.handset = {
     ...handset,
+    wake,
     uid: () => backend.auth.currentUser?.uid,
     signOut: () => endSession(null, { backend }),
     signIn: async (token) => void (await startSession({ token }, { backend })),
 };
 
-createRoot(document.getElementById('root')).render(<App device={browserDevice} backend={backend} />);
+browserDevice.background.whenClosed(() => runTasks({ device: browserDevice, backend }));
+if (!handset.get().closed) {
+    createRoot(document.getElementById('root')).render(<App device={browserDevice} backend={backend} />);
+}

@@ -34,3 +34,7 @@ export const newCrewRecord = ({ employerId, workerId, workerName, companyName })
 // Terms never overlap, so at most one is in force.
 export const termsOn = (crew, date) =>
     crew.terms.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+
+// The terms in force on a date, or else the next to start.
+export const nextTermsOf = (crew, date) =>
+    crew.terms.find(({ startDate, endDate }) => endDate >= date && endDate >= startDate);

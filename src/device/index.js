@@ -1,4 +1,5 @@
 // The phone's abilities, a thin adapter for each. Only entry points import this folder.
+import { background } from './background.js';
 import { connectivity } from './connectivity.js';
 import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
@@ -15,6 +16,7 @@ import { videos } from './videos.js';
 
 export const nativeDevice = {
     ...system,
+    background,
     connectivity,
     DatePicker,
     DocumentFrame,

@@ -4,6 +4,8 @@ import { useSelector } from 'react-redux';
 import SuspensionDialog from '../components/account/SuspensionDialog.js';
 import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
 import { useLanguageOnProfile } from '../hooks/useLanguageOnProfile.js';
+import { useConsentDelivery } from '../hooks/useLocationConsent.js';
+import { usePunchSender } from '../hooks/usePunchSender.js';
 import { useSessionHealth } from '../hooks/useSessionHealth.js';
 import OpeningScreen from '../screens/auth/OpeningScreen.js';
 import { navigationTheme } from '../theme/libraryThemes.js';
@@ -23,6 +25,8 @@ const RootNavigator = () => {
     const known = useSelector((state) => state.session.known);
     const { account, profileRead } = useAccountRead();
     useSessionHealth(profileRead);
+    useConsentDelivery(account);
+    usePunchSender(account.uid);
     useLanguageOnProfile(profileRead);
 
     const { uid, role, profile, employer } = account;

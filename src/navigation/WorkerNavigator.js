@@ -1,4 +1,5 @@
 // The worker's side: the tabs, with every other screen stacked over them.
+import SiteKeeper from '../components/checkIn/SiteKeeper.js';
 import { useProgressSender } from '../hooks/useProgressSender.js';
 import RouteStack from './RouteStack.js';
 import { routesFor } from './routes/index.js';
@@ -7,10 +8,13 @@ import WorkerTabsNavigator from './WorkerTabsNavigator.js';
 const WorkerNavigator = () => {
     useProgressSender();
     return (
-        <RouteStack
-            first="Tabs"
-            routes={{ Tabs: { screen: () => WorkerTabsNavigator }, ...routesFor('worker', 'shared') }}
-        />
+        <>
+            <SiteKeeper />
+            <RouteStack
+                first="Tabs"
+                routes={{ Tabs: { screen: () => WorkerTabsNavigator }, ...routesFor('worker', 'shared') }}
+            />
+        </>
     );
 };
 

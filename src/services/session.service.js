@@ -6,6 +6,15 @@ import { liveDoc } from './sources.service.js';
 export const watchUser = ({ auth }, onChange) =>
     onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
 
+// Resolves once the stored sign-in has been read, and earlier watchers have heard of it.
+export const currentUid = (backend) =>
+    new Promise((resolve) => {
+        const stop = watchUser(backend, (uid) => {
+            stop();
+            resolve(uid);
+        });
+    });
+
 export const startSession = ({ token }, { backend }) =>
     signInWithCustomToken(backend.auth, token).catch(throwRefusal);
 

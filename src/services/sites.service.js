@@ -2,8 +2,10 @@
 // by which the rules hold the limit and a worker's phone gets every circle in one read.
 import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
+import { MOST_AT_ONCE } from '@gongdao/functions/domain/schemas/attendance.js';
 import { commitWrites } from './calls.service.js';
 import { liveDoc, liveQuery } from './sources.service.js';
+import { assignWorkers } from './timesheets.service.js';
 
 // Its value goes through sitesIn().
 export const siteListOf = (employerId) => liveDoc(`siteLists/${employerId}`, { stored: 'always' });
@@ -48,3 +50,13 @@ export const saveSite = ({ id, name, pin, radiusM }, context) =>
     );
 
 export const archiveSite = ({ id }, context) => changeSite(id, { archived: true }, context);
+
+// `ticks` says, by worker id, who is to be assigned to the site and who is not.
+export const changeAssignments = async ({ siteId, ticks }, context) => {
+    for (const assigned of [true, false]) {
+        const left = Object.keys(ticks).filter((workerId) => ticks[workerId] === assigned);
+        while (left.length > 0) {
+            await assignWorkers({ siteId, assigned, workerIds: left.splice(0, MOST_AT_ONCE) }, context);
+        }
+    }
+};

@@ -8,6 +8,7 @@ import lessonDownloads from './lessonDownloads.js';
 import lessonProgress from './lessonProgress.js';
 import lessonTransfers from './lessonTransfers.js';
 import preferences from './preferences.js';
+import punchQueue from './punchQueue.js';
 import { reads } from './reads.js';
 import session, { userChanged } from './session.js';
 import storedCopies from './storedCopies.js';
@@ -50,6 +51,7 @@ const createStore = ({ device, backend }) => {
             preferences: stored('preferences', preferences),
             storedCopies: stored('storedCopies', storedCopies, { throttle: 100 }),
             connectivity,
+            punchQueue,
             reads: reads.reducer,
             lessonDownloads: stored('lessonDownloads', lessonDownloads),
             lessonProgress: stored('lessonProgress', lessonProgress, { blacklist: ['attempts'] }),

@@ -1,5 +1,6 @@
 // A browser's versions of the abilities in src/device.
 import { handset } from '../handset.js';
+import { background } from './background.js';
 import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
@@ -19,6 +20,7 @@ export const browserDevice = {
     locale: navigator.language,
     deviceId: async () => `browser-${handset.name}`,
     reportError: (error) => console.error(error),
+    background,
     connectivity: { watch: (onChange) => handset.follow('signal', onChange) },
     DatePicker,
     DocumentFrame,

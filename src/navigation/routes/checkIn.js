@@ -1,1 +1,5 @@
-export default {};
+import CheckInScreen from '../../screens/worker/checkIn/CheckInScreen.js';
+
+export default {
+    worker: { CheckIn: { screen: () => CheckInScreen, title: 'checkIn.title' } },
+};

@@ -5,8 +5,9 @@ import { fingersOn } from './fingers.js';
 import { startRadio } from './radio.js';
 
 // The browser and the SDK report each request that a cut line or a refusal fails, and
-// react-native-modal asks for Android's back button everywhere.
-const NOT_OURS = /Failed to load resource|@firebase\/|WebChannelConnection|BackHandler is not supported/;
+// react-native-modal asks for Android's back button everywhere. A full disk is one that a test filled.
+const NOT_OURS =
+    /Failed to load resource|@firebase\/|WebChannelConnection|BackHandler is not supported|The disk is full/;
 
 export const openPhone = async (browser, world, options = {}) => {
     const {
@@ -73,6 +74,8 @@ export const openPhone = async (browser, world, options = {}) => {
                 (part) => Object.values(localStorage).some((value) => value.includes(part)),
                 text,
             ),
+        // Grants a background fetch, and waits for its tasks.
+        wake: () => page.evaluate(() => window.handset.wake()),
         restart: () => page.reload(),
         // With E2E_SHOTS=1, saves a picture under test-results/shots.
         async look(what) {

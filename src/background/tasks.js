@@ -1,0 +1,6 @@
+// What the app does when the system wakes it in the background. Each task makes a thunk, which has
+// under 30 seconds, no screen, and perhaps nobody signed in.
+import { sendProgress } from '../store/lessonProgress.js';
+import { sendWaitingPunches } from '../store/punching.js';
+
+export const TASKS = [sendWaitingPunches, sendProgress];

@@ -1,0 +1,30 @@
+// The crew records with which the worker can punch now or soon, with this phone's punches in them.
+// One with a shift in progress comes first, then those in force today.
+import { dateOfCheckIn, nextPunchType } from '@gongdao/functions/domain/attendance/punch.js';
+import { nextTermsOf, termsOn } from '@gongdao/functions/domain/crew.js';
+import { addDays } from '@gongdao/functions/domain/dates.js';
+import { useSelector } from 'react-redux';
+import { employersOf } from '../services/crew.service.js';
+import { selectPunches, withPunches } from '../store/punchQueue.js';
+import { useAccount } from './useAccount.js';
+import { useNow } from './useNow.js';
+import { useValue } from './useValue.js';
+
+const DAYS_TO_CHECK_OUT = 2;
+
+export const useCurrentEmployers = () => {
+    const now = useNow();
+    const read = useValue(employersOf(useAccount().uid));
+    const punches = useSelector(selectPunches);
+
+    // A shift left open on the last day can still be ended.
+    const isCurrent = (crew) =>
+        nextTermsOf(crew, addDays(dateOfCheckIn(crew, now), crew.openShift ? -DAYS_TO_CHECK_OUT : 0));
+    const rank = (crew) =>
+        nextPunchType(crew, now) === 'out' ? 0 : termsOn(crew, dateOfCheckIn(crew, now)) ? 1 : 2;
+    const crews = (read.value ?? [])
+        .map((crew) => withPunches(crew, punches))
+        .filter(isCurrent)
+        .sort((one, other) => rank(one) - rank(other));
+    return { read, crews, punches, now };
+};

@@ -1,0 +1,42 @@
+// What the shift that has just ended earned. Only hourly pay goes by the shift; the rest go by the day.
+import { lengthOf } from '@gongdao/functions/domain/attendance/shifts.js';
+import { awaitsReview } from '@gongdao/functions/domain/attendance/standing.js';
+import { entriesOf } from '@gongdao/functions/domain/attendance/timesheet.js';
+import { termsOn } from '@gongdao/functions/domain/crew.js';
+import { HOUR_MS } from '@gongdao/functions/domain/dates.js';
+import { earnedOn } from '@gongdao/functions/domain/pay/figures.js';
+import { AppText, BigFigure, Section, StatusDot } from '../../../components/ui/index.js';
+import { useWords } from '../../../hooks/useWords.js';
+
+const SHOWN_FOR_MS = 2 * HOUR_MS;
+
+const EarnedCard = ({ crew, sheet, today: { state, date, at }, now }) => {
+    const { t, format } = useWords();
+    const shift = entriesOf(sheet, 'shifts', date).find(({ outAt }) => outAt === at);
+    const terms = termsOn(crew, date);
+    if (state !== 'done' || !shift || !terms || now - at > SHOWN_FOR_MS) {
+        return null;
+    }
+    const hourly = terms.payType === 'hourly';
+    const { amountFen } = earnedOn(crew, hourly ? { shifts: { [shift.id]: shift } } : sheet, date);
+    const untallied = terms.payType === 'piece' && amountFen === 0;
+    const unknown = untallied || (amountFen === 0 && awaitsReview(shift));
+    return (
+        <Section padded>
+            <BigFigure
+                label={t(hourly ? 'checkIn.earned.shift' : 'checkIn.earned.day')}
+                value={unknown ? null : format.money(amountFen)}
+                tone={unknown ? 'caption' : 'good'}
+            >
+                <AppText
+                    tone="secondary"
+                    centred
+                >{`${format.duration(lengthOf(shift))} · ${format.pay(terms)}`}</AppText>
+                {untallied ? <StatusDot tone="info" label={t('checkIn.earned.untallied')} /> : null}
+                {awaitsReview(shift) ? <StatusDot tone="wait" label={t('checkIn.earned.review')} /> : null}
+            </BigFigure>
+        </Section>
+    );
+};
+
+export default EarnedCard;

@@ -1,0 +1,60 @@
+// One employer's check-in: the distance and the map, today's shifts, and the pinned button.
+import { circlesFor, placeAmong } from '@gongdao/functions/domain/attendance/circles.js';
+import { nextPunchType } from '@gongdao/functions/domain/attendance/punch.js';
+import { monthOf } from '@gongdao/functions/domain/dates.js';
+import { useState } from 'react';
+import { todayOf } from '../../../components/checkIn/todayOf.js';
+import { Page } from '../../../components/ui/index.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { usePosition } from '../../../hooks/usePosition.js';
+import { useValue } from '../../../hooks/useValue.js';
+import { siteListOf, sitesIn } from '../../../services/sites.service.js';
+import { timesheetOf } from '../../../services/timesheets.service.js';
+import { adviceFor } from './advice.js';
+import DistanceCard from './DistanceCard.js';
+import EarnedCard from './EarnedCard.js';
+import PunchButton from './PunchButton.js';
+import QueuedPunches from './QueuedPunches.js';
+import RefusedPunches from './RefusedPunches.js';
+import TodayShifts from './TodayShifts.js';
+import { usePunchAction } from './usePunchAction.js';
+
+const PunchPage = ({ header, ...latest }) => {
+    const now = useNow();
+    const located = usePosition();
+    const [swappedFor, setSwappedFor] = useState(null);
+    const { action, crew, punches } = usePunchAction(latest, located.lookAgain);
+    const today = todayOf(crew, now);
+    const siteList = useValue(siteListOf(crew.employerId));
+    const { value: sheet } = useValue(timesheetOf(crew.id, monthOf(today.date)));
+
+    // With a shift open the worker may say that the other punch is the one they need.
+    const usual = nextPunchType(crew, now);
+    const swapped = swappedFor === crew.openShift?.inAt;
+    const type = swapped === (usual === 'in') ? 'out' : 'in';
+
+    const sites = sitesIn(siteList.value);
+    const circles = circlesFor(crew, sites, type);
+    const place = located.position && placeAmong(circles, located.position);
+    const advice = adviceFor({ ...located, crew, now, type, circles, place, sitesState: siteList.state });
+    const input = { crew, sites, type, forgot: swapped && type === 'in' };
+
+    return (
+        <Page header={header} footer={<PunchButton action={action} input={input} advice={advice} />}>
+            <RefusedPunches punches={punches} />
+            <EarnedCard crew={crew} sheet={sheet} today={today} now={now} />
+            <DistanceCard circles={circles} place={place} position={located.position} />
+            <QueuedPunches punches={punches} now={now} />
+            <TodayShifts
+                crew={crew}
+                sheet={sheet}
+                today={today}
+                now={now}
+                swapped={swapped}
+                onSwap={() => setSwappedFor(swapped ? null : crew.openShift.inAt)}
+            />
+        </Page>
+    );
+};
+
+export default PunchPage;
