@@ -1,0 +1,111 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { daily, march, payWorld } from './payWorld.js';
+import { review, work } from '../../../dev/actors/attendance.js';
+import { confirm, decideAdvance, draft, requestAdvance, settled } from '../../../dev/actors/money.js';
+import { LEASE_MS } from '../../../functions/src/payroll/longWork.js';
+import { eventually, refusalOf } from '../../support/outcomes.js';
+import { storedRows } from '../../support/stored.js';
+
+// ¥100 for each day of March.
+const MONTHLY = { payType: 'monthly', wageFen: 310000 };
+
+// A worker who joins a draft gets a part of their own, so two workers make a run of two parts.
+const draftInTwoParts = (employer, [first, second], period) =>
+    draft(employer, { period, workers: [first], edits: [{ worker: second }] });
+
+// Lets `count` transactions through, and stops the function that starts the next, as if it had died.
+// Resolves then, to a function that wakes it again, as if it had only been slow.
+const stallAfter = (t, { db }, count) =>
+    new Promise((stalled) => {
+        const transact = db.runTransaction.bind(db);
+        let started = 0;
+        const { mock } = t.mock.method(db, 'runTransaction', async (...work) => {
+            started += 1;
+            if (started > count) {
+                mock.restore();
+                await new Promise((wake) => stalled(wake));
+            }
+            return transact(...work);
+        });
+    });
+
+const sweepLater = async (world) => {
+    world.clock.advance(LEASE_MS);
+    await world.upkeep();
+};
+
+test('a run that stops at any commit is finished by the sweep, and pays no more if it wakes', async (t) => {
+    const pay = await payWorld(t, { terms: [MONTHLY, MONTHLY] });
+    const { world, employer, workers } = pay;
+    const COMMITS = ['claim', 'claim', 'hold', 'issue', 'issue', 'record', 'close'];
+    world.clock.stopAt('2027-03-20T09:00');
+    for (const index of COMMITS.keys()) {
+        const run = await draftInTwoParts(employer, workers, march(index + 1));
+        const stalling = stallAfter(t, world, index);
+        const confirming = refusalOf(confirm(employer, run));
+        const wake = await stalling;
+        try {
+            await sweepLater(world);
+            await settled(world);
+            expect(await pay.runNow(run)).toMatchObject({ status: 'paid', paidCount: 2, paidFen: 20000 });
+        } finally {
+            wake();
+        }
+        await confirming;
+    }
+    expect(pay.received()).toEqual([70000, 70000]);
+    expect(world.payouts.transfers()).toHaveLength(14);
+    expect(await pay.wallet()).toMatchObject({ walletBalanceFen: 860000, heldFen: 0 });
+    await pay.expectSoundBooks();
+});
+
+test('a confirm that is refused halfway puts back all that it had claimed', async (t) => {
+    const pay = await payWorld(t, { terms: [daily(30000), daily(30000)], balanceFen: 59999 });
+    const { world, employer, site, workers } = pay;
+    await work(world, workers, site, { dates: march(1) });
+    await decideAdvance(employer, await requestAdvance(workers[0], employer, 10000), 'approve');
+    await settled(world);
+    const run = await draftInTwoParts(employer, workers, march(1));
+    const records = () =>
+        Promise.all(
+            ['crew', 'timesheets', 'advances', 'payslips', 'payrollRuns', 'payrollTurns', 'employers'].map(
+                (path) => storedRows(world, path),
+            ),
+        );
+
+    const whenShort = await records();
+    expect(await refusalOf(confirm(employer, run))).toEqual({ reason: 'insufficient-balance', shortFen: 1 });
+    expect(await records()).toEqual(whenShort);
+
+    await review(employer, workers[1], { date: '2027-03-01', verdict: 'reject' });
+    const whenStale = await records();
+    const beforeRelease = stallAfter(t, world, 2);
+    const confirming = refusalOf(confirm(employer, run));
+    const wake = await beforeRelease;
+    await sweepLater(world).finally(wake);
+    await confirming;
+    expect(await records()).toEqual(whenStale);
+    expect(await pay.alertsOf(employer, /^run/)).toMatchObject([{ kind: 'run-stopped' }]);
+    expect(await refusalOf(confirm(employer, run))).toEqual({ reason: 'stale-draft' });
+});
+
+test('payouts stay pending while the provider is down or slow, and go once when it is back', async (t) => {
+    const pay = await payWorld(t, { terms: [MONTHLY, MONTHLY] });
+    const { world, employer, workers } = pay;
+    world.payouts.down = true;
+    const run = await confirm(employer, await draft(employer, { period: march(1) }));
+    await eventually(async () =>
+        expect(await storedRows(world, 'payoutJobs')).toMatchObject([{ resumeAt: world.clock.now() }]),
+    );
+    await employer.call('payroll.retry', { runId: run.id });
+    expect(await pay.runNow(run)).toMatchObject({ status: 'paying', paidCount: 0, failedCount: 0 });
+
+    world.payouts.down = false;
+    world.payouts.script(workers[0].uid, ['linger']);
+    world.payouts.script(workers[1].uid, ['lose-request', 'lose-request', 'lose-request', 'lose-reply']);
+    await settled(world);
+    expect(await storedRows(world, 'payouts')).toMatchObject(Array(2).fill({ status: 'paid', attempt: 1 }));
+    expect(pay.received()).toEqual([10000, 10000]);
+    expect(world.payouts.repeatCount).toBe(0);
+});
