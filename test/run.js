@@ -12,29 +12,28 @@ const words = rest.filter((argument) => !argument.startsWith('-'));
 const run = async (command, ...args) =>
     (await once(spawn(command, args, { stdio: 'inherit' }), 'exit'))[0] === 0;
 
-const nodeTests = (suite) => () => {
+const onFiles = (suite, ending, nodeArguments) => () => {
     const files = fs
         .readdirSync(`test/${suite}`, { recursive: true })
         .filter(
             (name) =>
-                name.endsWith('.test.js') &&
-                (words.length === 0 || words.some((word) => name.includes(word))),
+                name.endsWith(ending) && (words.length === 0 || words.some((word) => name.includes(word))),
         )
         .map((name) => `test/${suite}/${name}`);
     if (files.length === 0) {
         console.error(`No file in test/${suite} matches "${words.join(' ')}".`);
         return false;
     }
-    return run(
-        'node',
+    return run('node', ...nodeArguments, ...options, ...files);
+};
+
+const nodeTests = (suite) =>
+    onFiles(suite, '.test.js', [
         '--test',
         '--test-reporter=spec',
         '--test-concurrency=3',
         '--test-timeout=300000',
-        ...options,
-        ...files,
-    );
-};
+    ]);
 
 const SUITES = {
     lint: { start: () => run('npm', 'run', 'lint') },
@@ -42,6 +41,7 @@ const SUITES = {
     screens: { start: () => run('npx', 'jest', ...rest) },
     rules: { start: nodeTests('rules'), emulators: true },
     server: { start: nodeTests('server'), emulators: true },
+    scenarios: { start: onFiles('scenarios', '.yaml', ['test/scenarios/runner/main.js']) },
     e2e: { start: () => run('npx', 'playwright', 'test', '--config=test/e2e', ...rest), emulators: true },
 };
 

@@ -5,6 +5,7 @@ import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
 import MapFrame from './MapFrame.js';
+import { openAddress } from './openAddress.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
@@ -22,6 +23,7 @@ export const nativeDevice = {
     DocumentFrame,
     files,
     MapFrame,
+    openAddress,
     permissions,
     photos,
     SignaturePad,

@@ -23,6 +23,7 @@ export const FORMATS = {
     weekday: calendar('weekday'),
     date: calendar('date'),
     month: calendar('month'),
+    shortMonth: calendar('shortMonth'),
     period: ([first, last], ...words) =>
         first === last ? day(first, ...words) : `${day(first, ...words)} – ${day(last, ...words)}`,
     time: (instant) => chinaTime(instant),

@@ -1,5 +1,6 @@
 // The worker's side: the tabs, with every other screen stacked over them.
 import SiteKeeper from '../components/checkIn/SiteKeeper.js';
+import WalletKeeper from '../components/money/WalletKeeper.js';
 import { useProgressSender } from '../hooks/useProgressSender.js';
 import RouteStack from './RouteStack.js';
 import { routesFor } from './routes/index.js';
@@ -14,6 +15,7 @@ const WorkerNavigator = () => {
                 first="Tabs"
                 routes={{ Tabs: { screen: () => WorkerTabsNavigator }, ...routesFor('worker', 'shared') }}
             />
+            <WalletKeeper />
         </>
     );
 };

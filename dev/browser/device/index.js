@@ -26,6 +26,7 @@ export const browserDevice = {
     DocumentFrame,
     files,
     MapFrame,
+    openAddress: async (url) => void window.open(url, '_blank', 'noopener'),
     permissions,
     photos,
     SignaturePad,

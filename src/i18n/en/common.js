@@ -56,7 +56,13 @@ export default {
         monthly: '{{fen, rate}}/month',
         piece: '{{fen, rate}}/piece',
     },
-    patterns: { day: 'd MMM', weekday: 'EEE, d MMM', date: 'd MMM yyyy', month: 'MMMM yyyy' },
+    patterns: {
+        day: 'd MMM',
+        weekday: 'EEE, d MMM',
+        date: 'd MMM yyyy',
+        month: 'MMMM yyyy',
+        shortMonth: 'MMM',
+    },
     units: {
         minutes: '{{minutes}} min',
         hours: '{{hours}} h',

@@ -44,7 +44,13 @@ export default {
         monthly: '{{fen, rate}}/月',
         piece: '{{fen, rate}}/件',
     },
-    patterns: { day: 'M月d日', weekday: 'M月d日 EEE', date: 'yyyy年M月d日', month: 'yyyy年M月' },
+    patterns: {
+        day: 'M月d日',
+        weekday: 'M月d日 EEE',
+        date: 'yyyy年M月d日',
+        month: 'yyyy年M月',
+        shortMonth: 'M月',
+    },
     units: {
         minutes: '{{minutes}}分钟',
         hours: '{{hours}}小时',

@@ -1,0 +1,32 @@
+// Why the money of a payslip or an advance did not arrive, and what the reader can do about it.
+import { useNavigation } from '@react-navigation/native';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useWords } from '../../hooks/useWords.js';
+import { Callout } from '../ui/index.js';
+
+const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
+    const { t } = useWords();
+    const { role } = useAccount();
+    const navigation = useNavigation();
+    if (payoutStatus !== 'failed') {
+        return null;
+    }
+    const linkTo = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) });
+    const links = {
+        employer: runId && linkTo(t('wallet.payout.openRun'), 'PayrollRun', { runId }, { pop: true }),
+        seeker:
+            payoutFailure === 'unverified'
+                ? linkTo(t('wallet.payout.verify'), 'Verification')
+                : linkTo(t('wallet.payout.checkAccount'), 'PayoutAccount'),
+    };
+    return (
+        <Callout
+            tone="bad"
+            title={t(`wallet.failures.${payoutFailure}`)}
+            message={t(`wallet.payout.remedy.${role}`)}
+            link={links[role]}
+        />
+    );
+};
+
+export default PayoutFailure;

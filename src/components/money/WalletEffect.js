@@ -1,0 +1,49 @@
+// What paying `fen` does to the company's wallet: the balance afterwards, or the shortfall.
+import { useNavigation } from '@react-navigation/native';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useOnline } from '../../hooks/useOnline.js';
+import { useWords } from '../../hooks/useWords.js';
+import { Button, Section } from '../ui/index.js';
+import AmountItem from './AmountItem.js';
+
+// Below zero when the wallet is short, and undefined until its balance is known.
+export const useBalanceAfter = (fen) => {
+    const { employer } = useAccount();
+    return employer ? employer.walletBalanceFen - fen : undefined;
+};
+
+export const TopUpButton = ({ amountFen, ...button }) => {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    return (
+        <Button
+            label={t('wallet.topUp.title')}
+            disabled={!useOnline()}
+            onPress={() => navigation.navigate('TopUp', { amountFen })}
+            {...button}
+        />
+    );
+};
+
+const WalletEffect = ({ fen }) => {
+    const { t } = useWords();
+    const afterFen = useBalanceAfter(fen);
+    return (
+        <Section>
+            <AmountItem title={t('wallet.company.balance')} fen={useBalanceAfter(0)} />
+            {afterFen < 0 ? (
+                <AmountItem
+                    total
+                    tone="bad"
+                    valueTone="bad"
+                    title={t('wallet.company.short')}
+                    fen={-afterFen}
+                />
+            ) : (
+                <AmountItem total title={t('wallet.company.after')} fen={afterFen} />
+            )}
+        </Section>
+    );
+};
+
+export default WalletEffect;

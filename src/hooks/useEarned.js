@@ -1,0 +1,30 @@
+// Reads what a worker has earned, owes and may ask for, with every employer or with one: the figures
+// of figuresOf, beside the `crew` record and its `timesheets`.
+import { figuresOf } from '@gongdao/functions/domain/pay/figures.js';
+import { crewRecord, employersOf } from '../services/crew.service.js';
+import { unpaidTimesheetsOf } from '../services/wallet.service.js';
+import { useToday } from './useNow.js';
+import { useValue } from './useValue.js';
+
+const useFigures = (crewsRead, crews) => {
+    const today = useToday();
+    const source = crews && unpaidTimesheetsOf(crews);
+    const sheetsRead = useValue(source);
+    const sheets = source ? sheetsRead.value : [];
+    const withFigures = (crew) => {
+        const timesheets = sheets.filter(({ employerId }) => employerId === crew.employerId);
+        return { crew, timesheets, ...figuresOf(crew, timesheets, today) };
+    };
+    return { ...(source ? sheetsRead : crewsRead), value: crews && sheets && crews.map(withFigures) };
+};
+
+export const useEarnedEverywhere = (workerId) => {
+    const read = useValue(employersOf(workerId));
+    return useFigures(read, read.value);
+};
+
+export const useEarnedIn = (crewId) => {
+    const read = useValue(crewRecord(crewId));
+    const { value, ...rest } = useFigures(read, read.value && [read.value]);
+    return { ...rest, value: value && value[0] };
+};

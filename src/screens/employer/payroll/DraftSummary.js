@@ -1,0 +1,45 @@
+// A draft's total, and the ways to work it out again or throw it away.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import MoneyStatus from '../../../components/money/MoneyStatus.js';
+import { ActionButton, Button, ButtonBar, ConfirmDialog } from '../../../components/ui/index.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { discardRun } from '../../../services/payroll.service.js';
+import RunTotal from './RunTotal.js';
+
+const DraftSummary = ({ run, refresh }) => {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const [discarding, setDiscarding] = useState(false);
+    const input = { runId: run.id };
+    const discard = t('payroll.draft.discard.label');
+    return (
+        <>
+            <RunTotal run={run}>
+                <MoneyStatus of="run" status={run.status} />
+            </RunTotal>
+            <ButtonBar>
+                <Button kind="outlined" tone="bad" label={discard} onPress={() => setDiscarding(true)} />
+                <ActionButton
+                    kind="outlined"
+                    action={refresh}
+                    input={input}
+                    label={t('payroll.draft.refresh')}
+                />
+            </ButtonBar>
+            <ConfirmDialog
+                open={discarding}
+                onClose={() => setDiscarding(false)}
+                title={t('payroll.draft.discard.title')}
+                message={t('payroll.draft.discard.message')}
+                label={discard}
+                tone="bad"
+                service={discardRun}
+                input={input}
+                options={{ success: t('payroll.draft.discard.done'), onDone: () => navigation.goBack() }}
+            />
+        </>
+    );
+};
+
+export default DraftSummary;

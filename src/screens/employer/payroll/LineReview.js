@@ -1,0 +1,59 @@
+// The shifts behind a line's flags, decided right here. The line is worked out again after each decision.
+import { awaitsReview } from '@gongdao/functions/domain/attendance/standing.js';
+import { recordsIn } from '@gongdao/functions/domain/pay/earnings.js';
+import { draftLineOf } from '@gongdao/functions/domain/pay/lines.js';
+import { useState } from 'react';
+import EntryDialog from '../../../components/attendance/EntryDialog.js';
+import ShiftItem from '../../../components/attendance/ShiftItem.js';
+import { Callout, Section } from '../../../components/ui/index.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useEarnedIn } from '../../../hooks/useEarned.js';
+import { useToday } from '../../../hooks/useNow.js';
+import { useSettled } from '../../../hooks/useSettled.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { refreshLine } from '../../../services/payroll.service.js';
+
+const LineReview = ({ run, line, crewId }) => {
+    const { t } = useWords();
+    const today = useToday();
+    const [entry, setEntry] = useState(null);
+    const { value: records } = useEarnedIn(crewId);
+    const { run: send, busy, disabled } = useAction(refreshLine);
+    const refresh = () => send({ runId: run.id, workerId: line.workerId });
+
+    const latest = records && draftLineOf(records.crew, records.timesheets, { ...run, today }, line);
+    // The line and the timesheet arrive one after the other, so only a lasting difference counts.
+    const outdated = useSettled(
+        Boolean(latest) && !busy && (latest.netFen !== line.netFen || latest.grossFen !== line.grossFen),
+    );
+    if (!latest) {
+        return null;
+    }
+    const dates = [...latest.waitingDates, ...latest.suspectDates];
+    const shifts = recordsIn(records.timesheets, 'shifts').filter(
+        (shift) => dates.includes(shift.date) && awaitsReview(shift),
+    );
+    return (
+        <>
+            {outdated ? (
+                <Callout
+                    message={t('payroll.line.outdated', { fen: latest.netFen })}
+                    link={{ label: t('payroll.draft.refresh'), onPress: refresh, busy, disabled }}
+                />
+            ) : null}
+            <Section title={t('payroll.line.toReview')}>
+                {shifts.map((shift) => (
+                    <ShiftItem
+                        key={shift.id}
+                        dated
+                        shift={shift}
+                        onPress={() => setEntry({ crewId, date: shift.date, id: shift.id })}
+                    />
+                ))}
+            </Section>
+            <EntryDialog entry={entry} onClose={() => setEntry(null)} onDone={refresh} />
+        </>
+    );
+};
+
+export default LineReview;

@@ -1,0 +1,84 @@
+// The start of a payroll run: which period, and which workers.
+import { usualPeriodsOn, usualStartDayOf } from '@gongdao/functions/domain/pay/periods.js';
+import { draftInput } from '@gongdao/functions/domain/schemas/payroll.js';
+import CrewPicker from '../../../components/crew/CrewPicker.js';
+import { ActionForm } from '../../../components/form/index.js';
+import { AppText, Button, Callout, Page } from '../../../components/ui/index.js';
+import { useCrewSearch } from '../../../hooks/useCrewSearch.js';
+import { useToday } from '../../../hooks/useNow.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { draftRun } from '../../../services/payroll.service.js';
+import { toggled } from '../../../utils/toggled.js';
+import SetupFields from './SetupFields.js';
+
+const PayrollSetupScreen = ({ navigation }) => {
+    const { t } = useWords();
+    const periods = usualPeriodsOn(useToday(), usualStartDayOf(useCrewSearch('').rows));
+
+    const toInput = ({ preset, selection, periodStart, periodEnd, siteId = '', workerIds }) => ({
+        periodStart: periods[preset]?.first ?? periodStart,
+        periodEnd: periods[preset]?.last ?? periodEnd,
+        ...(selection === 'site' && { siteId }),
+        ...(selection === 'chosen' && { workerIds }),
+    });
+
+    const renderForm = ({ form, values, error, submitButton }) => {
+        const { workerIds } = values;
+        const picking = values.selection === 'chosen';
+        const nobody = picking && workerIds.length === 0;
+        const fields = <SetupFields values={values} periods={periods} />;
+        const footer = (
+            <>
+                <Callout tone="bad" message={!nobody && error} />
+                {picking ? (
+                    <AppText kind="detail" centred>
+                        {nobody
+                            ? t('payroll.setup.tickSome')
+                            : t('payroll.setup.ticked', { count: workerIds.length })}
+                    </AppText>
+                ) : null}
+                <Button
+                    {...submitButton}
+                    label={t('payroll.setup.draft')}
+                    disabled={submitButton.disabled || nobody}
+                />
+            </>
+        );
+        return (
+            <Page fixed={picking} footer={footer}>
+                {picking ? (
+                    <CrewPicker
+                        header={fields}
+                        isChosen={({ workerId }) => workerIds.includes(workerId)}
+                        onToggle={({ workerId }) => form.change('workerIds', toggled(workerIds, workerId))}
+                    />
+                ) : (
+                    fields
+                )}
+            </Page>
+        );
+    };
+
+    return (
+        <ActionForm
+            schema={draftInput}
+            service={draftRun}
+            toInput={toInput}
+            initialValues={{
+                preset: 'monthSoFar',
+                periodStart: periods.monthSoFar.first,
+                periodEnd: periods.monthSoFar.last,
+                selection: 'all',
+                workerIds: [],
+            }}
+            options={{
+                verified: true,
+                onDone: ({ id }) => navigation.isFocused() && navigation.replace('PayrollRun', { runId: id }),
+            }}
+        >
+            {renderForm}
+        </ActionForm>
+    );
+};
+
+export default PayrollSetupScreen;

@@ -1,0 +1,71 @@
+// The company's balance, its held money and the statement.
+import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import { useState } from 'react';
+import AmountCard from '../../../components/money/AmountCard.js';
+import AmountItem from '../../../components/money/AmountItem.js';
+import { TopUpButton } from '../../../components/money/WalletEffect.js';
+import { BottomDialog, Item, LiveList, Page, Section } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useList } from '../../../hooks/useList.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { statementOf } from '../../../services/wallet.service.js';
+import StatementItem from './StatementItem.js';
+
+const causeOf = ({ payslipId, advanceId, runId }) =>
+    (payslipId && ['PayslipDetail', { payslipId }]) ||
+    (advanceId && ['AdvanceDetail', { advanceId }]) ||
+    (runId && ['PayrollRun', { runId }]);
+
+const CompanyWalletScreen = ({ navigation }) => {
+    const { t, format } = useWords();
+    const { uid, employer } = useAccount();
+    const [transfer, setTransfer] = useState(null);
+    const open = (entry) => (causeOf(entry) ? navigation.navigate(...causeOf(entry)) : setTransfer(entry));
+    return (
+        <Page fixed footer={<TopUpButton />}>
+            <LiveList
+                list={useList(statementOf(uid))}
+                header={
+                    <>
+                        <AmountCard label={t('wallet.company.balance')} fen={employer?.walletBalanceFen} />
+                        <Section>
+                            <AmountItem
+                                title={t('wallet.company.held')}
+                                detail={t('wallet.company.heldNote')}
+                                fen={employer?.heldFen}
+                            />
+                            <AmountItem title={t('wallet.company.paidOut')} fen={employer?.paidOutFen} />
+                        </Section>
+                    </>
+                }
+                groupOf={({ createdAt }) => format.date(chinaDate(createdAt))}
+                renderRow={(entry) => <StatementItem entry={entry} onPress={() => open(entry)} />}
+                empty={{
+                    icon: 'credit-card',
+                    title: t('wallet.company.emptyTitle'),
+                    message: t('wallet.company.emptyMessage'),
+                }}
+            />
+            <BottomDialog
+                open={transfer}
+                onClose={() => setTransfer(null)}
+                title={transfer && t(`wallet.entries.${transfer.kind}`)}
+            >
+                {transfer ? (
+                    <>
+                        <AmountCard fen={transfer.amountFen} caption={format.moment(transfer.createdAt)} />
+                        <Section>
+                            <Item title={t('wallet.reference')} detail={transfer.reference} />
+                            <AmountItem
+                                title={t('wallet.company.balanceThen')}
+                                fen={transfer.balanceAfterFen}
+                            />
+                        </Section>
+                    </>
+                ) : null}
+            </BottomDialog>
+        </Page>
+    );
+};
+
+export default CompanyWalletScreen;

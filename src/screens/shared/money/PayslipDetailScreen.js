@@ -1,0 +1,55 @@
+// One payslip, traced to the fen. Both parties see the same.
+import { crewIdOf } from '@gongdao/functions/domain/crew.js';
+import { earningsIn } from '@gongdao/functions/domain/pay/trace.js';
+import AmountCard from '../../../components/money/AmountCard.js';
+import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
+import PayBreakdown from '../../../components/money/PayBreakdown.js';
+import PayoutFacts from '../../../components/money/PayoutFacts.js';
+import PayoutFailure from '../../../components/money/PayoutFailure.js';
+import { periodText } from '../../../components/money/wording.js';
+import WorkTrace from '../../../components/money/WorkTrace.js';
+import PaperButton from '../../../components/paper/PaperButton.js';
+import { Loaded, Page } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useListedValue } from '../../../hooks/useListedValue.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { payslipById, payslipsOf } from '../../../services/payroll.service.js';
+import { dotted } from '../../../utils/dotted.js';
+
+const PayslipDetailScreen = ({ route }) => {
+    const { payslipId } = route.params;
+    const { t, format } = useWords();
+    const read = useListedValue(payslipById(payslipId), payslipsOf(useAccount().uid), payslipId);
+    return (
+        <Loaded page read={read}>
+            {(payslip) => (
+                <Page
+                    footer={
+                        <PaperButton
+                            paper="payslip"
+                            input={{ payslipId }}
+                            about={[payslip.workerName, payslip.periodEnd]}
+                        />
+                    }
+                >
+                    <AmountCard
+                        label={dotted(periodText(payslip, format), t('payroll.net'))}
+                        fen={payslip.netFen}
+                        caption={dotted(payslip.workerName, payslip.companyName)}
+                    >
+                        <PayslipStatus payslip={payslip} />
+                    </AmountCard>
+                    <PayoutFailure payout={payslip} />
+                    <PayBreakdown pay={payslip} />
+                    <PayoutFacts payout={payslip} />
+                    <WorkTrace
+                        earnings={earningsIn(payslip)}
+                        crewId={crewIdOf(payslip.employerId, payslip.workerId)}
+                    />
+                </Page>
+            )}
+        </Loaded>
+    );
+};
+
+export default PayslipDetailScreen;

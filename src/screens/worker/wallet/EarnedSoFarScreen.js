@@ -1,0 +1,58 @@
+// The unpaid work behind "earned so far" with one employer, and the shifts that do not count yet.
+import { standingOf } from '@gongdao/functions/domain/attendance/standing.js';
+import MenuItem from '../../../components/home/MenuItem.js';
+import AmountCard from '../../../components/money/AmountCard.js';
+import WorkTrace from '../../../components/money/WorkTrace.js';
+import { Figures, Guidance, Loaded, Page, Section, StatusDot } from '../../../components/ui/index.js';
+import { useEarnedIn } from '../../../hooks/useEarned.js';
+import { useWords } from '../../../hooks/useWords.js';
+
+const EarnedSoFarScreen = ({ route }) => {
+    const { crewId } = route.params;
+    const { t, format } = useWords();
+    return (
+        <Loaded page read={useEarnedIn(crewId)}>
+            {({ crew, earnedFen, owedFen, capFen, earnings, waitingShifts }) => (
+                <Page>
+                    <AmountCard
+                        label={crew.companyName}
+                        fen={earnedFen}
+                        caption={t('wallet.beforeDeductions')}
+                    />
+                    <Figures
+                        figures={[
+                            { label: t('wallet.owed'), value: format.money(owedFen) },
+                            { label: t('wallet.available'), value: format.money(capFen) },
+                        ]}
+                    />
+                    <Section title={t('wallet.notCounted')} note={t('wallet.notCountedNote')}>
+                        {waitingShifts.map((shift) => (
+                            <MenuItem
+                                key={shift.id}
+                                to="WorkCalendar"
+                                params={{ crewId, date: shift.date }}
+                                title={format.weekday(shift.date)}
+                                status={
+                                    <StatusDot
+                                        tone="wait"
+                                        label={t(`attendance.standings.${standingOf(shift)}`)}
+                                    />
+                                }
+                            />
+                        ))}
+                    </Section>
+                    <WorkTrace earnings={earnings} crewId={crewId} />
+                    {earnings.length + waitingShifts.length === 0 ? (
+                        <Guidance
+                            icon="clock"
+                            title={t('wallet.noUnpaid.title')}
+                            message={t('wallet.noUnpaid.message')}
+                        />
+                    ) : null}
+                </Page>
+            )}
+        </Loaded>
+    );
+};
+
+export default EarnedSoFarScreen;

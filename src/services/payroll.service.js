@@ -1,0 +1,94 @@
+// Payroll runs, their draft lines and payslips.
+import { linesPathOf } from '@gongdao/functions/domain/pay/runs.js';
+import { getAggregateFromServer, sum } from 'firebase/firestore';
+import { serverCall } from './calls.service.js';
+import { countOf, fetched, liveDoc, liveQuery, queryOf } from './sources.service.js';
+
+const MOST_PAYSLIPS_A_MONTH = 1000;
+
+export const runsOf = (employerId) =>
+    liveQuery('payrollRuns', { where: [['employerId', '==', employerId]], orderBy: [['createdAt', 'desc']] });
+
+const withFailures = (employerId) => ({
+    where: [
+        ['employerId', '==', employerId],
+        ['status', 'in', ['partial', 'failed']],
+    ],
+});
+
+export const failedRunsOf = (employerId) => liveQuery('payrollRuns', withFailures(employerId));
+
+export const failedRunCount = (employerId) => countOf('payrollRuns', withFailures(employerId));
+
+export const runById = (runId) => liveDoc(`payrollRuns/${runId}`);
+
+// A query takes one array filter, so a search by name looks through every line.
+export const linesOf = (run, { flag, nameFilter } = {}) =>
+    liveQuery(
+        linesPathOf(run),
+        {
+            where: [nameFilter || (flag && ['flags', 'array-contains', flag])],
+            orderBy: [
+                ['payable', 'desc'],
+                ['workerName', 'asc'],
+            ],
+        },
+        { stored: !nameFilter },
+    );
+
+export const lineOf = (run, workerId) => liveDoc(`${linesPathOf(run)}/${workerId}`);
+
+export const payslipsIn = (run, { payoutStatus, nameFilter } = {}) =>
+    liveQuery(
+        'payslips',
+        {
+            where: [
+                ['employerId', '==', run.employerId],
+                ['runId', '==', run.id],
+                nameFilter || (payoutStatus && ['payoutStatus', '==', payoutStatus]),
+            ],
+            orderBy: [['workerName', 'asc']],
+        },
+        { stored: !nameFilter },
+    );
+
+// Each row is a whole payslip, so the stored copy of this list opens any of them offline.
+export const payslipsOf = (workerId) =>
+    liveQuery(
+        'payslips',
+        {
+            where: [['workerId', '==', workerId]],
+            orderBy: [
+                ['month', 'desc'],
+                ['createdAt', 'desc'],
+            ],
+        },
+        { stored: 'always' },
+    );
+
+export const payslipById = (payslipId) => liveDoc(`payslips/${payslipId}`);
+
+const netIn = async ({ db }, workerId, month) => {
+    const where = [
+        ['workerId', '==', workerId],
+        ['month', '==', month],
+    ];
+    const payslips = queryOf(db, 'payslips', { where }, MOST_PAYSLIPS_A_MONTH);
+    return { month, ...(await getAggregateFromServer(payslips, { netFen: sum('netFen') })).data() };
+};
+
+// Summed by the database, since someone paid daily has more payslips than the list has loaded.
+export const netByMonth = (workerId, months, latestPayslipId) =>
+    fetched(['net by month', workerId, months, latestPayslipId], ({ backend }) =>
+        Promise.all(months.map((month) => netIn(backend, workerId, month))),
+    );
+
+const forWholeRun = (name) => serverCall(name, { timeoutMs: 300_000 });
+
+export const draftRun = forWholeRun('payroll.draft');
+export const refreshRun = forWholeRun('payroll.refresh');
+export const confirmRun = forWholeRun('payroll.confirm');
+export const retryRun = forWholeRun('payroll.retry');
+export const discardRun = serverCall('payroll.discard');
+export const editLine = serverCall('payroll.editLine');
+export const refreshLine = serverCall('payroll.refreshLine');

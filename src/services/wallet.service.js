@@ -1,0 +1,35 @@
+// The company's wallet, and what a worker's Wallet is worked out from.
+import { refuse } from '@gongdao/functions/domain/refusal.js';
+import { serverCall } from './calls.service.js';
+import { liveDoc, liveQuery } from './sources.service.js';
+
+const MOST_IN_A_FILTER = 30;
+const MOST_TIMESHEETS = 300;
+
+export const statementOf = (employerId) =>
+    liveQuery(`employers/${employerId}/ledger`, { orderBy: [['writtenAt', 'desc']] });
+
+export const topUpById = (topUpId) => liveDoc(`topUps/${topUpId}`, { stored: false });
+
+export const startTopUp = serverCall('wallet.topUp');
+
+export const openPayment = ({ url }, { device }) =>
+    device.openAddress(url).catch(() => refuse('payment-unopened'));
+
+// `crews` are crew records of one worker. Null when none of them has a month with unpaid work.
+export const unpaidTimesheetsOf = (crews) => {
+    const months = [...new Set(crews.flatMap(({ unpaidMonths }) => unpaidMonths))].sort();
+    if (months.length === 0) {
+        return null;
+    }
+    return liveQuery('timesheets', {
+        where: [
+            crews.length === 1 && ['employerId', '==', crews[0].employerId],
+            ['workerId', '==', crews[0].workerId],
+            months.length <= MOST_IN_A_FILTER && ['month', 'in', months],
+        ],
+        limit: MOST_TIMESHEETS,
+    });
+};
+
+export const changePayoutAccount = serverCall('wallet.changePayoutAccount');

@@ -1,0 +1,39 @@
+import { work } from '../../dev/actors/attendance.js';
+import { runPayroll } from '../../dev/actors/money.js';
+import { march } from '../server/money/payWorld.js';
+import { openPayslip, rowWith } from './steps/money.js';
+import { expect, test } from './support/fixtures.js';
+import { payCrew } from './support/payCrew.js';
+
+test('offline, the Wallet shows stored payslips under a banner, and no advance can be requested', async ({
+    world,
+    newPhone,
+}) => {
+    const { employer, workers, site } = await payCrew(world, {
+        王建国: { payType: 'hourly', wageFen: 2500 },
+    });
+    await work(world, workers, site, { dates: march(1, 3) });
+    const run = await runPayroll(world, employer, { period: march(1, 2) });
+
+    // Neither the Wallet nor the payslip is opened while there is a signal.
+    const phone = await newPhone({ as: workers[0] });
+    await phone.hasStored(run.id);
+    await phone.hasStored('tallies');
+    await phone.goOffline();
+    await phone.restart();
+
+    await phone.tap('wallet.title');
+    await phone.sees('common.offlineBanner');
+    await phone.sees('¥225.00');
+    await expect(rowWith(phone, '¥450.00')).toHaveCount(1);
+    await expect(phone.control('wallet.request.title')).toBeDisabled();
+    await phone.look('wallet-offline');
+    await openPayslip(phone);
+    await expect(phone.text('08:00 – 17:00')).toHaveCount(2);
+    await phone.text('payroll.roundedOnce').scrollIntoViewIfNeeded();
+    await phone.look('payslip-offline');
+
+    await phone.back();
+    await phone.goOnline();
+    await expect(phone.control('wallet.request.title')).toBeEnabled();
+});
