@@ -1,4 +1,5 @@
 // The worker's Work tab.
+import TodayCard from '../../components/checkIn/TodayCard.js';
 import HomePage from '../../components/home/HomePage.js';
 import MenuItem from '../../components/home/MenuItem.js';
 import { Section } from '../../components/ui/index.js';
@@ -10,6 +11,7 @@ const WorkScreen = () => {
     const { rows: dueCourses } = useDueCourses();
     return (
         <HomePage>
+            <TodayCard />
             <Section title={t('home.groups.myWork')}>
                 <MenuItem to="WorkCalendar" icon="calendar" title={t('home.menu.calendar')} />
                 <MenuItem to="Contracts" icon="file-text" title={t('home.menu.contracts')} />
