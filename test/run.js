@@ -42,7 +42,19 @@ const SUITES = {
     rules: { start: nodeTests('rules'), emulators: true },
     server: { start: nodeTests('server'), emulators: true },
     scenarios: { start: onFiles('scenarios', '.yaml', ['test/scenarios/runner/main.js']) },
-    e2e: { start: () => run('npx', 'playwright', 'test', '--config=test/e2e', ...rest), emulators: true },
+    // Playwright would match a word against the folders above the project too.
+    e2e: {
+        start: () =>
+            run(
+                'npx',
+                'playwright',
+                'test',
+                '--config=test/e2e',
+                ...words.map((word) => `${word}[^/]*$`),
+                ...options,
+            ),
+        emulators: true,
+    },
 };
 
 const failed = [];

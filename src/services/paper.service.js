@@ -19,3 +19,5 @@ export const sharePayslip = paper('payslipPdf', PDF);
 export const shareWageLedger = paper('wageLedger', SPREADSHEET);
 
 export const shareAttendanceSheet = paper('attendanceSheet', SPREADSHEET);
+
+export const shareCompletionSheet = paper('completionSheet', SPREADSHEET);

@@ -3,7 +3,6 @@ import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { arrayRemove, serverTimestamp } from 'firebase/firestore';
 import { commitWrites, serverCall } from './calls.service.js';
-import { sharedDownload } from './files.service.js';
 import { countOf, liveDoc, liveQuery } from './sources.service.js';
 
 const FOR_A_WHOLE_CREW = { timeoutMs: 300_000 };
@@ -100,8 +99,3 @@ export const remindOfCourse = serverCall('training.remind', FOR_A_WHOLE_CREW);
 export const closeAudience = serverCall('training.closeAudience');
 
 export const withdrawCourse = serverCall('training.withdraw');
-
-export const shareCompletionSheet = sharedDownload(
-    'completionSheet',
-    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-);

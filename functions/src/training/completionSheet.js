@@ -3,9 +3,11 @@ import { chinaDate, chinaTime } from '../../domain/dates.js';
 import { completionSheetInput } from '../../domain/schemas/training.js';
 import { courseStandingOf, doneCountOf } from '../../domain/training/assignments.js';
 import { readDocs } from '../core/documents.js';
-import { spreadsheetOf } from '../paper/spreadsheet.js';
+import { rowsToExport, spreadsheetOf } from '../paper/spreadsheet.js';
 import { readOwnCourse } from './ownCourse.js';
-import { assignmentPagesOf } from './reviseAssignments.js';
+import { assignmentsIn } from './reviseAssignments.js';
+
+const MOST_ROWS = 20_000;
 
 const WORDS = {
     zh: {
@@ -44,19 +46,19 @@ const WORDS = {
     },
 };
 
-const momentColumn = (title, instantOf) => ({
-    title,
+const momentColumn = (header, instantOf) => ({
+    header,
     width: 20,
-    value: (row) => instantOf(row) && `${chinaDate(instantOf(row))} ${chinaTime(instantOf(row))}`,
+    of: (row) => instantOf(row) && `${chinaDate(instantOf(row))} ${chinaTime(instantOf(row))}`,
 });
 
 const columnsOf = (words, lessons, today) => [
-    { title: words.worker, value: (row) => row.workerName },
-    { title: words.course, value: (row) => row.courseTitle, width: 28 },
-    { title: words.standing, value: (row) => words.standings[courseStandingOf(row, today)] },
-    { title: words.assignedOn, value: (row) => row.assignedOn },
-    { title: words.dueDate, value: (row) => row.dueDate },
-    { title: words.done, value: (row) => doneCountOf(row), kind: 'number' },
+    { header: words.worker, of: (row) => row.workerName },
+    { header: words.course, of: (row) => row.courseTitle, width: 28 },
+    { header: words.standing, of: (row) => words.standings[courseStandingOf(row, today)] },
+    { header: words.assignedOn, of: (row) => row.assignedOn },
+    { header: words.dueDate, of: (row) => row.dueDate },
+    { header: words.done, of: (row) => doneCountOf(row), kind: 'count' },
     momentColumn(words.completedAt, (row) => row.completedAt),
     ...lessons.map(({ id, title }) => momentColumn(title, (row) => row.doneAt[id])),
 ];
@@ -69,17 +71,12 @@ const run = async (call, server) => {
         db,
         course.lessonIds.map((id) => db.doc(`lessons/${id}`)),
     );
-    const rows = [];
-    for await (const page of assignmentPagesOf(db, course.id)) {
-        rows.push(...page);
-    }
-    const { compare } = new Intl.Collator('zh');
-    rows.sort((one, other) => compare(one.workerName, other.workerName));
-    return spreadsheetOf({
-        name: words.sheet,
-        columns: columnsOf(words, lessons.filter(Boolean), chinaDate(clock.now())),
-        rows,
+    const rows = await rowsToExport(assignmentsIn(db, course.id), {
+        max: MOST_ROWS,
+        slim: ({ nameTerms, ...row }) => row,
     });
+    const columns = columnsOf(words, lessons.filter(Boolean), chinaDate(clock.now()));
+    return spreadsheetOf([{ name: words.sheet, columns, rows }]);
 };
 
 export const completionSheet = { who: 'employer', input: completionSheetInput, run };

@@ -10,8 +10,8 @@ export const WORKERS_AT_ONCE = 200;
 export const assignmentRef = (db, courseId, workerId) =>
     db.doc(`courseAssignments/${assignmentIdOf(courseId, workerId)}`);
 
-export const assignmentPagesOf = (db, courseId) =>
-    pagesOf(db.collection('courseAssignments').where('courseId', '==', courseId), WORKERS_AT_ONCE);
+export const assignmentsIn = (db, courseId) =>
+    db.collection('courseAssignments').where('courseId', '==', courseId);
 
 // `workers` are rows with a `workerId`. `revise` gets { assignment, worker, course, today } and returns
 // the changes, or nothing to leave that worker alone. Resolves to how many workers were alerted.
@@ -48,7 +48,7 @@ export const reviseAssignments = (courseId, workers, revise, server) => {
 
 export const reviseWholeCourse = async (courseId, revise, server) => {
     let alerted = 0;
-    for await (const assignments of assignmentPagesOf(server.db, courseId)) {
+    for await (const assignments of pagesOf(assignmentsIn(server.db, courseId), WORKERS_AT_ONCE)) {
         alerted += await reviseAssignments(courseId, assignments, revise, server);
     }
     return alerted;

@@ -18,7 +18,8 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useNameSearch } from '../../../hooks/useNameSearch.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { remindOfCourse, shareCompletionSheet, traineesOf } from '../../../services/training.service.js';
+import { shareCompletionSheet } from '../../../services/paper.service.js';
+import { remindOfCourse, traineesOf } from '../../../services/training.service.js';
 import { announce } from '../../../utils/announce.js';
 import TraineeDialog from './TraineeDialog.js';
 import { useTraineeCounts } from './useTraineeCounts.js';
@@ -57,7 +58,7 @@ const CourseCompletionScreen = ({ course }) => {
                 kind="outlined"
                 label={t('training.table.export')}
                 action={share}
-                input={{ courseId: course.id, language, fileName: `${course.title} ${today}.xlsx` }}
+                input={{ courseId: course.id, language, name: `${course.title} ${today}` }}
             />
             {counts.due > 0 ? (
                 <Button
