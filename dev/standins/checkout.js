@@ -35,9 +35,8 @@ export const createCheckout = (books, { clock, functionsUrl }) => {
             { key, amountFen, reference },
             clock.now(),
         );
-        const text = await response.text();
-        if (!response.ok) {
-            throw new Error(`The top-up's callback was answered with ${text}.`);
+        if (response.status !== 200) {
+            throw new Error(`The top-up's callback was answered with ${response.status}.`);
         }
     };
 

@@ -3,45 +3,44 @@ import { sumOf } from '../numbers.js';
 import { PAY_RULES } from './payTypes.js';
 import { covers, within } from './spans.js';
 
-const compare = (one, other) => Number(one > other) - Number(one < other);
+const compare = (one, other) => (one === other ? 0 : one < other ? -1 : 1);
 
 const inOrder = (one, other) =>
     compare(one.date, other.date) || compare(one.inAt, other.inAt) || compare(one.id, other.id);
 
 // `kind` is 'shifts' or 'tallies'. A month with no timesheet may be given as null.
-export const recordsIn = (timesheets, kind) =>
-    timesheets
-        .flatMap((timesheet) => Object.entries(timesheet?.[kind] ?? {}))
-        .map(([id, record]) => ({ ...record, id }))
-        .sort(inOrder);
+const recordsIn = (timesheets, kind, spans) => {
+    const records = [];
+    for (const timesheet of spans.length > 0 ? timesheets : []) {
+        for (const [id, record] of Object.entries(timesheet?.[kind] ?? {})) {
+            if (covers(spans, record.date)) {
+                records.push({ id, ...record });
+            }
+        }
+    }
+    return records.sort(inOrder);
+};
 
 // The unpaid work dated in `spans`, as one earning for each contract that has any. A quantity is
 // milliseconds, days or pieces. `withPaid` counts paid work too; `takes` narrows the records.
-export const earningsOf = (crew, timesheets, spans, { withPaid = false, takes = () => true } = {}) => {
-    const [shifts, tallies] = ['shifts', 'tallies'].map((kind) => recordsIn(timesheets, kind));
-    return crew.terms.flatMap((terms) => {
+export const earningsOf = (crew, timesheets, spans, { withPaid = false, takes = () => true } = {}) =>
+    crew.terms.flatMap((terms) => {
         const { employmentId, jobTitle, payType, wageFen } = terms;
         const inForce = within(spans, { first: terms.startDate, last: terms.endDate });
-        const counts = (record) => covers(inForce, record.date) && takes(record, payType);
+        const taken = (kind) =>
+            recordsIn(timesheets, kind, inForce).filter((record) => takes(record, payType));
         const work = PAY_RULES[payType](terms, {
             spans: inForce,
-            shifts: shifts.filter(counts),
-            tallies: tallies.filter(counts),
+            shifts: taken('shifts'),
+            tallies: taken('tallies'),
             isPaid: ({ payslipId }) => !withPaid && Boolean(payslipId),
             paidSpans: withPaid ? [] : crew.paidSpans,
         });
         const quantity = sumOf(work, (item) => item.quantity);
-        const earning = {
-            employmentId,
-            jobTitle,
-            payType,
-            wageFen,
-            quantity,
-            amountFen: totalOf(work),
-            work,
-        };
-        return work.length > 0 ? [earning] : [];
+        const amountFen = totalOf(work);
+        return work.length > 0
+            ? [{ employmentId, jobTitle, payType, wageFen, quantity, amountFen, work }]
+            : [];
     });
-};
 
 export const totalOf = (items) => sumOf(items, ({ amountFen }) => amountFen);

@@ -19,7 +19,12 @@ const withWork = (earnings, convert) =>
 export const traceOf = (earnings) =>
     JSON.stringify(withWork(earnings, (item, columns) => columns.map((column) => item[column])));
 
-export const earningsIn = ({ trace }) =>
-    withWork(JSON.parse(trace), (row, columns) =>
-        Object.fromEntries(columns.map((column, index) => [column, row[index]])),
-    );
+const itemFrom = (row, columns) => {
+    const item = {};
+    columns.forEach((column, index) => {
+        item[column] = row[index];
+    });
+    return item;
+};
+
+export const earningsIn = ({ trace }) => withWork(JSON.parse(trace), itemFrom);

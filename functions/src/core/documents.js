@@ -8,8 +8,9 @@ export const dataOf = (snapshot) => (snapshot?.exists ? { ...snapshot.data(), id
 
 export const rowsOf = (querySnapshot) => querySnapshot.docs.map(dataOf);
 
-export const readDocs = async (reader, refs) =>
-    refs.length === 0 ? [] : (await reader.getAll(...refs)).map(dataOf);
+// With a `fieldMask`, only those fields are fetched.
+export const readDocs = async (reader, refs, fieldMask) =>
+    refs.length === 0 ? [] : (await reader.getAll(...refs, { fieldMask })).map(dataOf);
 
 export const readDoc = async (reader, ref) => (await readDocs(reader, [ref]))[0];
 

@@ -10,6 +10,8 @@ import { postSigned } from './signing.js';
 
 const TOO_MANY_REQUESTS = 429;
 
+const MOST_IN_FLIGHT = 100;
+
 const BACK_OFF = {
     retries: 6,
     minTimeout: 250,
@@ -32,18 +34,16 @@ const totalsReply = z.object({ paidInFen: z.int(), paidOutFen: z.int() });
 
 export const createPayoutGateway = ({ perSecond, ...gateway }, clock) => {
     const ask = async (action, payload, reply) => {
-        const response = await postSigned(gateway, action, payload, clock.now());
-        const { status } = response;
+        const { status, text } = await postSigned(gateway, action, payload, clock.now());
         if (status !== 200) {
-            await response.body?.cancel();
             throw Object.assign(new Error(`The payout gateway answered ${action} with ${status}.`), {
                 status,
             });
         }
-        return reply.parse(await response.json());
+        return reply.parse(JSON.parse(text));
     };
 
-    const pace = new PQueue({ intervalCap: perSecond, interval: 1000 });
+    const pace = new PQueue({ concurrency: MOST_IN_FLIGHT, intervalCap: perSecond, interval: 1000 });
 
     const askAboutTransfer = async (action, payload) => {
         try {

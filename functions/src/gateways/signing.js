@@ -1,15 +1,20 @@
 // Requests between the server and a gateway are signed with their shared secret, in both directions.
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { Agent, request as send } from 'undici';
 import { MINUTE_MS } from '../../domain/dates.js';
 
 const FRESH_MS = 5 * MINUTE_MS;
 
+const dispatcher = new Agent();
+
 const signatureOf = (secret, sentAt, action, body) =>
     createHmac('sha256', secret).update(`${sentAt}\n${action}\n`).update(body).digest();
 
-export const postSigned = ({ url, secret, timeoutMs }, action, payload, now) => {
+// Resolves to the reply's { status, text }, and follows no redirect. A run makes thousands of these, and
+// `fetch` takes several times the processor time for each.
+export const postSigned = async ({ url, secret, timeoutMs }, action, payload, now) => {
     const body = JSON.stringify(payload);
-    return fetch(`${url.replace(/\/$/, '')}/${action}`, {
+    const reply = await send(`${url.replace(/\/$/, '')}/${action}`, {
         method: 'POST',
         body,
         headers: {
@@ -17,9 +22,11 @@ export const postSigned = ({ url, secret, timeoutMs }, action, payload, now) => 
             'X-Gongdao-Time': String(now),
             'X-Gongdao-Signature': signatureOf(secret, now, action, body).toString('hex'),
         },
-        redirect: 'error',
-        signal: AbortSignal.timeout(timeoutMs),
+        dispatcher,
+        headersTimeout: timeoutMs,
+        bodyTimeout: timeoutMs,
     });
+    return { status: reply.statusCode, text: await reply.body.text() };
 };
 
 export const isSigned = (request, secret, now) => {

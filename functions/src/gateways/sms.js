@@ -7,8 +7,7 @@ export const createSmsGateway = (gateway, clock) => ({
     async send({ phone, template, language, params }) {
         const text = { phone, template, language, params };
         const response = await postSigned(gateway, 'send', text, clock.now()).catch(() => null);
-        await response?.body?.cancel();
-        if (!response?.ok) {
+        if (!response || response.status >= 300) {
             refuse('sms-failed');
         }
     },

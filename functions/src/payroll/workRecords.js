@@ -18,6 +18,6 @@ export const readUnpaidTimesheets = async (reader, crews, server) => {
     const refs = crews.flatMap((crew) =>
         crew.unpaidMonths.map((month) => timesheetRefOf(crew, month, server)),
     );
-    const timesheets = await readDocs(reader, refs);
+    const timesheets = await readDocs(reader, refs, ['month', 'shifts', 'tallies', 'requests']);
     return crews.map(({ unpaidMonths }) => timesheets.splice(0, unpaidMonths.length).filter(Boolean));
 };

@@ -20,21 +20,23 @@ const answerFor = async (payout, { payouts: provider }) => {
     return answer;
 };
 
-const record = (answers, server) =>
+const record = (outcomes, server) =>
     server.db.runTransaction(async (transaction) => {
         const now = server.clock.now();
-        const payouts = await readDocs(
-            transaction,
-            answers.map(({ id }) => server.db.doc(`payouts/${id}`)),
-        );
-        // Someone else may have recorded this answer, and even begun the next attempt.
-        const steps = answers.flatMap(({ id, key, ...answer }, index) => {
-            const payout = payouts[index];
-            const changes = { ...answer, ...(answer.status === 'paid' && { paidAt: now }) };
-            return payout.key === key && canStep(payout, answer.status)
-                ? [{ payout, event: answer.status, by: 'provider', changes }]
-                : [];
-        });
+        const refs = outcomes.map(({ payout }) => server.db.doc(`payouts/${payout.id}`));
+        const stored = await readDocs(transaction, refs, ['key', 'status']);
+        const steps = outcomes
+            // Someone else may have recorded this answer, and even begun the next attempt.
+            .filter(
+                ({ payout, answer }, index) =>
+                    stored[index].key === payout.key && canStep(stored[index], answer.status),
+            )
+            .map(({ payout, answer }) => ({
+                payout,
+                event: answer.status,
+                by: 'provider',
+                changes: answer.status === 'paid' ? { ...answer, paidAt: now } : answer,
+            }));
         if (steps.length > 0) {
             await takeSteps(transaction, steps, server);
         }
@@ -42,20 +44,19 @@ const record = (answers, server) =>
 
 // `payouts` are one chunk of a run's, or one advance's. Resolves to whether all of them are settled.
 export const sendPayouts = async (payouts, server) => {
-    const answers = await Promise.all(
-        payouts.map(async (payout) => ({
-            ...(await answerFor(payout, server)),
-            id: payout.id,
-            key: payout.key,
-        })),
+    const outcomes = await Promise.all(
+        payouts.map(async (payout) => ({ payout, answer: await answerFor(payout, server) })),
     );
-    const certain = answers.filter(({ status }) => status === 'paid' || status === 'failed');
+    const certain = outcomes.filter(({ answer }) => ['paid', 'failed'].includes(answer.status));
     if (certain.length > 0) {
         await record(certain, server);
     }
-    const doubtful = answers.filter(({ doubt }) => doubt);
+    const doubtful = outcomes.filter(({ answer }) => answer.doubt);
     if (doubtful.length > 0) {
-        warn('Payouts stay pending.', { keys: doubtful.map(({ key }) => key), cause: doubtful[0].doubt });
+        warn('Payouts stay pending.', {
+            keys: doubtful.map(({ payout }) => payout.key),
+            cause: doubtful[0].answer.doubt,
+        });
     }
     return certain.length === payouts.length;
 };
