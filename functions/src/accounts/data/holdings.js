@@ -7,6 +7,7 @@ export const HOLDINGS = {
     verifications: { seeker: 'uid', employer: 'uid' },
     jobs: { employer: 'employerId' },
     applications: { seeker: 'seekerId', employer: 'employerId' },
+    jobInvitations: { seeker: 'seekerId', employer: 'employerId' },
     contracts: { ...BOTH, stays: true },
     employments: { ...BOTH, stays: true },
     crew: { ...BOTH, stays: true },
