@@ -6,9 +6,9 @@ import { crewIdOf, termsOn } from '../../domain/crew.js';
 import { addDays, chinaDate, monthOf } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
 import { punchSchema } from '../../domain/schemas/attendance.js';
-import { idFrom, readDocs } from '../core/documents.js';
+import { idFrom } from '../core/documents.js';
 import { deviceKeyOf, sharesDevice } from './sharedDevice.js';
-import { crewRef, sheetRef, workBookOf } from './workBook.js';
+import { crewRef, monthOfSheet, sheetRef, workBookOf } from './workBook.js';
 
 const recordOf = (crew, { id, ...punch }, receivedAt) => ({
     employerId: crew.employerId,
@@ -66,37 +66,37 @@ export default {
     who: 'seeker',
     verified: true,
     input: punchSchema,
-    run: ({ input, caller }, { db, clock }) =>
-        db.runTransaction(async (transaction) => {
-            const id = idFrom(caller.uid, input.id);
-            const crewId = crewIdOf(input.employerId, caller.uid);
-            const month = monthOf(chinaDate(Math.min(input.queuedAt ?? Infinity, clock.now())));
-            const [first, crew, site, sheet] = await readDocs(transaction, [
-                db.doc(`attendance/${id}`),
-                crewRef(db, crewId),
-                db.doc(`sites/${input.siteId}`),
-                sheetRef(db, crewId, month),
-            ]);
-            if (first) {
-                return replyOf(first);
-            }
-            if (!crew) {
-                refuse('not-employed');
-            }
+    firstReads({ input, uid }, { db, clock }) {
+        const crewId = crewIdOf(input.employerId, uid);
+        return [
+            db.doc(`attendance/${idFrom(uid, input.id)}`),
+            crewRef(db, crewId),
+            db.doc(`sites/${input.siteId}`),
+            // Nearly always the month that the punch belongs to.
+            sheetRef(db, crewId, monthOf(chinaDate(Math.min(input.queuedAt ?? Infinity, clock.now())))),
+        ];
+    },
+    async run({ input, transaction, refs, found: [first, crew, site, sheet] }, { db, clock }) {
+        if (first) {
+            return replyOf(first);
+        }
+        if (!crew) {
+            refuse('not-employed');
+        }
 
-            // Taken once the crew record is locked, so that racing punches stay in order.
-            const now = clock.now();
-            const sites = site?.employerId === crew.employerId ? [site] : [];
-            const punch = {
-                ...judgePunch({ crew, sites, input: { ...input, id }, now }),
-                deviceKey: deviceKeyOf(input),
-            };
-            const book = workBookOf(transaction, db, crew, { [month]: sheet });
-            for (const made of await ENTER[punch.type](book, punch, db)) {
-                transaction.create(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
-            }
-            book.changeCrew(crewChangesOf(crew, punch));
-            book.save();
-            return replyOf(punch);
-        }),
+        // Taken once the crew record is locked, so that racing punches stay in order.
+        const now = clock.now();
+        const sites = site?.employerId === crew.employerId ? [site] : [];
+        const punch = {
+            ...judgePunch({ crew, sites, input: { ...input, id: refs[0].id }, now }),
+            deviceKey: deviceKeyOf(input),
+        };
+        const book = workBookOf(transaction, db, crew, { [monthOfSheet(refs.at(-1))]: sheet });
+        for (const made of await ENTER[punch.type](book, punch, db)) {
+            transaction.create(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
+        }
+        book.changeCrew(crewChangesOf(crew, punch));
+        book.save();
+        return replyOf(punch);
+    },
 };

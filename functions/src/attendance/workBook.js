@@ -13,6 +13,8 @@ export const crewRef = (db, crewId) => db.doc(`crew/${crewId}`);
 
 export const sheetRef = (db, crewId, month) => db.doc(`timesheets/${timesheetIdOf(crewId, month)}`);
 
+export const monthOfSheet = ({ id }) => id.split('_').at(-1);
+
 // The dates whose timesheets hold every shift that one on this date could touch.
 export const datesAround = (date) => [addDays(date, -2), addDays(date, 2)];
 

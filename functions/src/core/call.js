@@ -4,11 +4,13 @@
 //   whileSuspended  true when a suspended account may still call
 //   input           the schema
 //   run             async ({ input, caller, newId, address, bytes }, server) => reply
+//   firstReads      for a member's call that must be quick: ({ input, uid }, server) => `refs`, which are
+//                   read together with the profile. `run` then runs in that `transaction`, with what was `found`
 import { refuse } from '../../domain/refusal.js';
-import { parseInput } from '../../domain/schemas/check.js';
+import { checkInput, parseInput } from '../../domain/schemas/check.js';
 import { documentId } from '../../domain/schemas/fields.js';
 import { admitCaller } from './caller.js';
-import { idFrom } from './documents.js';
+import { idFrom, readDocs } from './documents.js';
 
 // Google's front end appends the caller's address; whatever stands before it is the caller's own word.
 const addressOf = (http) =>
@@ -17,16 +19,32 @@ const addressOf = (http) =>
 export const runCall = async (definitions, { action, input, requestId, token, http, bytes }, server) => {
     const known = typeof action === 'string' && Object.hasOwn(definitions, action);
     const definition = known ? definitions[action] : refuse('not-found');
-    const caller = await admitCaller(token, definition, server);
-    return definition.run(
-        {
-            caller,
-            input: parseInput(definition.input, input ?? {}),
-            // The app repeats a request id when it never heard the answer, so this id makes a repeat harmless.
-            newId: idFrom(caller.uid, action, parseInput(documentId, requestId)),
-            address: addressOf(http),
-            bytes,
-        },
-        server,
-    );
+    const runAs = (caller, more) =>
+        definition.run(
+            {
+                caller,
+                input: parseInput(definition.input, input ?? {}),
+                // The app repeats a request id when it never heard the answer, so this id makes a repeat harmless.
+                newId: idFrom(caller.uid, action, parseInput(documentId, requestId)),
+                address: addressOf(http),
+                bytes,
+                ...more,
+            },
+            server,
+        );
+
+    // Without a token or sound input there is nothing to read, and the usual way finds the refusal.
+    const sound = token && definition.firstReads && checkInput(definition.input, input ?? {}).value;
+    if (!sound) {
+        return runAs(await admitCaller(token, definition, server));
+    }
+    const refs = definition.firstReads({ input: sound, uid: token.uid }, server);
+    return server.db.runTransaction(async (transaction) => {
+        let found;
+        const caller = await admitCaller(token, definition, server, async (callerRefs) => {
+            found = await readDocs(transaction, [...callerRefs, ...refs]);
+            return found.splice(0, callerRefs.length);
+        });
+        return runAs(caller, { transaction, refs, found });
+    });
 };

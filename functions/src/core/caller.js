@@ -3,14 +3,11 @@ import { refuse } from '../../domain/refusal.js';
 import { isVerified } from '../../domain/verified.js';
 import { readDocs } from './documents.js';
 
-const member = async (token, { who, verified, whileSuspended }, { db }) => {
+const member = async (token, { who, verified, whileSuspended }, { db }, read) => {
     const { uid } = token;
     const profileRef = db.doc(`profiles/${uid}`);
     const employerRef = db.doc(`employers/${uid}`);
-    const [profile, asked] = await readDocs(
-        db,
-        who === 'employer' ? [profileRef, employerRef] : [profileRef],
-    );
+    const [profile, asked] = await read(who === 'employer' ? [profileRef, employerRef] : [profileRef]);
     if (!profile || (who !== 'member' && who !== profile.role)) {
         refuse('forbidden');
     }
@@ -36,9 +33,9 @@ const AUDIENCES = {
     employer: member,
 };
 
-export const admitCaller = async (token, definition, server) => {
+export const admitCaller = async (token, definition, server, read = (refs) => readDocs(server.db, refs)) => {
     if (definition.who === 'anyone') {
         return {};
     }
-    return token ? AUDIENCES[definition.who](token, definition, server) : refuse('signed-out');
+    return token ? AUDIENCES[definition.who](token, definition, server, read) : refuse('signed-out');
 };

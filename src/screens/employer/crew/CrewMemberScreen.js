@@ -1,10 +1,13 @@
 // One worker's page: this month's work, their sites and terms, new terms, and ending the employment.
+import { isActive } from '@gongdao/functions/domain/contracts/terms.js';
 import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
+import { useState } from 'react';
 import CrewItem from '../../../components/attendance/CrewItem.js';
 import MonthFigures from '../../../components/attendance/MonthFigures.js';
 import { dotted } from '../../../components/attendance/shiftWords.js';
+import EndEmploymentDialog from '../../../components/contracts/EndEmploymentDialog.js';
 import MenuItem from '../../../components/home/MenuItem.js';
-import { Loaded, Page, Section } from '../../../components/ui/index.js';
+import { Item, Loaded, Page, Section } from '../../../components/ui/index.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -15,6 +18,7 @@ const MemberPage = ({ crew }) => {
     const { t, format } = useWords();
     const now = useNow();
     const today = chinaDate(now);
+    const [ending, setEnding] = useState(false);
     const { id: crewId, lastWorkDate } = crew;
     const termOf = ({ startDate, endDate }) =>
         endDate < startDate
@@ -57,6 +61,17 @@ const MemberPage = ({ crew }) => {
                     detail={t('attendance.member.newTermsFor')}
                 />
             </Section>
+            <Section>
+                {crew.terms.some((terms) => isActive(terms, today)) ? (
+                    <Item
+                        icon="user-x"
+                        tone="bad"
+                        title={t('attendance.member.end')}
+                        onPress={() => setEnding(true)}
+                    />
+                ) : null}
+            </Section>
+            <EndEmploymentDialog open={ending} onClose={() => setEnding(false)} crew={crew} />
         </Page>
     );
 };
