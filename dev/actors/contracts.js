@@ -1,12 +1,11 @@
 // Hiring, signing, new terms and endings, through the calls that the app makes.
-import { PNG } from 'pngjs';
 import { usualKindFor } from '../../functions/domain/contracts/kinds.js';
 import { endOfTerm, USUAL_PAYDAYS, valuesForJob } from '../../functions/domain/contracts/prefill.js';
 import { crewIdOf } from '../../functions/domain/crew.js';
 import { addDays, chinaDate } from '../../functions/domain/dates.js';
 import { readDoc } from '../../functions/src/core/documents.js';
-import { PNG_ADDRESS } from '../../functions/src/contracts/signature.js';
 import { apply, postJob } from './hiring.js';
+import { SIGNATURE } from './signatures.js';
 
 const TERM_MONTHS = 24;
 
@@ -14,17 +13,6 @@ const stored = ({ db }, path) => readDoc(db, db.doc(path));
 
 const given = (fields) =>
     Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
-
-// A clear picture, as a data address, with black ink wherever `inked(x, y)` holds.
-export const drawing = (inked, { width = 240, height = 90 } = {}) => {
-    const image = new PNG({ width, height });
-    for (let pixel = 0; pixel < width * height; pixel += 1) {
-        image.data[4 * pixel + 3] = inked(pixel % width, Math.floor(pixel / width)) ? 255 : 0;
-    }
-    return PNG_ADDRESS + PNG.sync.write(image).toString('base64');
-};
-
-export const SIGNATURE = drawing((x, y) => Math.abs(y - 45 - 30 * Math.sin(x / 12) * Math.cos(x / 70)) < 3);
 
 // Resolves to the contracts' ids.
 export const sendContracts = async (world, employer, job, applicationIds, values = {}) => {

@@ -18,7 +18,6 @@ import {
     z,
 } from './fields.js';
 
-export const MOST_OFFERS_AT_ONCE = 100;
 export const LAST_PAYDAYS = { month: 28, week: 7 };
 
 const LONGEST_TERM_YEARS = 10;
@@ -75,7 +74,7 @@ const contractTo = (recipients) =>
 
 export const offerInput = contractTo({
     jobId: documentId,
-    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(MOST_OFFERS_AT_ONCE)),
+    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(LIMITS.applicantsAtOnce)),
 });
 
 export const newTermsInput = contractTo({ crewId: documentId });

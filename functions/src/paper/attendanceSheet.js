@@ -1,12 +1,15 @@
 // A month's attendance: hours by worker and day, then each shift and each tally.
-import { lengthOf, needsEmployer, standingAt, timeWorkedIn } from '../../domain/attendance/shifts.js';
+import { datesOfMonth, waitingOn, workIn } from '../../domain/attendance/days.js';
+import { lengthOf, standingAt, timeWorkedIn } from '../../domain/attendance/shifts.js';
 import { entriesOf } from '../../domain/attendance/timesheet.js';
-import { chinaDate, chinaTime, datesFrom, lastDateOf } from '../../domain/dates.js';
+import { chinaDate, chinaTime } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
-import { sumOf } from '../../domain/numbers.js';
 import { attendanceSheetInput } from '../../domain/schemas/paper.js';
 import { rowsToExport, spreadsheetOf } from './spreadsheet.js';
 import { momentOf, WORDS } from './words/index.js';
+
+// A workbook is made in memory, and has to open on a phone.
+const MOST_LISTED = 60_000;
 
 // A time on another day than the work date says which.
 const timeOn = (date, instant) =>
@@ -18,7 +21,8 @@ const summaryOf = (timesheet, dates, now) => {
     return {
         workerName,
         byDay: dates.map((date) => timeWorkedIn(shifts.filter((shift) => shift.date === date))),
-        toReview: shifts.filter((shift) => needsEmployer(shift, now)).length,
+        toReview: waitingOn(timesheet, now).length,
+        ...workIn(timesheet),
         shifts: shifts.map((shift) => {
             const { date, siteName, inAt, outAt } = shift;
             return { workerName, date, siteName, inAt, outAt, standing: standingAt(shift, now) };
@@ -32,13 +36,13 @@ const sheetsOf = (workers, { month, dates }, { worker, status, total, attendance
     const date = { header: words.date, of: (row) => row.date };
     const byDay = [
         name,
-        { header: words.daysWorked, kind: 'count', width: 9, of: (row) => row.byDay.filter(Boolean).length },
-        { header: words.hours, kind: 'hours', width: 11, of: (row) => sumOf(row.byDay, Number) },
+        { header: words.daysWorked, kind: 'count', width: 9, of: (row) => row.dates.length },
+        { header: words.hours, kind: 'hours', width: 11, of: (row) => row.timeMs },
         {
             header: words.pieces,
             kind: 'count',
             width: 11,
-            of: (row) => sumOf(row.tallies, ({ count }) => count),
+            of: (row) => row.pieces,
         },
         { header: words.toReview, kind: 'count', width: 11, of: (row) => row.toReview },
         ...dates.map((day, index) => ({
@@ -58,11 +62,21 @@ const sheetsOf = (workers, { month, dates }, { worker, status, total, attendance
         { header: status, width: 22, of: (row) => words.standings[row.standing] },
     ];
     const byTally = [name, date, { header: words.pieces, kind: 'count', of: (row) => row.count }];
+    const listed = (kind, columns) => {
+        const rows = workers.flatMap((row) => row[kind]);
+        return rows.length > MOST_LISTED
+            ? {
+                  name: words[kind],
+                  rows: [words.tooMany(MOST_LISTED)],
+                  columns: [{ header: words[kind], width: 100, of: String }],
+              }
+            : rows.length > 0 && { name: words[kind], rows, columns };
+    };
     return [
         { name: words.hoursByDay(month), rows: workers, columns: byDay, totalLabel: total },
-        { name: words.shifts, rows: workers.flatMap(({ shifts }) => shifts), columns: byShift },
-        { name: words.tallies, rows: workers.flatMap(({ tallies }) => tallies), columns: byTally },
-    ].filter(({ rows }) => rows.length > 0);
+        listed('shifts', byShift),
+        listed('tallies', byTally),
+    ].filter(Boolean);
 };
 
 export const attendanceSheet = {
@@ -70,7 +84,7 @@ export const attendanceSheet = {
     whileSuspended: true,
     input: attendanceSheetInput,
     async run({ input: { month, language }, caller }, { db, clock }) {
-        const dates = datesFrom(`${month}-01`, lastDateOf(month));
+        const dates = datesOfMonth(month);
         const timesheets = db
             .collection('timesheets')
             .where('employerId', '==', caller.uid)

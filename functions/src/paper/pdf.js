@@ -40,9 +40,9 @@ const penOn = (pdf, font) => {
         const height = styled(style).heightOfString(printable(label, font), labelBox) + 6;
         makeRoom(height);
         const y = pdf.y + 4;
+        const { y: below } = write(label, style, { y, ...labelBox });
         write(value, style, { x: MARGIN + labelBox.width, y, width: VALUE_WIDTH, align: 'right' });
-        write(label, style, { y, ...labelBox });
-        pdf.y += 2;
+        pdf.y = below + 2;
         pdf.moveTo(MARGIN, pdf.y)
             .lineTo(MARGIN + width, pdf.y)
             .lineWidth(0.5)

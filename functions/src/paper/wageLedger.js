@@ -1,9 +1,12 @@
 // The wage ledger: a row for each payslip of a run, or of a month.
 import { formatYuan } from '../../domain/money.js';
+import { sumOf } from '../../domain/numbers.js';
 import { totalOf } from '../../domain/pay/earnings.js';
 import { ADDITION_KINDS, DEDUCTION_KINDS } from '../../domain/pay/net.js';
 import { earningsIn } from '../../domain/pay/trace.js';
+import { refuse } from '../../domain/refusal.js';
 import { wageLedgerInput } from '../../domain/schemas/paper.js';
+import { readDocs } from '../core/documents.js';
 import { earningInWords } from './payInWords.js';
 import { rowsToExport, spreadsheetOf } from './spreadsheet.js';
 import { accountInWords, itemInWords, momentOf, payoutInWords, periodOf, WORDS } from './words/index.js';
@@ -41,6 +44,18 @@ const columnsIn = (words) => {
     ];
 };
 
+// A run's payslips are written a part at a time, and a ledger that lacked some would look complete.
+const checkWholeRuns = async (payslips, db) => {
+    const runIds = [...new Set(payslips.map(({ runId }) => runId))];
+    const runs = await readDocs(
+        db,
+        runIds.map((id) => db.doc(`payrollRuns/${id}`)),
+    );
+    if (sumOf(runs, ({ count }) => count) > payslips.length) {
+        refuse('payslips-unfinished');
+    }
+};
+
 export const wageLedger = {
     who: 'employer',
     whileSuspended: true,
@@ -60,6 +75,7 @@ export const wageLedger = {
                 }),
             },
         );
+        await checkWholeRuns(rows, db);
         return spreadsheetOf([
             { name: words.wageLedger, rows, columns: columnsIn(words), totalLabel: words.total },
         ]);

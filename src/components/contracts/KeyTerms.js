@@ -1,7 +1,7 @@
 // What a worker most needs to know of a contract, in large type.
 import { View } from 'react-native';
 import { useWords } from '../../hooks/useWords.js';
-import { AppText, BigFigure, Hairline, Section } from '../ui/index.js';
+import { AppText, BigFigure, Section } from '../ui/index.js';
 import { paydayInWords } from './paydayInWords.js';
 
 const KeyTerms = ({ values, party }) => {
@@ -20,7 +20,6 @@ const KeyTerms = ({ values, party }) => {
                     {party}
                 </AppText>
             </BigFigure>
-            <Hairline />
             {Object.entries(facts)
                 .filter(([, fact]) => fact)
                 .map(([name, fact]) => (

@@ -81,7 +81,7 @@ export default {
         employer: 'Waiting for the worker to sign',
         until: 'It lapses if not signed by {{lapsesAt, moment}}.',
         replaces:
-            'This replaces the contract at {{before, pay}}. From {{date, date}} the wage is {{after, pay}}.',
+            'This replaces the contract at {{before, pay}}. From {{date, date}} the wage is {{after, pay}}. It must be signed before work starts on that day.',
     },
     sign: {
         open: 'Sign',
@@ -194,7 +194,7 @@ export default {
         'terms-overlap':
             '{{workerName}} already has a contract with this employer from {{startDate, date}} to {{endDate, date}}. This one needs other dates, or must be sent as new terms.',
         'start-too-early':
-            '{{workerName}} has work or pay on record for those days. The contract must start on {{earliest, date}} or later.',
+            '{{workerName}} has work or pay on record for those days. The employer must send a contract that starts on {{earliest, date}} or later.',
         'end-too-early':
             'Choose {{earliest, date}} or later. Days that are past or paid cannot be taken back.',
         'ends-sooner': 'The employment already ends on {{lastDate, date}}.',
@@ -212,6 +212,7 @@ export default {
         'signature-unreadable': 'The signature could not be read. Start again.',
         'signature-too-large': 'There is too much on the pad. Start again, and write only your name.',
         'nothing-to-export': 'There are no records to export yet.',
+        'payslips-unfinished': 'The payslips are still being made. Try again in a moment.',
         'export-too-large': 'A spreadsheet holds at most {{max}} rows, and this has more.',
     },
 };

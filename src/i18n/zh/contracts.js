@@ -70,7 +70,8 @@ export default {
         seeker: '看清楚，再签字',
         employer: '等工人签字',
         until: '{{lapsesAt, moment}} 前不签，合同自动作废。',
-        replaces: '这份合同将取代{{before, pay}}的原合同。{{date, date}}起，工资为{{after, pay}}。',
+        replaces:
+            '这份合同将取代{{before, pay}}的原合同。{{date, date}}起，工资为{{after, pay}}。须在当天上班打卡前签字。',
     },
     sign: {
         open: '去签字',
@@ -170,7 +171,8 @@ export default {
         'term-over': '合同的结束日期已经过去，需要重新定日期。',
         'terms-overlap':
             '{{workerName}}与本企业已有{{startDate, date}}至{{endDate, date}}的合同。这份合同需要换日期，或由企业按“调整待遇或续签”重发。',
-        'start-too-early': '{{workerName}}在这段时间已有出工或发薪记录，合同最早从{{earliest, date}}开始。',
+        'start-too-early':
+            '{{workerName}}在这段时间已有出工或发薪记录，企业须把开始日期改到{{earliest, date}}或以后。',
         'end-too-early': '请选{{earliest, date}}或以后，已过去或已发薪的日子不能取消。',
         'ends-sooner': '用工已定在{{lastDate, date}}结束。',
         'no-places': '名额已招满或已发出合同。请增加招聘人数，或作废一份没签的合同。',
@@ -186,6 +188,7 @@ export default {
         'signature-unreadable': '签名无法识别，请重写。',
         'signature-too-large': '写的内容太多，请重写，只写姓名。',
         'nothing-to-export': '还没有可以导出的记录。',
+        'payslips-unfinished': '工资条还在生成，请稍后再试。',
         'export-too-large': '记录太多，一张表最多{{max}}行。',
     },
 };

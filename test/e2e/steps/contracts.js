@@ -34,15 +34,23 @@ export const issueContract = async (phone) => {
     await phone.sees('contracts.issue.done');
 };
 
+// From the Contracts list, opens the newest with this status.
+export const openContract = (phone, status) =>
+    phone
+        .text(`contracts.statuses.${status}`)
+        .and(
+            phone.page
+                .getByTestId('list-row')
+                .getByText(phone.t(`contracts.statuses.${status}`), { exact: true }),
+        )
+        .first()
+        .click();
+
 // From any of the worker's tabs.
 export const openOwnContract = async (phone, status = 'sent') => {
     await phone.tap('home.workTab');
     await phone.tap('home.menu.contracts');
-    await phone.page
-        .getByTestId('list-row')
-        .filter({ hasText: phone.t(`contracts.statuses.${status}`), visible: true })
-        .first()
-        .click();
+    await openContract(phone, status);
 };
 
 // From the contract's own screen, to which it comes back.

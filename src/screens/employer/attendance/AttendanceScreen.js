@@ -1,9 +1,10 @@
 // The employer's attendance table, by day or by month, narrowed by name and site.
-import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
 import { useState } from 'react';
 import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { FieldPair } from '../../../components/form/index.js';
 import MenuItem from '../../../components/home/MenuItem.js';
+import PaperButton from '../../../components/paper/PaperButton.js';
 import {
     Button,
     ButtonBar,
@@ -78,7 +79,13 @@ const AttendanceScreen = ({ route, navigation }) => {
             </FieldPair>
             {by === 'day' ? (
                 <DayGroups {...{ date, siteId, groups }} value={group} onChange={setting('group')} />
-            ) : null}
+            ) : (
+                <PaperButton
+                    paper="attendanceSheet"
+                    input={{ month: monthOf(date) }}
+                    about={[monthOf(date)]}
+                />
+            )}
         </>
     );
     const footer = (
