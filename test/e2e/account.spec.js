@@ -87,7 +87,7 @@ test('Me changes the name, the number and the language, and follows the operator
     await expect.poll(profile).toMatchObject({ locationConsentAt: null, legalName: seeker.name });
 
     await setTime('2027-03-01T09:00');
-    await phone.tap('account.phone');
+    await phone.tap('account.me.phone');
     await phone.text('account.code.send').first().click();
     await phone.sees('account.code.resendIn', { seconds: 60 });
     await phone.type(phone.t('account.code.for', { phone: NUMBER }), world.sms.lastCodeFor(seeker.phone));

@@ -96,6 +96,7 @@ export default {
         settings: 'Settings',
         data: 'Privacy and data',
         displayName: 'Name',
+        phone: 'Phone',
         rename: 'Change your name',
         displayNameHint: 'Contracts and wages always use your legal name.',
         jobPreferences: 'Job preferences',
@@ -117,13 +118,13 @@ export default {
         employer: 'You will need a new code to sign in. Your records stay in your account.',
     },
     number: {
-        title: 'Change phone number',
+        title: 'Change number',
         old: 'Current number',
         new: 'New number',
         newCode: 'Code for the new number',
         lost: 'Lost this number? Gongdao’s staff can change it after checking your ID card.',
         wages: 'Your wages go to the Alipay wallet of your sign-in number. Make sure that the new number has one, in your name.',
-        change: 'Change number',
+        change: 'Use the new number',
         changed: 'Number changed',
     },
     suspended: {

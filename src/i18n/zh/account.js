@@ -82,6 +82,7 @@ export default {
         settings: '设置',
         data: '隐私和数据',
         displayName: '称呼',
+        phone: '手机号',
         rename: '修改称呼',
         displayNameHint: '合同和工资始终使用你的真实姓名。',
         jobPreferences: '求职意向',

@@ -45,7 +45,7 @@ const MeScreen = () => {
                 <MenuItem
                     to="ChangeNumber"
                     icon="smartphone"
-                    title={t('account.phone')}
+                    title={t('account.me.phone')}
                     value={spacedPhone(profile.phone)}
                     disabled={suspended}
                 />
