@@ -1,3 +1,5 @@
+import { ITEM_NAMES } from '@gongdao/functions/domain/pay/itemNames.js';
+
 export default {
     run: 'Payroll run',
     payslip: 'Payslip',
@@ -22,18 +24,7 @@ export default {
         piece_one: '{{count}} piece',
         piece_other: '{{count}} pieces',
     },
-    kinds: {
-        overtime: 'Overtime',
-        allowance: 'Allowance',
-        bonus: 'Bonus',
-        mend: 'Underpaid day',
-        tax: 'Income tax',
-        insurance: 'Social insurance',
-        board: 'Food and lodging',
-        absence: 'Absence',
-        overpaid: 'Overpaid',
-        other: 'Other',
-    },
+    kinds: ITEM_NAMES.en,
     statuses: {
         run: { draft: 'Draft', paying: 'Paying', paid: 'All paid', partial: 'Partly paid', failed: 'Failed' },
         payout: { pending: 'On its way', paid: 'Arrived', failed: 'Not paid', settled: 'Settled' },

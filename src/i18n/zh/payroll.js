@@ -1,3 +1,5 @@
+import { ITEM_NAMES } from '@gongdao/functions/domain/pay/itemNames.js';
+
 export default {
     run: '工资单',
     payslip: '工资条',
@@ -18,18 +20,7 @@ export default {
         monthly: '{{count}}天',
         piece: '{{count}}件',
     },
-    kinds: {
-        overtime: '加班费',
-        allowance: '补贴',
-        bonus: '奖金',
-        mend: '补差',
-        tax: '个税',
-        insurance: '社保',
-        board: '食宿',
-        absence: '缺勤',
-        overpaid: '多发扣回',
-        other: '其他',
-    },
+    kinds: ITEM_NAMES.zh,
     statuses: {
         run: { draft: '草稿', paying: '发放中', paid: '已发完', partial: '部分失败', failed: '发放失败' },
         payout: { pending: '转账中', paid: '已到账', failed: '未到账', settled: '已结清' },

@@ -1,3 +1,5 @@
+import { ITEM_NAMES } from '../../../domain/pay/itemNames.js';
+
 export default {
     fact: (label, value) => `${label}: ${value}`,
     worker: 'Name',
@@ -32,18 +34,7 @@ export default {
     duration: (hours, minutes) => `${hours} h ${minutes} min`,
     days: (count) => `${count} ${count === 1 ? 'day' : 'days'}`,
     pieces: (count) => `${count} ${count === 1 ? 'piece' : 'pieces'}`,
-    itemKinds: {
-        overtime: 'Overtime',
-        allowance: 'Allowance',
-        bonus: 'Bonus',
-        mend: 'Underpaid day',
-        tax: 'Income tax',
-        insurance: 'Social insurance',
-        board: 'Food and lodging',
-        absence: 'Absence',
-        overpaid: 'Overpaid',
-        other: 'Other deduction',
-    },
+    itemKinds: ITEM_NAMES.en,
     payouts: {
         pending: 'On its way',
         paid: 'Paid',

@@ -1,3 +1,5 @@
+import { ITEM_NAMES } from '../../../domain/pay/itemNames.js';
+
 export default {
     fact: (label, value) => `${label}：${value}`,
     worker: '姓名',
@@ -32,18 +34,7 @@ export default {
     duration: (hours, minutes) => `${hours}小时${minutes}分`,
     days: (count) => `${count}天`,
     pieces: (count) => `${count}件`,
-    itemKinds: {
-        overtime: '加班费',
-        allowance: '补贴',
-        bonus: '奖金',
-        mend: '补差',
-        tax: '个税',
-        insurance: '社保',
-        board: '食宿',
-        absence: '缺勤',
-        overpaid: '多发扣回',
-        other: '其他扣款',
-    },
+    itemKinds: ITEM_NAMES.zh,
     payouts: {
         pending: '转账中',
         paid: '已到账',
