@@ -10,12 +10,14 @@ import { boundsOf, marksOf } from './marks.js';
 
 const CHINA = { lat: 33, lng: 110 };
 const ZOOM = { country: 4, city: 10, district: 11, street: 15 };
+const MARGIN = 34;
 const AT_ONCE = { animate: false };
 
 Object.entries(hue).forEach(([name, colour]) => document.body.style.setProperty(`--${name}`, colour));
 
 const map = L.map('map', {
     zoomControl: false,
+    attributionControl: false,
     minZoom: 3,
     maxZoom: 18,
     zoomSnap: 0.25,
@@ -26,7 +28,7 @@ let scene;
 let tapped;
 
 const setUp = ({ language, words, movable }) => {
-    map.attributionControl.setPrefix(credits());
+    L.control.attribution({ prefix: credits() }).addTo(map);
     L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
     if (movable) {
         L.control.zoom({ zoomInTitle: words.zoomIn, zoomOutTitle: words.zoomOut }).addTo(map);
@@ -40,7 +42,13 @@ const frame = () => {
     if (!place) {
         map.setView(scene.near ?? CHINA, scene.near ? ZOOM.city : ZOOM.country, AT_ONCE);
     } else if (place.radiusM) {
-        map.fitBounds(boundsOf(scene), { ...AT_ONCE, padding: scene.worker ? [34, 34] : [24, 24] });
+        // A pin at the edge needs room for itself and its name.
+        const top = scene.places.length > 1 ? 60 : MARGIN;
+        map.fitBounds(boundsOf(scene), {
+            ...AT_ONCE,
+            padding: [MARGIN, MARGIN],
+            paddingTopLeft: [MARGIN, top],
+        });
     } else {
         map.setView(place, hasStreets(map, place, ZOOM.street) ? ZOOM.street : ZOOM.district, AT_ONCE);
     }
@@ -76,6 +84,10 @@ map.on('resize', ({ oldSize }) => scene && (!scene.movable || oldSize.y === 0) &
 map.on('click', ({ latlng }) => {
     tapped = latlng.wrap();
     window.ReactNativeWebView.postMessage(JSON.stringify(tapped));
+    // From far off a fingertip covers a county, so the map comes closer for a better tap.
+    if (map.getZoom() < ZOOM.city) {
+        map.setView(latlng, Math.min(map.getZoom() + 4, ZOOM.district), AT_ONCE);
+    }
 });
 
 // Android's web view sends its message to the document and iOS's to the window; capturing hears both.

@@ -31,7 +31,14 @@ const workerMarks = (worker, site) => {
     return [
         ring(worker, worker.accuracyM, color, { weight: 1, opacity: 0.4 }),
         L.polyline([site, worker], { ...STILL, color, weight: 2, dashArray: '2 6' }),
-        L.circleMarker(worker, { ...STILL, radius: 8, color: hue.surface, fillColor: color, fillOpacity: 1 }),
+        L.circleMarker(worker, {
+            ...STILL,
+            pane: 'popupPane',
+            radius: 8,
+            color: hue.surface,
+            fillColor: color,
+            fillOpacity: 1,
+        }),
         label(worker.label, worker, beside(worker.lat > site.lat, 6)),
     ];
 };

@@ -15,7 +15,7 @@ export const pin = readWith(z.prefault(z.unknown(), null), (place) =>
     isPin(place) ? { lat: place.lat, lng: place.lng } : refuse('pin-missing'),
 );
 
-export const isRadius = (metres) =>
+const isRadius = (metres) =>
     Number.isInteger(metres) && metres >= LIMITS.minRadiusM && metres <= LIMITS.maxRadiusM;
 
 const radiusM = readWith(z.prefault(z.unknown(), null), (metres) =>

@@ -48,7 +48,7 @@ export default {
     refusedCount_other: '{{count}} punches were refused. See why',
     queue: {
         title: 'Made without a signal',
-        note: 'These are sent by themselves when there is a signal. Do not uninstall the app.',
+        note: 'These are sent when there is a signal, so do not uninstall the app. Your employer reviews any that arrive over 10 minutes late.',
         in: 'In, {{at, moment}}',
         out: 'Out, {{at, moment}}',
         waiting: 'Waiting',

@@ -38,7 +38,7 @@ export default {
     refusedCount: '{{count}}次打卡没有记上，点这里查看',
     queue: {
         title: '没网时打的卡',
-        note: '有网络时会自动上传，请不要卸载工道。',
+        note: '有网络时会自动上传，请不要卸载工道。晚于10分钟上传的要等企业审核。',
         in: '上班卡 {{at, moment}}',
         out: '下班卡 {{at, moment}}',
         waiting: '待上传',

@@ -1,5 +1,6 @@
 // Makes or changes a site: its name, pin and radius. One in use can be given workers, or archived.
-import { isRadius, siteInput } from '@gongdao/functions/domain/schemas/sites.js';
+import { LIMITS } from '@gongdao/functions/domain/limits.js';
+import { siteInput } from '@gongdao/functions/domain/schemas/sites.js';
 import { useState } from 'react';
 import { FormPage, FormText } from '../../../components/form/index.js';
 import MenuItem from '../../../components/home/MenuItem.js';
@@ -12,6 +13,9 @@ import { archiveSite, saveSite, siteListOf, sitesIn } from '../../../services/si
 import FormRadius from './FormRadius.js';
 
 const USUAL_RADIUS_M = 200;
+
+// A half-typed radius still gets a circle, so that the map does not jump about.
+const drawable = (metres) => Math.min(Math.max(metres || 0, LIMITS.minRadiusM), LIMITS.maxRadiusM);
 
 const pinOf = (site) => site && { lat: site.lat, lng: site.lng };
 
@@ -38,7 +42,7 @@ const SiteEditorScreen = ({ route, navigation }) => {
                             name="pin"
                             label={t('sites.place')}
                             near={pinOf(another)}
-                            radiusM={isRadius(radiusM) ? radiusM : undefined}
+                            radiusM={drawable(radiusM)}
                         />
                         <FormRadius
                             name="radiusM"
