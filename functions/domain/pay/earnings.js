@@ -9,7 +9,7 @@ const inOrder = (one, other) =>
     compare(one.date, other.date) || compare(one.inAt, other.inAt) || compare(one.id, other.id);
 
 // `kind` is 'shifts' or 'tallies'. A month with no timesheet may be given as null.
-const recordsIn = (timesheets, kind, spans) => {
+export const recordsIn = (timesheets, kind, spans) => {
     const records = [];
     for (const timesheet of spans.length > 0 ? timesheets : []) {
         for (const [id, record] of Object.entries(timesheet?.[kind] ?? {})) {
