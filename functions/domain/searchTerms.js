@@ -7,14 +7,15 @@ const searchable = (text) =>
             .replace(/[\s·•.]/g, ''),
     );
 
-const pairsOf = (chars) => chars.slice(1).map((char, index) => chars[index] + char);
+const runsOf = (chars, length) =>
+    chars.slice(length - 1).map((_, start) => chars.slice(start, start + length).join(''));
 
-export const searchTermsOf = (text) => {
+export const searchTermsOf = (text, longest = 2) => {
     const chars = searchable(text);
-    return [...new Set([...chars, ...pairsOf(chars)])];
+    return [...new Set(Array.from({ length: longest }, (_, index) => runsOf(chars, index + 1)).flat())];
 };
 
 // A query can ask the index for one term only; `containsSearch` narrows what comes back.
-export const indexTermFor = (typed) => searchable(typed).slice(-2).join('');
+export const indexTermFor = (typed, longest = 2) => searchable(typed).slice(-longest).join('');
 
 export const containsSearch = (text, typed) => searchable(text).join('').includes(searchable(typed).join(''));

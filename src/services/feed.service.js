@@ -2,7 +2,7 @@
 import { chunksOf, IDS_PER_QUERY } from '@gongdao/functions/domain/chunks.js';
 import { feedClasses } from '@gongdao/functions/domain/jobs/feedClasses.js';
 import { reasonsFor } from '@gongdao/functions/domain/jobs/matching.js';
-import { indexTermFor } from '@gongdao/functions/domain/searchTerms.js';
+import { titleTermFor } from '@gongdao/functions/domain/jobs/titleSearch.js';
 import { fetched, liveQuery } from './sources.service.js';
 
 // One class at a time, each asked only for the rows still missing, so a page costs what it shows.
@@ -54,10 +54,10 @@ export const readFeed = async (page, read) => {
 // `seeker` is the profile, and the filters are { city, payType, trade, flexible, search }. The key leaves
 // out the pay types applied for, so that the stored copy outlives an application.
 export const jobFeed = (seeker, { search = '', ...chosen }) => {
-    const filters = { ...chosen, term: indexTermFor(search) };
+    const filters = { ...chosen, term: titleTermFor(search) };
     return fetched(
         ['feed', filters, seeker.city, seeker.trades, seeker.prefersFlexible],
         ({ backend, limit }) => readFeed({ seeker, filters, limit }, (query) => query.readOnce({ backend })),
-        { freshFor: 30 },
+        { freshFor: 30, stored: filters.term === '' },
     );
 };

@@ -208,6 +208,7 @@ test('the feed is ranked by score and then age, filtered, searched and marked', 
     await eventually(async () =>
         expect(await titles({ search: '焊工' })).toEqual(['日结焊工', '月薪电焊工']),
     );
+    expect(await titles({ search: '电焊工' })).toEqual(['月薪电焊工']);
     await postJob(employer, { jobId: jobs[2].id, title: 'CNC 学徒' });
     await eventually(async () => expect(await titles({ search: 'ｃｎｃ' })).toEqual(['CNC 学徒']));
     await eventually(async () => expect(await alertsOf(world, employer.uid, 'seeker-match')).toHaveLength(1));

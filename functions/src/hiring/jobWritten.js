@@ -1,13 +1,13 @@
 // What follows from a change to a job: its search terms, word to its applicants, and alerts to its city.
 import { isDeepStrictEqual } from 'node:util';
 import { vacancyOf } from '../../domain/jobs/applications.js';
-import { searchTermsOf } from '../../domain/searchTerms.js';
+import { titleTermsOf } from '../../domain/jobs/titleSearch.js';
 import { untilUnopposed, writeIfUnchanged } from './conflicts.js';
 import { runMatching } from './matchRuns.js';
 import { tellApplicants } from './tellApplicants.js';
 
 const derivedFrom = (job) => ({
-    titleTerms: searchTermsOf(job.title),
+    titleTerms: titleTermsOf(job.title),
     status: job.status === 'open' && vacancyOf(job) !== 'open' ? 'closed' : job.status,
 });
 

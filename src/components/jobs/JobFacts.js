@@ -1,6 +1,8 @@
 // What a job is, and when and where: the same for its employer as for a seeker.
 import { placesLeft } from '@gongdao/functions/domain/jobs/places.js';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords.js';
+import { gap } from '../../theme/look.js';
 import MapView from '../map/MapView.js';
 import { AppText, Item, Section } from '../ui/index.js';
 import { useJobWords } from './useJobWords.js';
@@ -27,10 +29,14 @@ const JobFacts = ({ job }) => {
             </Section>
             <Section title={t('jobs.detail.where')}>
                 <Item icon="map-pin" title={job.address} detail={words.city(job.city)} />
-                <MapView pin={{ lat: job.lat, lng: job.lng }} label={job.title} />
+                <View style={styles.map}>
+                    <MapView pin={job} label={job.title} />
+                </View>
             </Section>
         </>
     );
 };
+
+const styles = StyleSheet.create({ map: { padding: gap.sm } });
 
 export default JobFacts;

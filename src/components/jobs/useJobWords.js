@@ -1,8 +1,7 @@
 // How the parts of a job and of a person's card are written.
 import { cityName } from '@gongdao/functions/domain/jobs/cities.js';
 import { useWords } from '../../hooks/useWords.js';
-
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+import { dotted } from '../../utils/dotted.js';
 
 export const useJobWords = () => {
     const { t, format, language } = useWords();

@@ -63,7 +63,7 @@ export default {
     },
     reasons: {
         city: 'Your city',
-        payType: 'Pay type you applied for',
+        payType: '{{payType}} pay, as you chose before',
         flexible: 'Flexible, as you like',
         trade: 'Your trade',
         chosenCity: 'In the city you picked',

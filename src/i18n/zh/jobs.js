@@ -63,7 +63,7 @@ export default {
     },
     reasons: {
         city: '同城',
-        payType: '报过同类计薪',
+        payType: '你报过{{payType}}岗位',
         flexible: '你想找的零工',
         trade: '工种对口',
         chosenCity: '在你选的城市',

@@ -1,6 +1,7 @@
 // Posting a job, finding it and applying, on the screens.
 import { CITY } from '../../../dev/actors/hiring.js';
 import { cityName } from '../../../functions/domain/jobs/cities.js';
+import { dropPinHere } from './checkIn.js';
 
 // In the open city dialog.
 export const pickCity = async (phone, city) => {
@@ -17,7 +18,7 @@ export const chooseCity = async (phone, city = CITY.shenzhen) => {
     await pickCity(phone, city);
 };
 
-// In the job editor, for an employer who has not yet agreed to share a position. The pin is where the phone is.
+// In the job editor. The pin is where the phone is.
 export const fillInJob = async (
     phone,
     {
@@ -37,9 +38,7 @@ export const fillInJob = async (
     await phone.tap('jobs.fields.city');
     await pickCity(phone, city);
     await phone.type('jobs.fields.address', '宝安区西乡街道宝源路 168 号');
-    await phone.tap('sites.pin.useMine');
-    await phone.tap('sites.consent.agree');
-    await phone.sees(phone.t('sites.pin.at', { replace: { lat: '|' } }).split('|')[0]);
+    await dropPinHere(phone);
 };
 
 // From the Dashboard, to which it comes back. `fields` are those of fillInJob.

@@ -1,6 +1,6 @@
 // An employer's jobs by status, each with how many applicants wait.
 import { useState } from 'react';
-import { dotted, useJobWords } from '../../../components/jobs/useJobWords.js';
+import { useJobWords } from '../../../components/jobs/useJobWords.js';
 import { Button, Item, LiveList, Page, Pill, Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useList } from '../../../hooks/useList.js';
@@ -10,6 +10,7 @@ import { useVerifiedGate } from '../../../hooks/useVerifiedGate.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { newApplicantCount } from '../../../services/applications.service.js';
 import { postedJobCount, postedJobs } from '../../../services/jobs.service.js';
+import { dotted } from '../../../utils/dotted.js';
 import JobStanding from './JobStanding.js';
 
 const PostedJobItem = ({ job, today, onPress }) => {

@@ -2,16 +2,18 @@
 import { districtOf } from '@gongdao/functions/domain/jobs/district.js';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { dotted, useJobWords } from '../../../components/jobs/useJobWords.js';
+import { useJobWords } from '../../../components/jobs/useJobWords.js';
 import { AppText, Inline, Pill, StatusDot } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { gap } from '../../../theme/look.js';
+import { dotted } from '../../../utils/dotted.js';
 
 const TONES = { payType: 'accent', flexible: 'accent', trade: 'accent' };
 
 const FeedRow = ({ job, onPress }) => {
     const { t, format } = useWords();
     const words = useJobWords();
+    const payType = t(`common.payTypes.${job.payType}`);
     const reasons = job.reasons.length > 0 ? job.reasons : ['chosenCity'];
     return (
         <TouchableRipple role="button" onPress={onPress}>
@@ -29,7 +31,11 @@ const FeedRow = ({ job, onPress }) => {
                 <Inline style={styles.reasons}>
                     {job.applied ? <StatusDot tone="good" label={t('jobs.feed.applied')} /> : null}
                     {reasons.map((reason) => (
-                        <Pill key={reason} tone={TONES[reason]} label={t(`jobs.reasons.${reason}`)} />
+                        <Pill
+                            key={reason}
+                            tone={TONES[reason]}
+                            label={t(`jobs.reasons.${reason}`, { payType })}
+                        />
                     ))}
                 </Inline>
             </View>

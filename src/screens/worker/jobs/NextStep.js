@@ -1,18 +1,18 @@
-// What comes next for a seeker's application, with the employer's reason if it was turned down.
-import { applicationStandingOf } from '@gongdao/functions/domain/jobs/applications.js';
-import { APPLICATION_TONES } from '../../../components/jobs/ApplicationStatus.js';
+// Where a seeker's application stands and what comes next, or the employer's reason for turning it down.
+import { useApplicationStanding } from '../../../components/jobs/useApplicationStanding.js';
 import { Callout } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const NextStep = ({ application }) => {
     const { t } = useWords();
-    const standing = applicationStandingOf(application);
+    const { standing, tone, label } = useApplicationStanding(application);
     const { rejectReason: reason } = application;
     return (
         <Callout
-            tone={APPLICATION_TONES[standing]}
-            title={t(`jobs.mine.next.${standing}`)}
-            message={reason ? t('jobs.mine.theirReason', { reason }) : null}
+            tone={tone}
+            icon={standing === 'offered' ? 'edit-3' : undefined}
+            title={label}
+            message={reason ? t('jobs.mine.theirReason', { reason }) : t(`jobs.mine.next.${standing}`)}
         />
     );
 };
