@@ -25,5 +25,5 @@ test('passes on what the page says, and is replaced when its process ends', () =
     fireEvent(screen.getByLabelText('Map'), 'message', { nativeEvent: { data: 'tap' } });
     fireEvent(screen.getByLabelText('Map'), 'renderProcessGone');
     expect(onMessage).toHaveBeenCalledWith('tap');
-    expect(ref.mock.calls.flat()).toEqual(['web view', null, 'web view']);
+    expect(ref.mock.calls.map(([view]) => view)).toEqual(['web view', null, 'web view']);
 });
