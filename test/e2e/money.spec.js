@@ -4,7 +4,7 @@ import { endEmployment, hire } from '../../dev/actors/contracts.js';
 import { decideAdvance, requestAdvance, runPayroll, settled } from '../../dev/actors/money.js';
 import { daily, march } from '../server/money/payWorld.js';
 import { storedRows } from '../support/stored.js';
-import { confirmDraft, draftPayroll, openPayslip, payTopUp, rowWith } from './steps/money.js';
+import { confirmDraft, draftPayroll, payTopUp, rowWith } from './steps/money.js';
 import { expect, test } from './support/fixtures.js';
 import { payCrew } from './support/payCrew.js';
 
@@ -111,7 +111,13 @@ test('payday: a flagged draft is mended, topped up, goes stale, and is paid with
     await test.step('an entry of the statement opens its cause', async () => {
         await phone.tap('home.menu.payroll');
         await phone.sees('payroll.statuses.run.paid');
+        await phone.tap('payroll.ledger.title');
         await phone.look('payroll-runs');
+        const [ledger] = await Promise.all([
+            phone.page.waitForEvent('download'),
+            phone.tap('contracts.paper.wageLedger.save'),
+        ]);
+        expect(ledger.suggestedFilename()).toMatch(/2027-03\.xlsx$/);
         await phone.back();
         await phone.tap('home.menu.wallet');
         await phone.sees('+¥650.00');
@@ -160,7 +166,7 @@ test('a worker with two employers mends a failed payout, and their advances end 
     });
 
     await test.step('a new payout account brings the wages that had failed', async () => {
-        await openPayslip(phone, 'failed');
+        await phone.tap('wallet.payout.seeWhy');
         await phone.sees('wallet.failures.no-account');
         await phone.look('payslip-failed');
         await phone.tap('wallet.payout.checkAccount');

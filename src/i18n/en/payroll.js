@@ -45,6 +45,12 @@ export default {
         emptyTitle: 'Pay your first wages',
         emptyMessage: 'Pick the dates and the workers. Pay is worked out from attendance.',
     },
+    ledger: {
+        title: 'Wage ledger by month',
+        note: 'It covers every run whose last day is in that month.',
+        previous: 'Previous month',
+        next: 'Next month',
+    },
     setup: {
         title: 'New payroll run',
         period: 'Days to pay',

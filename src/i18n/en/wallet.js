@@ -55,6 +55,7 @@ export default {
             seeker: 'The money is kept for you. It is sent again when you change your account, or when your employer retries.',
             employer: 'The money stays held. Ask the worker to fix this, then retry. Nobody is paid twice.',
         },
+        seeWhy: 'See why',
         checkAccount: 'Check my account',
         verify: 'Verify now',
         openRun: 'Retry from the run',

@@ -41,6 +41,12 @@ export default {
         emptyTitle: '还没有发过工资',
         emptyMessage: '选好日期和工人，工资会按考勤自动算好。',
     },
+    ledger: {
+        title: '按月导出工资台账',
+        note: '包含结束日期在这个月的所有工资单。',
+        previous: '上个月',
+        next: '下个月',
+    },
     setup: {
         title: '新建工资单',
         period: '发哪几天的工资',

@@ -54,6 +54,7 @@ export default {
             seeker: '这笔钱仍为你保留。更换收款账户后会自动重发，也可以请企业重发。',
             employer: '这些钱已为工人留好。请工人解决后再重发，不会重复发放。',
         },
+        seeWhy: '查看原因',
         checkAccount: '检查收款账户',
         verify: '去实名认证',
         openRun: '去工资单重发',

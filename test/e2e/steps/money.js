@@ -52,9 +52,9 @@ export const runPayroll = async (phone, totalFen) => {
 };
 
 // From any of the worker's tabs to their latest payslip.
-export const openPayslip = async (phone, status = 'paid') => {
+export const openPayslip = async (phone) => {
     await phone.tap('wallet.title');
     await phone.tap('wallet.views.payslips.name');
-    await rowWith(phone, `payroll.statuses.payout.${status}`).first().click();
+    await rowWith(phone, 'payroll.statuses.payout.paid').first().click();
     await phone.sees('payroll.earnings');
 };

@@ -41,6 +41,12 @@ const MemberPage = ({ crew }) => {
                     })}
                 />
                 <MemberSites crew={crew} />
+                <MenuItem
+                    to="Advances"
+                    params={{ workerId: crew.workerId }}
+                    icon="fast-forward"
+                    title={t('wallet.views.advances.name')}
+                />
             </Section>
             <Section title={t('attendance.member.terms')}>
                 {[...crew.terms].reverse().map((terms) => (

@@ -1,5 +1,5 @@
 // Every payroll run, newest first, under those that have payouts to retry.
-import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
+import { chinaDate, laterOf, monthOf } from '@gongdao/functions/domain/dates.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import MoneyStatus from '../../../components/money/MoneyStatus.js';
 import { periodText } from '../../../components/money/wording.js';
@@ -10,6 +10,7 @@ import { useOnline } from '../../../hooks/useOnline.js';
 import { useVerifiedGate } from '../../../hooks/useVerifiedGate.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { failedRunsOf, runsOf } from '../../../services/payroll.service.js';
+import MonthLedger from './MonthLedger.js';
 
 const PayrollRunsScreen = ({ navigation }) => {
     const { t, format } = useWords();
@@ -19,6 +20,10 @@ const PayrollRunsScreen = ({ navigation }) => {
     const list = useList(runsOf(uid));
     const { rows: failed } = useList(failedRunsOf(uid));
     const hasFailed = (run) => failed.some(({ id }) => id === run.id);
+    const paidTo = list.rows
+        .filter(({ status }) => status !== 'draft')
+        .map((run) => run.periodEnd)
+        .reduce(laterOf, '');
     const start = () => passesGate() && navigation.navigate('PayrollSetup');
     return (
         <Page
@@ -27,6 +32,7 @@ const PayrollRunsScreen = ({ navigation }) => {
         >
             <LiveList
                 list={list}
+                header={paidTo ? <MonthLedger latestMonth={monthOf(paidTo)} /> : null}
                 rows={[...failed, ...list.rows.filter((run) => !hasFailed(run))]}
                 groupOf={(run) =>
                     hasFailed(run)

@@ -6,7 +6,6 @@ import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
 import PayBreakdown from '../../../components/money/PayBreakdown.js';
 import PayoutFacts from '../../../components/money/PayoutFacts.js';
 import PayoutFailure from '../../../components/money/PayoutFailure.js';
-import { periodText } from '../../../components/money/wording.js';
 import WorkTrace from '../../../components/money/WorkTrace.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
 import { Loaded, Page } from '../../../components/ui/index.js';
@@ -18,7 +17,7 @@ import { dotted } from '../../../utils/dotted.js';
 
 const PayslipDetailScreen = ({ route }) => {
     const { payslipId } = route.params;
-    const { t, format } = useWords();
+    const { format } = useWords();
     const read = useListedValue(payslipById(payslipId), payslipsOf(useAccount().uid), payslipId);
     return (
         <Loaded page read={read}>
@@ -33,7 +32,9 @@ const PayslipDetailScreen = ({ route }) => {
                     }
                 >
                     <AmountCard
-                        label={dotted(periodText(payslip, format), t('payroll.net'))}
+                        label={[...new Set([payslip.periodStart, payslip.periodEnd])]
+                            .map(format.date)
+                            .join(' – ')}
                         fen={payslip.netFen}
                         caption={dotted(payslip.workerName, payslip.companyName)}
                     >

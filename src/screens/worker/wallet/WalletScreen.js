@@ -5,7 +5,7 @@ import AdvanceItem from '../../../components/money/AdvanceItem.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
 import { periodText } from '../../../components/money/wording.js';
-import { LiveList, Page, Segments } from '../../../components/ui/index.js';
+import { Callout, LiveList, Page, Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useEarnedEverywhere } from '../../../hooks/useEarned.js';
 import { useList } from '../../../hooks/useList.js';
@@ -22,6 +22,8 @@ const WalletScreen = ({ navigation }) => {
     const [view, setView] = useState('payslips');
     const { value: earned } = useEarnedEverywhere(uid);
 
+    const openPayslip = ({ id }) => navigation.navigate('PayslipDetail', { payslipId: id });
+
     const views = {
         payslips: {
             icon: 'file-text',
@@ -34,7 +36,7 @@ const WalletScreen = ({ navigation }) => {
                     detail={payslip.companyName}
                     fen={payslip.netFen}
                     status={<PayslipStatus payslip={payslip} />}
-                    onPress={() => navigation.navigate('PayslipDetail', { payslipId: payslip.id })}
+                    onPress={() => openPayslip(payslip)}
                 />
             ),
         },
@@ -53,6 +55,7 @@ const WalletScreen = ({ navigation }) => {
     };
     const { icon, ...shown } = views[view];
     const [latestPayslip] = views.payslips.list.rows;
+    const failed = views.payslips.list.rows.find(({ payoutStatus }) => payoutStatus === 'failed');
 
     return (
         <Page fixed footer={<AdvanceRequest earned={earned} onSent={() => setView('advances')} />}>
@@ -60,6 +63,16 @@ const WalletScreen = ({ navigation }) => {
                 {...shown}
                 header={
                     <>
+                        {failed ? (
+                            <Callout
+                                tone="bad"
+                                title={t('alertKinds.wages-failed.title', { amountFen: failed.netFen })}
+                                link={{
+                                    label: t('wallet.payout.seeWhy'),
+                                    onPress: () => openPayslip(failed),
+                                }}
+                            />
+                        ) : null}
                         <WalletSummary earned={earned} />
                         <Segments
                             value={view}
