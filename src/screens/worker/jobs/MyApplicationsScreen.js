@@ -2,7 +2,7 @@
 import { applicationStandingOf, ENDED, UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { useState } from 'react';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
-import { dotted } from '../../../components/jobs/useJobWords.js';
+import { dotted } from '../../../components/attendance/shiftWords.js';
 import { AppText, Item, LiveList, Page, Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useList } from '../../../hooks/useList.js';
