@@ -2,12 +2,12 @@
 import { applicationStandingOf, ENDED, UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { useState } from 'react';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
-import { dotted } from '../../../components/attendance/shiftWords.js';
 import { AppText, Item, LiveList, Page, Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { ownApplications } from '../../../services/applications.service.js';
+import { dotted } from '../../../utils/dotted.js';
 import MyApplicationDialog from './MyApplicationDialog.js';
 
 const SEGMENTS = { going: UNDECIDED, hired: ['hired'], ended: ENDED };
