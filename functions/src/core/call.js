@@ -14,7 +14,7 @@ import { idFrom, readDocs } from './documents.js';
 
 // Google's front end appends the caller's address; whatever stands before it is the caller's own word.
 const addressOf = (http) =>
-    http.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? http.socket.remoteAddress;
+    http.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? http.socket.remoteAddress ?? 'local socket';
 
 export const runCall = async (definitions, { action, input, requestId, token, http, bytes }, server) => {
     const known = typeof action === 'string' && Object.hasOwn(definitions, action);

@@ -1,0 +1,96 @@
+body {
+    margin: 0;
+    background: #e9ebf0;
+    color: #101828;
+    font:
+        14px/1.45 system-ui,
+        sans-serif;
+}
+main {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: flex-start;
+    justify-content: center;
+    gap: 24px;
+    padding: 16px;
+}
+aside {
+    width: 280px;
+    padding: 20px;
+    border-radius: 16px;
+    background: #fff;
+}
+h1 {
+    margin: 0 0 4px;
+    font-size: 20px;
+}
+h2 {
+    margin: 20px 0 6px;
+    padding-top: 16px;
+    border-top: 1px solid #e4e7ec;
+    color: #475467;
+    font-size: 13px;
+}
+p {
+    margin: 0;
+    color: #5d6679;
+}
+a {
+    color: #4f46e5;
+}
+ul {
+    margin: 0;
+    padding: 0;
+}
+li {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 8px;
+    padding: 3px 0;
+}
+output,
+strong {
+    font-size: 18px;
+    font-weight: 600;
+    font-variant-numeric: tabular-nums;
+}
+button,
+select {
+    min-width: 0;
+    padding: 6px 10px;
+    border: 1px solid #c5cad6;
+    border-radius: 8px;
+    background: #fff;
+    color: inherit;
+    font: inherit;
+}
+button:enabled {
+    color: #4f46e5;
+    cursor: pointer;
+}
+.buttons {
+    display: flex;
+    gap: 6px;
+    margin-top: 6px;
+}
+.stand {
+    width: 402px;
+}
+.controls {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+    align-items: center;
+    gap: 6px;
+    margin-bottom: 10px;
+}
+.wide {
+    grid-column: span 2;
+}
+iframe {
+    width: 390px;
+    height: clamp(600px, 100vh - 140px, 844px);
+    border: 6px solid #101828;
+    border-radius: 24px;
+    background: #fff;
+}
