@@ -28,7 +28,7 @@ const tableShape = (employerId, { date, month = monthOf(date), siteId, flag }, n
     orderBy: [['workerName', 'asc']],
 });
 
-// `view` is { date or month, siteId, flag }, where `flag` is 'open' (not checked out) or 'odd'.
+// `view` is { month, siteId } or { date, siteId, flag }, where `flag` is 'open' (still in) or 'odd'.
 export const timesheetsIn = (employerId, view, nameFilter) =>
     liveQuery('timesheets', tableShape(employerId, view, nameFilter), { stored: !nameFilter });
 

@@ -60,7 +60,7 @@ test('an employer reads the table, clears what waits, enters work and manages a 
     await phone.tap('common.clear');
     await phone.tap('attendance.table.by.day');
 
-    await phone.tap('attendance.review.title');
+    await phone.tap('attendance.review.workers');
     await expect(rowsOn(phone)).toHaveCount(4);
     await phone.look('attendance-review');
     await phone.tap('attendance.standings.lapsed');
@@ -136,6 +136,9 @@ test('an employer reads the table, clears what waits, enters work and manages a 
     await phone.tap('attendance.calendar.title');
     await phone.sees('attendance.decided.add');
     await phone.look('calendar-for-employer');
+    await phone.tap('attendance.member.title');
+    await phone.tap('attendance.member.end');
+    await closeDialog(phone);
 });
 
 test('a worker reads their calendar, asks for a correction and sees the decision', async ({
@@ -175,7 +178,7 @@ test('a worker reads their calendar, asks for a correction and sees the decision
 
     const office = await newPhone({ as: employer });
     await office.tap('home.menu.attendance');
-    await office.tap('attendance.review.title');
+    await office.tap('attendance.review.workers');
     await office.tap('attendance.request.waiting');
     await office.sees('attendance.request.recorded');
     await office.look('attendance-request');

@@ -67,7 +67,7 @@ export const judgePunch = ({ crew: stored, sites, input, now }) => {
 // The fields of the crew record that a punch changes.
 export const crewChangesOf = (crew, { type, at, date, shiftId, site, deviceKey = null }) => ({
     lastPunch: { type, at, deviceKey },
-    endedShift: null,
+    ...(crew.endedShift && { endedShift: null }),
     ...(type === 'in'
         ? {
               openShift: { id: shiftId, date, inAt: at, site },

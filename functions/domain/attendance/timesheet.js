@@ -35,9 +35,10 @@ const flagsOf = (shift) => [
 
 export const marksOf = (kind, entry) => {
     const flags = [null, ...(kind === 'shifts' ? flagsOf(entry) : [])];
-    return [null, entry.date].flatMap((date) =>
-        [null, entry.siteId].flatMap((siteId) => flags.map((flag) => markOf({ date, siteId, flag }))),
-    );
+    return [null, entry.siteId].flatMap((siteId) => [
+        markOf({ siteId }),
+        ...flags.map((flag) => markOf({ date: entry.date, siteId, flag })),
+    ]);
 };
 
 // From when the sheet needs the employer: at once (0), when its open shift lapses, or never (null).

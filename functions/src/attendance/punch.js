@@ -93,7 +93,7 @@ export default {
         };
         const book = workBookOf(transaction, db, crew, { [monthOfSheet(refs.at(-1))]: sheet });
         for (const made of await ENTER[punch.type](book, punch, db)) {
-            transaction.create(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
+            transaction.set(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
         }
         book.changeCrew(crewChangesOf(crew, punch));
         book.save();

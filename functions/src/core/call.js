@@ -19,11 +19,11 @@ const addressOf = (http) =>
 export const runCall = async (definitions, { action, input, requestId, token, http, bytes }, server) => {
     const known = typeof action === 'string' && Object.hasOwn(definitions, action);
     const definition = known ? definitions[action] : refuse('not-found');
-    const runAs = (caller, more) =>
+    const runAs = (caller, parsed, more) =>
         definition.run(
             {
                 caller,
-                input: parseInput(definition.input, input ?? {}),
+                input: parsed,
                 // The app repeats a request id when it never heard the answer, so this id makes a repeat harmless.
                 newId: idFrom(caller.uid, action, parseInput(documentId, requestId)),
                 address: addressOf(http),
@@ -36,7 +36,7 @@ export const runCall = async (definitions, { action, input, requestId, token, ht
     // Without a token or sound input there is nothing to read, and the usual way finds the refusal.
     const sound = token && definition.firstReads && checkInput(definition.input, input ?? {}).value;
     if (!sound) {
-        return runAs(await admitCaller(token, definition, server));
+        return runAs(await admitCaller(token, definition, server), parseInput(definition.input, input ?? {}));
     }
     const refs = definition.firstReads({ input: sound, uid: token.uid }, server);
     return server.db.runTransaction(async (transaction) => {
@@ -45,6 +45,6 @@ export const runCall = async (definitions, { action, input, requestId, token, ht
             found = await readDocs(transaction, [...callerRefs, ...refs]);
             return found.splice(0, callerRefs.length);
         });
-        return runAs(caller, { transaction, refs, found });
+        return runAs(caller, sound, { transaction, refs, found });
     });
 };

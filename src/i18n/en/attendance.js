@@ -115,6 +115,7 @@ export default {
     },
     review: {
         title: 'Attendance to review',
+        workers: 'Workers to review',
         several: 'Approve several',
         all: 'Select all {{number}}',
         approve: 'Approve {{number}}',
@@ -140,6 +141,8 @@ export default {
     crew: { title: 'Crew', working: 'At work', employed: 'Employed', coming: 'To start', left: 'Left' },
     member: {
         title: 'Worker',
+        unpaid: 'Wages not yet paid',
+        advanced: 'Advances still to deduct',
         sites: 'Where they check in',
         anySite: 'Any site',
         onlyAt: 'Or only at these',

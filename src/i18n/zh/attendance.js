@@ -61,7 +61,7 @@ export default {
         title: '考勤日历',
         employer: '企业',
         weekdays: '一 二 三 四 五 六 日',
-        hours: '{{hours}}时',
+        hours: '{{hours}}h',
         pieces: '{{pieces}}件',
         emptyDay: '这天没有记录',
         noneTitle: '还没有考勤',
@@ -87,7 +87,7 @@ export default {
     },
     table: {
         title: '考勤',
-        by: { day: '按天', month: '按月' },
+        by: { day: '按天看', month: '按月看' },
         groups: { came: '出勤', open: '未下班', odd: '异常', absent: '未到' },
         allSites: '全部地点',
         days: '{{count}}天',
@@ -106,6 +106,7 @@ export default {
     },
     review: {
         title: '待审核的考勤',
+        workers: '考勤待审核的工人',
         several: '批量通过',
         all: '全选这{{number}}个班次',
         approve: '通过{{number}}个',
@@ -130,6 +131,8 @@ export default {
     crew: { title: '工人', working: '上班中', employed: '在职', coming: '待入职', left: '已离职' },
     member: {
         title: '工人详情',
+        unpaid: '未发工资',
+        advanced: '未扣回的预支',
         sites: '可打卡的地点',
         anySite: '所有打卡地点',
         onlyAt: '或只限这些地点',

@@ -1,19 +1,11 @@
 // The employer's attendance table, by day or by month, narrowed by name and site.
 import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { FieldPair } from '../../../components/form/index.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
-import {
-    Button,
-    ButtonBar,
-    Dropdown,
-    Page,
-    SearchBox,
-    Section,
-    Segments,
-} from '../../../components/ui/index.js';
+import { Button, ButtonBar, Dropdown, Page, SearchBox, Section } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -39,19 +31,15 @@ const AttendanceScreen = ({ route, navigation }) => {
     const group = groups.includes(asked) ? asked : 'came';
     const Table = by === 'month' ? MonthTable : group === 'absent' ? AbsentList : DayTable;
 
-    const period = (
-        <>
-            <Segments
-                value={by}
-                onChange={setting('by')}
-                options={['day', 'month'].map((value) => ({
-                    value,
-                    label: t(`attendance.table.by.${value}`),
-                }))}
-            />
-            <PeriodStepper by={by} date={date} onChange={setting('date')} />
-        </>
-    );
+    useEffect(() => {
+        const other = by === 'day' ? 'month' : 'day';
+        const turn = () => navigation.setParams({ by: other });
+        const headerRight = () => (
+            <Button kind="text" label={t(`attendance.table.by.${other}`)} onPress={turn} />
+        );
+        navigation.setOptions({ headerRight });
+    }, [navigation, by, t]);
+
     const filters = (
         <>
             {toReview > 0 ? (
@@ -59,7 +47,7 @@ const AttendanceScreen = ({ route, navigation }) => {
                     <MenuItem
                         to="AttendanceReview"
                         icon="alert-circle"
-                        title={t('attendance.review.title')}
+                        title={t('attendance.review.workers')}
                         count={toReview}
                     />
                 </Section>
@@ -103,7 +91,7 @@ const AttendanceScreen = ({ route, navigation }) => {
         </ButtonBar>
     );
     return (
-        <Page fixed header={period} footer={footer}>
+        <Page fixed header={<PeriodStepper by={by} date={date} onChange={setting('date')} />} footer={footer}>
             <Table {...{ date, siteId, group, typed }} header={filters} />
         </Page>
     );

@@ -8,6 +8,7 @@ import { dotted } from '../../../components/attendance/shiftWords.js';
 import EndEmploymentDialog from '../../../components/contracts/EndEmploymentDialog.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Item, Loaded, Page, Section } from '../../../components/ui/index.js';
+import { useEarnedIn } from '../../../hooks/useEarned.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -20,6 +21,7 @@ const MemberPage = ({ crew }) => {
     const today = chinaDate(now);
     const [ending, setEnding] = useState(false);
     const { id: crewId, lastWorkDate } = crew;
+    const { value: figures } = useEarnedIn(crewId);
     const termOf = ({ startDate, endDate }) =>
         endDate < startDate
             ? t('attendance.member.neverBegan')
@@ -47,6 +49,20 @@ const MemberPage = ({ crew }) => {
                     icon="fast-forward"
                     title={t('wallet.views.advances.name')}
                 />
+            </Section>
+            <Section>
+                <Item
+                    title={t('attendance.member.unpaid')}
+                    value={figures ? format.money(figures.earnedFen) : '–'}
+                    valueKind="title"
+                />
+                {figures?.owedFen > 0 ? (
+                    <Item
+                        title={t('attendance.member.advanced')}
+                        value={format.money(figures.owedFen)}
+                        valueKind="title"
+                    />
+                ) : null}
             </Section>
             <Section title={t('attendance.member.terms')}>
                 {[...crew.terms].reverse().map((terms) => (

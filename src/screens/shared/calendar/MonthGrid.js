@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     column: { flex: 1 },
     cell: {
         flexGrow: 1,
-        minHeight: TOUCH,
+        minHeight: TOUCH + gap.md,
         alignItems: 'center',
         paddingBottom: 2,
         borderRadius: corner.md,
