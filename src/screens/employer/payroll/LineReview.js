@@ -30,9 +30,8 @@ const LineReview = ({ run, line, crewId }) => {
         return null;
     }
     const dates = [...latest.waitingDates, ...latest.suspectDates];
-    const shifts = recordsIn(records.timesheets, 'shifts').filter(
-        (shift) => dates.includes(shift.date) && awaitsReview(shift),
-    );
+    const days = dates.map((date) => ({ first: date, last: date }));
+    const shifts = recordsIn(records.timesheets, 'shifts', days).filter(awaitsReview);
     return (
         <>
             {outdated ? (

@@ -39,18 +39,13 @@ const Signed = ({ contract }) => {
         const why = ending.reason && t('contracts.reasonGiven', { reason: ending.reason });
         return (
             <Callout
-                tone="quiet"
                 title={t(`contracts.ended.by.${ending.by}`)}
                 message={[when, why].filter(Boolean).join('\n')}
             />
         );
     }
     return endDate < today ? (
-        <Callout
-            tone="quiet"
-            title={t('contracts.ended.by.term')}
-            message={t('contracts.ended.lastDay', { endDate })}
-        />
+        <Callout title={t('contracts.ended.by.term')} message={t('contracts.ended.lastDay', { endDate })} />
     ) : (
         <Callout
             tone="good"
@@ -76,7 +71,6 @@ const Void = ({ contract: { voidCause } }) => {
     const { t } = useWords();
     return (
         <Callout
-            tone="quiet"
             icon="slash"
             title={t('contracts.statuses.void')}
             message={t(`contracts.voidCauses.${voidCause}`)}
