@@ -60,8 +60,8 @@ export const requestAdvance = (worker, employer, amountFen, reason = '家里急�
 export const decideAdvance = (employer, advance, verdict, note) =>
     employer.call('wallet.decideAdvance', { advanceId: advance.id, verdict, note });
 
-// Retries every failed payout of an employer's, of payslips and advances, and waits for them.
-export const retry = async (world, employer) => {
+// Retries every failed payout of an employer's, of payslips and advances.
+export const retryFailed = async (world, employer) => {
     const failed = world.db
         .collection('payouts')
         .where('employerId', '==', employer.uid)
@@ -72,5 +72,9 @@ export const retry = async (world, employer) => {
             ? employer.call('payroll.retry', { runId })
             : employer.call('wallet.retryAdvance', { advanceId: id }));
     }
+};
+
+export const retry = async (world, employer) => {
+    await retryFailed(world, employer);
     await settled(world);
 };

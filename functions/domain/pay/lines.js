@@ -36,7 +36,9 @@ export const totalled = (line, crew) => {
     };
 };
 
-// `previous` is the line that this one refreshes, whose edits are kept.
+export const CARRIED_FIELDS = ['additions', 'deductions', 'netFen', 'payslipCount', 'paidSince'];
+
+// `previous` has those fields of the line that this one refreshes.
 export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today }, previous) => {
     const eve = addDays(periodStart, -1);
     const backPay = crew.lastPeriodEnd ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];

@@ -2,6 +2,7 @@
 import { confirmedStatusOf } from '../../domain/pay/runs.js';
 import { addAlert, dropAlert } from '../alerts/addAlert.js';
 import { readDoc } from '../core/documents.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { runRefOf } from './runRecords.js';
 
 const tellEmployer = (transaction, { id: runId, employerId, count, totalFen, failedCount }, server) => {
@@ -17,7 +18,7 @@ const tellEmployer = (transaction, { id: runId, employerId, count, totalFen, fai
 
 // Resolves to whether the run has ended.
 export const closeRun = (runId, server) =>
-    server.db.runTransaction(async (transaction) => {
+    withoutLocks(server.db, async (transaction) => {
         const ref = runRefOf(runId, server);
         const run = await readDoc(transaction, ref);
         const status = confirmedStatusOf(run);

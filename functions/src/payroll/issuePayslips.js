@@ -3,8 +3,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { monthOf } from '../../domain/dates.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { readDoc, readDocs } from '../core/documents.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { changeAdvance } from '../wallet/advances/record.js';
-import { newPayout } from '../wallet/payouts/attempts.js';
+import { newPayout, PAYEE_FIELDS } from '../wallet/payouts/attempts.js';
 import { payoutFieldsOf } from '../wallet/payouts/shown.js';
 import { payslipIdOf } from './confirming/claim.js';
 import { inLanes } from './longWork.js';
@@ -41,7 +42,7 @@ const issuePayslip = (transaction, run, line, profile, server) => {
     const { db } = server;
     const id = payslipIdOf(run, line);
     const payslip = payslipOf(run, line);
-    const payout = line.netFen > 0 && newPayout({ ...payslip, id }, line.netFen, profile, server);
+    const payout = line.netFen > 0 && newPayout({ ...payslip, id }, line.netFen, profile, run.confirmedAt);
     transaction.create(db.doc(`payslips/${id}`), {
         ...payslip,
         ...payoutFieldsOf(payout || { status: 'paid', paidAt: run.confirmedAt }),
@@ -58,16 +59,19 @@ const issuePayslip = (transaction, run, line, profile, server) => {
 const issuePart = async (run, { id, workerIds }, server) => {
     const { db } = server;
     const ref = partsOf(run, server).doc(id);
-    const lines = (await readLines(run, workerIds, server)).filter(({ payable }) => payable);
+    const lines = (await readLines(run, workerIds, [...PAY_FIELDS, 'payable'], server)).filter(
+        ({ payable }) => payable,
+    );
     const profiles = await readDocs(
         db,
         lines.map(({ workerId }) => db.doc(`profiles/${workerId}`)),
+        PAYEE_FIELDS,
     );
     const repayments = lines.flatMap((line) =>
         line.repayments.map((repayment) => ({ ...repayment, payslipId: payslipIdOf(run, line) })),
     );
 
-    return db.runTransaction(async (transaction) => {
+    return withoutLocks(db, async (transaction) => {
         const advanceRefs = repayments.map(({ advanceId }) => db.doc(`advances/${advanceId}`));
         const [part, ...advances] = await readDocs(transaction, [ref, ...advanceRefs]);
         if (part.stage !== 'claimed') {

@@ -27,10 +27,11 @@ export const readParts = async (run, stage, server) =>
             .get(),
     );
 
-export const readLines = (run, workerIds, server) =>
+export const readLines = (run, workerIds, fields, server) =>
     readDocs(
         server.db,
         workerIds.map((workerId) => lineRefOf(run, workerId, server)),
+        fields,
     );
 
 export const addPart = (writer, run, workerIds, server) =>

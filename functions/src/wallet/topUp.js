@@ -4,6 +4,7 @@ import { amountFen, documentId, line, z } from '../../domain/schemas/fields.js';
 import { topUpInput } from '../../domain/schemas/wallet.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { idFrom, readDoc } from '../core/documents.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { isSigned } from '../gateways/signing.js';
 import { moveMoney, readWallet } from './ledger.js';
 
@@ -14,7 +15,7 @@ export const topUp = {
     async run({ input, caller, newId }, { db, clock, payouts }) {
         const order = { employerId: caller.uid, amountFen: input.amountFen };
         const ref = db.doc(`topUps/${idFrom(newId, order.amountFen)}`);
-        await db.runTransaction(async (transaction) => {
+        await withoutLocks(db, async (transaction) => {
             if (!(await readDoc(transaction, ref))) {
                 transaction.create(ref, {
                     ...order,
@@ -33,7 +34,7 @@ const paidNotice = z.object({ key: documentId, amountFen, reference: line(100) }
 
 // Resolves to the HTTP status that the provider gets.
 const credit = (notice, server) =>
-    server.db.runTransaction(async (transaction) => {
+    withoutLocks(server.db, async (transaction) => {
         const { key, reference } = notice;
         const ref = server.db.doc(`topUps/${key}`);
         const order = await readDoc(transaction, ref);

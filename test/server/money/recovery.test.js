@@ -14,19 +14,21 @@ const MONTHLY = { payType: 'monthly', wageFen: 310000 };
 const draftInTwoParts = (employer, [first, second], period) =>
     draft(employer, { period, workers: [first], edits: [{ worker: second }] });
 
-// Lets `count` transactions through, and stops the function that starts the next, as if it had died.
+// Lets `count` commits through, and stops the function that makes the next, as if it had died.
 // Resolves then, to a function that wakes it again, as if it had only been slow.
 const stallAfter = (t, { db }, count) =>
     new Promise((stalled) => {
-        const transact = db.runTransaction.bind(db);
+        const newBatch = db.batch.bind(db);
         let started = 0;
-        const { mock } = t.mock.method(db, 'runTransaction', async (...work) => {
+        const { mock } = t.mock.method(db, 'batch', () => {
+            const batch = newBatch();
             started += 1;
             if (started > count) {
                 mock.restore();
-                await new Promise((wake) => stalled(wake));
+                const commit = batch.commit.bind(batch);
+                batch.commit = () => new Promise((wake) => stalled(wake)).then(commit);
             }
-            return transact(...work);
+            return batch;
         });
     });
 
@@ -80,9 +82,9 @@ test('a confirm that is refused halfway puts back all that it had claimed', asyn
 
     await review(employer, workers[1], { date: '2027-03-01', verdict: 'reject' });
     const whenStale = await records();
-    const beforeRelease = stallAfter(t, world, 2);
+    const stalling = stallAfter(t, world, 1);
     const confirming = refusalOf(confirm(employer, run));
-    const wake = await beforeRelease;
+    const wake = await stalling;
     await sweepLater(world).finally(wake);
     await confirming;
     expect(await records()).toEqual(whenStale);

@@ -17,6 +17,18 @@ import { lineRefOf, partsOf, readLines } from '../runRecords.js';
 import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
 import { inTurn } from './turns.js';
 
+const CLAIMED_FIELDS = [
+    'workerId',
+    'payable',
+    'payslipCount',
+    'trace',
+    'workFen',
+    'additions',
+    'deductions',
+    'repayments',
+    'advanceDeductFen',
+];
+
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
 
 // Returns the timesheets as they then are.
@@ -52,8 +64,8 @@ const claimPay = (transaction, run, worker, server) => {
 // Resolves to false, with nothing claimed, if any of the part's lines is stale.
 export const claimPart = async (turn, run, { id, workerIds }, server) => {
     const ref = partsOf(run, server).doc(id);
-    // Lines cannot be edited during a turn, so they need no lock.
-    const lines = await readLines(run, workerIds, server);
+    // Lines cannot be edited during a turn, so they are read outside the transaction.
+    const lines = await readLines(run, workerIds, CLAIMED_FIELDS, server);
     return inTurn(turn, server, async (transaction) => {
         const [part, crews] = await Promise.all([
             readDoc(transaction, ref),
@@ -91,7 +103,7 @@ export const releasePart = (turn, run, { id, workerIds }, server) =>
             return;
         }
         const undo = JSON.parse(part.undo);
-        const lines = await readLines(run, workerIds, server);
+        const lines = await readLines(run, workerIds, ['trace'], server);
         const crews = undo.map(({ unpaidMonths = [] }, index) => ({
             id: crewIdOf(run.employerId, workerIds[index]),
             unpaidMonths,

@@ -5,6 +5,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 import { refuse } from '../../../domain/refusal.js';
 import { readDoc } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { leaseEnd } from '../longWork.js';
 
 // About 25 seconds in all, which is less than the app waits for an answer.
@@ -38,7 +39,7 @@ export const takeTurn = (confirm, server) =>
 
 // A transaction that runs only while the stored turn has this token.
 export const inTurn = (turn, server, work) =>
-    server.db.runTransaction(async (transaction) => {
+    withoutLocks(server.db, async (transaction) => {
         const stored = await readDoc(transaction, turnRefOf(turn, server));
         return stored?.token === turn.token ? work(transaction) : refuse('payroll-busy');
     });

@@ -18,7 +18,7 @@ const changeLine = (target, server, change) =>
         const run = await readOwnDraft(transaction, target, server);
         const [crew] = await readCrews(transaction, employerId, [workerId], server);
         const ref = lineRefOf(run, workerId, server);
-        const previous = (await transaction.get(ref)).data();
+        const previous = (await transaction.getAll(ref))[0].data();
         const redraft = async () => {
             const [timesheets] = await readUnpaidTimesheets(transaction, [crew], server);
             return draftLineOf(crew, timesheets, periodOf(run, server), previous);

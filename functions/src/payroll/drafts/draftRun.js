@@ -1,6 +1,8 @@
 // Making, refreshing and discarding a draft run.
+import { CARRIED_FIELDS } from '../../../domain/pay/lines.js';
 import { refuse } from '../../../domain/refusal.js';
 import { readDoc } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { betweenConfirms } from '../confirming/turns.js';
 import { readLines, readOwnDraft, readParts, runRefOf } from '../runRecords.js';
 import { readCrews } from '../workRecords.js';
@@ -37,7 +39,7 @@ export const draftRun = async (order, server) => {
         ...newRun(order, server),
         ...(await writeDraft(order, selectionOf(order, server), server)),
     };
-    return db.runTransaction(async (transaction) => {
+    return withoutLocks(db, async (transaction) => {
         const raced = await readDoc(transaction, ref);
         if (!raced) {
             transaction.create(ref, run);
@@ -53,7 +55,7 @@ export const refreshRun = async (target, server) => {
     const load = async ({ workerIds }) => {
         const [crews, previousLines] = await Promise.all([
             readCrews(server.db, run.employerId, workerIds, server),
-            readLines(run, workerIds, server),
+            readLines(run, workerIds, CARRIED_FIELDS, server),
         ]);
         return { crews, previousLines };
     };

@@ -19,7 +19,7 @@ const approve = async (transaction, advance, note, server) => {
     const wallet = await readWallet(transaction, employerId, server);
 
     const now = clock.now();
-    const payout = newPayout(advance, amountFen, profile, server);
+    const payout = newPayout(advance, amountFen, profile, now);
     moveMoney(
         transaction,
         wallet,

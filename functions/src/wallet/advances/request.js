@@ -5,6 +5,7 @@ import { refuse } from '../../../domain/refusal.js';
 import { advanceInput, advanceRequestInput } from '../../../domain/schemas/wallet.js';
 import { addAlert, dropAlert } from '../../alerts/addAlert.js';
 import { readDocs } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { payoutFieldsOf } from '../payouts/shown.js';
 import { checkCap } from './cap.js';
 import { changeAdvance, crewRefOf, readOwnAdvance, requestAlertOf } from './record.js';
@@ -36,7 +37,7 @@ export const requestAdvance = {
     verified: true,
     input: advanceRequestInput,
     run: ({ input, caller, newId }, server) =>
-        server.db.runTransaction(async (transaction) => {
+        withoutLocks(server.db, async (transaction) => {
             const ref = server.db.doc(`advances/${newId}`);
             const crewRef = crewRefOf({ employerId: input.employerId, workerId: caller.uid }, server);
             const [repeated, crew] = await readDocs(transaction, [ref, crewRef]);
@@ -63,7 +64,7 @@ export const cancelAdvance = {
     who: 'seeker',
     input: advanceInput,
     run: (request, server) =>
-        server.db.runTransaction(async (transaction) => {
+        withoutLocks(server.db, async (transaction) => {
             const advance = await readOwnAdvance(transaction, request, server);
             if (advance.status !== 'requested') {
                 return advance.cancelled ? advance : refuse('advance-decided');

@@ -2,6 +2,8 @@
 import { payoutAccountOf } from '../../../domain/pay/payoutAccount.js';
 import { isVerified } from '../../../domain/verified.js';
 
+export const PAYEE_FIELDS = ['role', 'verifyStatus', 'legalName', 'phone', 'payoutAccount'];
+
 // With no payee the attempt fails, and nothing is sent.
 export const nextAttemptOf = ({ id, attempt }, profile) => ({
     status: 'pending',
@@ -12,7 +14,7 @@ export const nextAttemptOf = ({ id, attempt }, profile) => ({
 });
 
 // `cause` is a payslip or an advance, whose id the payout shares.
-export const newPayout = (cause, amountFen, profile, { clock }) => {
+export const newPayout = (cause, amountFen, profile, createdAt) => {
     const { id, employerId, workerId, workerName, companyName, runId = null, periodStart, periodEnd } = cause;
     return {
         employerId,
@@ -24,7 +26,7 @@ export const newPayout = (cause, amountFen, profile, { clock }) => {
         amountFen,
         reference: null,
         outside: null,
-        createdAt: clock.now(),
+        createdAt,
         paidAt: null,
         ...nextAttemptOf({ id, attempt: 0 }, profile),
     };

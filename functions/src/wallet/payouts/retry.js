@@ -1,6 +1,7 @@
 // Tries failed payouts again, under a new key and to the worker's account as it is now.
 import { LIMITS } from '../../../domain/limits.js';
 import { chunksOf, readDocs, rowsOf } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { CHUNK_SIZE } from '../../payroll/longWork.js';
 import { nextAttemptOf } from './attempts.js';
 import { queuePayoutJob } from './queueJob.js';
@@ -8,7 +9,7 @@ import { canStep, takeSteps } from './steps.js';
 
 // `ids` are at most a chunk of one run's payouts, or one advance's.
 export const retryPayouts = (ids, by, server) =>
-    server.db.runTransaction(async (transaction) => {
+    withoutLocks(server.db, async (transaction) => {
         const { db } = server;
         const payouts = await readDocs(
             transaction,

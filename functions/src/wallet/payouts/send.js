@@ -1,6 +1,7 @@
 // Sends pending payouts to the provider, and records the answers that are certain.
 import { warn } from 'firebase-functions/logger';
 import { readDocs } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { canStep, takeSteps } from './steps.js';
 
 const MOST_SENDS = 2;
@@ -21,7 +22,7 @@ const answerFor = async (payout, { payouts: provider }) => {
 };
 
 const record = (outcomes, server) =>
-    server.db.runTransaction(async (transaction) => {
+    withoutLocks(server.db, async (transaction) => {
         const now = server.clock.now();
         const refs = outcomes.map(({ payout }) => server.db.doc(`payouts/${payout.id}`));
         const stored = await readDocs(transaction, refs, ['key', 'status']);

@@ -64,5 +64,7 @@ export const takeSteps = async (transaction, steps, server) => {
     } else {
         followRunPayouts(transaction, first.runId, taken, server);
     }
-    taken.forEach((step) => alertOfStep(transaction, step, server));
+    const now = server.clock.now();
+    const atOneTime = { db, clock: { now: () => now } };
+    taken.forEach((step) => alertOfStep(transaction, step, atOneTime));
 };

@@ -2,6 +2,7 @@
 import { error as logError } from 'firebase-functions/logger';
 import { chinaDate } from '../../../domain/dates.js';
 import { readDoc, rowsOf } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { inLanes } from '../../payroll/longWork.js';
 import { differencesOf } from './compare.js';
 
@@ -27,7 +28,7 @@ export const reconcileDaily = async (server) => {
     }));
     const findings = checked.filter(({ differences }) => Object.keys(differences).length > 0);
 
-    await db.runTransaction(async (transaction) => {
+    await withoutLocks(db, async (transaction) => {
         // Sweeps can overlap, and a page counts once.
         if ((await progressIn(transaction)).cursor !== cursor) {
             return;
