@@ -1,7 +1,7 @@
 // The feed's filters: pay type, trade and flexible work.
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useJobOptions } from '../../../components/jobs/useJobOptions.js';
-import { ChoiceChip, Dropdown, Inline } from '../../../components/ui/index.js';
+import { ChoiceChip, Dropdown } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { corner, gap, hue, wash } from '../../../theme/look.js';
 
@@ -21,7 +21,12 @@ const FeedFilters = ({ filters, onChange }) => {
         </View>
     );
     return (
-        <Inline style={styles.filters}>
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.filters}
+        >
             {picker('trade', trades)}
             {picker('payType', payTypes)}
             <ChoiceChip
@@ -29,12 +34,12 @@ const FeedFilters = ({ filters, onChange }) => {
                 chosen={filters.flexible}
                 onPress={() => onChange({ ...filters, flexible: !filters.flexible })}
             />
-        </Inline>
+        </ScrollView>
     );
 };
 
 const styles = StyleSheet.create({
-    filters: { rowGap: gap.sm },
+    filters: { flexGrow: 1, gap: gap.sm },
     picker: { flexGrow: 1, borderRadius: corner.md, backgroundColor: hue.surface },
     chosen: { backgroundColor: wash.accent },
 });
