@@ -124,4 +124,7 @@ test('one phone punching for two workers flags both, and changes no pay', async 
         }
     }
     expect(await unpaidFenOf(world, workers[0])).toBe(3 * 22500);
+
+    await work(world, workers[0], site, { dates: ['2027-03-04'], deviceId: 'one phone' });
+    expect((await entriesOn(employer, workers[0], '2027-03-04')).map(anomaliesOf)).toEqual([[]]);
 });

@@ -1,5 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { addCrew } from '../../bench/support/bulk.js';
 import {
     addShift,
     askCorrection,
@@ -11,6 +12,7 @@ import {
     work,
 } from '../../dev/actors/attendance.js';
 import { runPayroll, topUp } from '../../dev/actors/money.js';
+import { seededRandom } from '../../dev/seededRandom.js';
 import { standingOf } from '../../functions/domain/attendance/standing.js';
 import { reviewCount, timesheetsIn, workerCountIn } from '../../src/services/timesheets.service.js';
 import { refusalOf } from '../support/outcomes.js';
@@ -206,4 +208,23 @@ test('a request for a correction waits until times or words answer it', async (t
     for (const refusal of [null, null, null, { reason: 'day-full', max: 5 }]) {
         expect(await refusalOf(ask({}))).toEqual(refusal);
     }
+});
+
+test('one call approves two hundred shifts, and refuses more', async (t) => {
+    const world = await testWorld(t, { triggers: false });
+    const { employer } = await workplace(world);
+    const outAt = world.clock.now();
+    const shiftsOf = () => [{ date, inAt: outAt - 3_600_000, outAt, reasons: ['late'] }];
+    await addCrew(world, employer, { count: 201, random: seededRandom(1), shiftsOf });
+    const shifts = (await storedRows(world, 'timesheets')).map((sheet) => ({
+        workerId: sheet.workerId,
+        date,
+        shiftId: Object.keys(sheet.shifts)[0],
+    }));
+    const approve = (some) => employer.call('attendance.review', { verdict: 'approve', shifts: some });
+    expect(await refusalOf(approve(shifts))).toMatchObject({
+        fields: { shifts: { reason: 'too-many', max: 200 } },
+    });
+    await approve(shifts.slice(1));
+    expect(await toReview(world, employer)).toBe(1);
 });

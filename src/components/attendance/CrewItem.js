@@ -28,7 +28,7 @@ const CrewItem = ({ crew, now, onPress }) => {
             leading={<Initials name={crew.workerName} />}
             title={crew.workerName}
             detail={dotted(terms.jobTitle, format.pay(terms))}
-            status={<StatusDot tone={TONES[state]} label={t(`attendance.crew.${state}`)} />}
+            tags={<StatusDot tone={TONES[state]} label={t(`attendance.crew.${state}`)} />}
             onPress={onPress}
         />
     );

@@ -20,6 +20,7 @@ const TallyField = ({ crew, date }) => {
     const { pieces } = workIn(useValue({ ...timesheetOf(crew.id, monthOf(date)), stored: false }).value, {
         date,
     });
+    const terms = termsOn(crew, date);
     return (
         <View style={styles.field}>
             <FormCount
@@ -27,7 +28,8 @@ const TallyField = ({ crew, date }) => {
                 label={crew.workerName}
                 suffix={t('attendance.tally.unit')}
                 hint={dotted(
-                    format.pay(termsOn(crew, date)),
+                    terms.jobTitle,
+                    format.pay(terms),
                     pieces > 0 && t('attendance.tally.already', { pieces }),
                 )}
             />
