@@ -32,7 +32,7 @@ test('what cannot be played is named with its place, and fails the command', () 
     expect({ status, lastLine }).toEqual({ status: 1, lastLine: '0 passed, 11 failed' });
 });
 
-test('JSON, and YAML as Windows saves it, read the same', () => {
+test('JSON, and pasted YAML as Windows saves it, read the same', () => {
     const story = {
         name: 'Story',
         workers: { a: { payType: 'daily', wageFen: 1 } },
@@ -40,7 +40,10 @@ test('JSON, and YAML as Windows saves it, read the same', () => {
     };
     const files = {
         '工资 one.json': JSON.stringify([story], null, '\t'),
-        'two.yaml': `\ufeff${withStep('{ do: check, at: 2027-03-01 00:15 }')}`.replaceAll('\n', '\r\n'),
+        'two.yaml': `\ufeff${withStep('{ do:\u00a0check, at:\u30002027-03-01 00:15 }')}`.replaceAll(
+            '\n',
+            '\r\n',
+        ),
     };
     const { status, output } = scenarioCommand(files, ['--read', ...Object.keys(files)]);
     const [json, yaml] = output.split('\n', 2).map((line) => JSON.parse(line));

@@ -92,8 +92,8 @@ export default {
     flagCount: '$t(payroll.flags.{{flag}}.name): {{workers}}',
     flags: {
         suspect: {
-            name: 'Suspect',
-            meaning: 'Suspect shifts are included in this pay. Open a worker to reject one.',
+            name: 'Flagged shifts',
+            meaning: 'Flagged shifts are included in this pay. Open a worker to reject one.',
         },
         unreviewed: {
             name: 'To review',
@@ -144,7 +144,7 @@ export default {
     confirm: {
         title_one: 'Pay {{count}} worker',
         title_other: 'Pay {{count}} workers',
-        flagged: 'Still flagged',
+        flagged: 'Worth a look first',
         final: 'This cannot be undone.',
         pay: 'Pay {{fen, money}}',
     },

@@ -38,7 +38,9 @@ const worded = ({ code, keys, path: keyPath, input, message }) => {
 const parse = (file) => {
     const lineCounter = new LineCounter();
     const text = new TextDecoder('utf-8', { fatal: true }).decode(fs.readFileSync(file));
-    const document = parseDocument(text, { lineCounter, merge: true });
+    // Pasted or Chinese-keyboard text has spaces and line ends that look right, and that YAML does not know.
+    const plain = text.replace(/[\u00a0\u3000]/g, ' ').replace(/\r\n?/g, '\n');
+    const document = parseDocument(plain, { lineCounter, merge: true });
     if (document.errors.length > 0) {
         throw document.errors[0];
     }

@@ -104,7 +104,7 @@ const RunPayouts = ({ run }) => {
                 header={header}
                 renderRow={(payslip) => (
                     <AmountItem
-                        leading={<Initials name={payslip.workerName} />}
+                        leading={view === 'all' && <Initials name={payslip.workerName} />}
                         title={payslip.workerName}
                         detail={
                             payslip.payoutStatus === 'failed' && t(`wallet.failures.${payslip.payoutFailure}`)
