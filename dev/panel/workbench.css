@@ -70,7 +70,8 @@ button:enabled {
     cursor: pointer;
 }
 .buttons {
-    display: flex;
+    display: grid;
+    grid-template-columns: 1fr 1fr;
     gap: 6px;
     margin-top: 6px;
 }

@@ -81,9 +81,11 @@ export const startEmulators = async ({ ports = {}, keepIn, environment, onOutput
         fs.rmSync(configFile, { force: true });
         return cli.killed || cli.kill('SIGINT');
     };
+    const { FIREBASE_AUTH_EMULATOR_HOST = '', FIRESTORE_EMULATOR_HOST = '' } = process.env;
     const stop = async () => {
         interrupt();
         await closed;
+        Object.assign(process.env, { FIREBASE_AUTH_EMULATOR_HOST, FIRESTORE_EMULATOR_HOST });
         fs.rmSync(home, { recursive: true, force: true });
     };
     process.once('exit', interrupt);

@@ -22,7 +22,7 @@ const stateOf = (value, online, fault) => {
     return fault ? 'failed' : 'loading';
 };
 
-export const useValue = (source, { limit = PAGE_ROWS } = {}) => {
+export const useValue = (source, { limit = PAGE_ROWS, refreshMs } = {}) => {
     const online = useOnline();
     const inView = useInView();
     const serial = useSelector((state) => state.session.serial);
@@ -33,6 +33,7 @@ export const useValue = (source, { limit = PAGE_ROWS } = {}) => {
     const { currentData: watched } = reads.useWatchQuery(source?.watch ? read : skipToken);
     const loaded = reads.useLoadQuery(source?.load && online && inView ? read : skipToken, {
         refetchOnMountOrArgChange: source?.freshFor ?? true,
+        pollingInterval: refreshMs,
     });
 
     // The last answer stays while a longer page loads, and after a failed refresh.

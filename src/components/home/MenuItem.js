@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { CountBadge, Item } from '../ui/index.js';
 
-const MenuItem = ({ to, params, count, ...row }) => {
+const MenuItem = ({ to, params, count, urgent, ...row }) => {
     const navigation = useNavigation();
     return (
         <Item
-            trailing={<CountBadge count={count} />}
+            trailing={<CountBadge count={count} tone={urgent ? 'bad' : 'accent'} />}
             onPress={() => navigation.navigate(to, params)}
             {...row}
         />

@@ -1,9 +1,17 @@
 // The employer's home, which is also their menu.
+import VerificationPrompt from '../../../components/account/VerificationPrompt.js';
 import HomePage from '../../../components/home/HomePage.js';
 import EmployerMenu from './EmployerMenu.js';
+import FirstSteps from './FirstSteps.js';
+import TodayFigures from './TodayFigures.js';
+import WaitingWork from './WaitingWork.js';
 
 const DashboardScreen = () => (
     <HomePage>
+        <VerificationPrompt />
+        <WaitingWork />
+        <FirstSteps />
+        <TodayFigures />
         <EmployerMenu />
     </HomePage>
 );

@@ -1,0 +1,51 @@
+// The queues that need the employer, and only those.
+import MenuItem from '../../../components/home/MenuItem.js';
+import { Section } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useWords } from '../../../hooks/useWords.js';
+import { advanceCount } from '../../../services/advances.service.js';
+import { newApplicantCount } from '../../../services/applications.service.js';
+import { failedRunCount } from '../../../services/payroll.service.js';
+import { reviewCount } from '../../../services/timesheets.service.js';
+import { useDashboardCount } from './useDashboardCount.js';
+
+const WaitingWork = () => {
+    const { t } = useWords();
+    const { uid } = useAccount();
+    const queues = {
+        failedRuns: {
+            count: useDashboardCount(failedRunCount(uid)),
+            icon: 'alert-circle',
+            to: 'PayrollRuns',
+            urgent: true,
+        },
+        failedAdvances: {
+            count: useDashboardCount(advanceCount(uid, 'failed')),
+            icon: 'alert-circle',
+            to: 'Advances',
+            params: { view: 'failed' },
+            urgent: true,
+        },
+        advances: {
+            count: useDashboardCount(advanceCount(uid, 'pending')),
+            icon: 'fast-forward',
+            to: 'Advances',
+        },
+        review: {
+            count: useDashboardCount(reviewCount(uid, useNow())),
+            icon: 'clock',
+            to: 'AttendanceReview',
+        },
+        applicants: { count: useDashboardCount(newApplicantCount(uid)), icon: 'user-plus', to: 'Applicants' },
+    };
+    return (
+        <Section title={t('home.waiting.title')}>
+            {Object.entries(queues).map(([name, queue]) =>
+                queue.count > 0 ? <MenuItem key={name} title={t(`home.waiting.${name}`)} {...queue} /> : null,
+            )}
+        </Section>
+    );
+};
+
+export default WaitingWork;
