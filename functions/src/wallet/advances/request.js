@@ -10,7 +10,7 @@ import { payoutFieldsOf } from '../payouts/shown.js';
 import { checkCap } from './cap.js';
 import { changeAdvance, crewRefOf, readOwnAdvance, requestAlertOf } from './record.js';
 
-const newAdvance = (crew, { amountFen, reason }, now) => {
+export const newAdvance = (crew, { amountFen, reason }, now) => {
     const { employerId, workerId, workerName, companyName } = crew;
     return {
         employerId,
