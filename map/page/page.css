@@ -63,8 +63,8 @@ body .leaflet-container {
     top: 8px;
     right: 8px;
     z-index: 500;
-    width: 76px;
-    height: 76px;
+    width: 20vw;
+    height: 20vw;
     border: 2px solid var(--surface);
     border-radius: 10px;
     box-shadow: 0 0 0 1px var(--line);
@@ -77,8 +77,8 @@ body .leaflet-container {
 #locator::after {
     content: '';
     position: absolute;
-    top: 34px;
-    left: 34px;
+    top: calc(50% - 4px);
+    left: calc(50% - 4px);
     z-index: 500;
     width: 8px;
     height: 8px;

@@ -60,6 +60,7 @@ test('each punch needs a fresh position, and the screen says what is wrong with 
     await phone.set({ indoors: false, ...standing(150) });
     await phone.sees('checkIn.distanceTo', { name: large.name });
     await phone.tap('sites.map.enlarge');
+    await expect(phone.page.locator('iframe').nth(1).contentFrame().getByText(large.name)).toBeVisible();
     await phone.look('check-in-large-map');
     await phone.tap('common.close');
     await punchOn(phone, 'out');

@@ -70,7 +70,7 @@ export default {
         'coordinates-unreadable': 'Enter two numbers, like 113.8831, 22.5553.',
         'coordinates-abroad': 'That place is not in China. Check both numbers.',
         'location-denied':
-            'Gongdao may not read your position. In Settings, allow Location while using the app.',
+            'Location is not allowed. In Settings, allow it while using the app.',
         'location-off': 'The phone gives no position. Turn on Location in its quick settings.',
         'location-not-found': 'Your position was not found. Go outdoors or near a window.',
     },
