@@ -327,5 +327,10 @@ service cloud.firestore {
         }
 
         // ---- Disputes
+
+        // In a report, only its maker stands in these two fields.
+        match /disputes/{disputeId} {
+            allow read: if isEmployerOrWorker();
+        }
     }
 }

@@ -7,7 +7,10 @@ import { REGION } from './server/project.js';
 export const createEmulatorBackend = (address, options) => {
     const { projectId, host, authPort, firestorePort, functionsPort } = address;
     const functionsUrl = `http://${host}:${functionsPort}/${projectId}/${REGION}`;
-    const backend = createBackend({ projectId, apiKey: 'emulator', functionsUrl }, options);
+    const backend = createBackend(
+        { projectId, apiKey: 'emulator', functionsUrl, supportPhone: '400-000-0000' },
+        options,
+    );
     connectAuthEmulator(backend.auth, `http://${host}:${authPort}`, { disableWarnings: true });
     connectFirestoreEmulator(backend.db, host, firestorePort);
     return backend;

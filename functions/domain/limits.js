@@ -5,6 +5,8 @@ export const LIMITS = {
     reasonChars: 200,
     messageChars: 2000,
     descriptionChars: 5000,
+    disputesPerDay: 20,
+    statementsPerSide: 20,
     headcount: 10_000,
     applicantsAtOnce: 100,
     suggestedPeople: 200,

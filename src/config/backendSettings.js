@@ -9,5 +9,6 @@ const required = (settings, name) => {
 export const backendSettings = (settings) => ({
     projectId: required(settings, 'FIREBASE_PROJECT_ID'),
     apiKey: required(settings, 'FIREBASE_API_KEY'),
+    supportPhone: required(settings, 'SUPPORT_PHONE'),
     functionsUrl: required(settings, 'FUNCTIONS_URL').replace(/\/$/, ''),
 });

@@ -4,13 +4,17 @@ import { initializeAuth } from 'firebase/auth';
 import { disableNetwork, enableNetwork, initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-export const createBackend = ({ projectId, apiKey, functionsUrl }, { name, persistence, firestore = {} }) => {
+export const createBackend = (
+    { projectId, apiKey, functionsUrl, supportPhone },
+    { name, persistence, firestore = {} },
+) => {
     const app = initializeApp({ projectId, apiKey }, name);
     return {
         auth: initializeAuth(app, { persistence }),
         db: initializeFirestore(app, firestore),
         functions: getFunctions(app),
         functionsUrl,
+        supportPhone,
     };
 };
 

@@ -1,1 +1,4 @@
-export default {};
+import { addToDispute, withdrawDispute } from './followUp.js';
+import { openDispute } from './openDispute.js';
+
+export default { calls: { open: openDispute, add: addToDispute, withdraw: withdrawDispute } };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useWords } from '../../hooks/useWords.js';
 import { AppText, BottomDialog, Button, Callout } from '../ui/index.js';
+import SupportButton from './SupportButton.js';
 
 const SuspensionDialog = () => {
     const { t } = useWords();
@@ -18,6 +19,7 @@ const SuspensionDialog = () => {
         >
             <Callout tone="bad" message={profile.suspendReason} />
             <AppText tone="secondary">{t(`account.suspended.${role}`)}</AppText>
+            <SupportButton />
         </BottomDialog>
     );
 };

@@ -7,6 +7,7 @@ import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { earnedOn } from '@gongdao/functions/domain/pay/figures.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useWords } from '../../hooks/useWords.js';
+import DisputeButton from '../disputes/DisputeButton.js';
 import { Callout, Item, Section } from '../ui/index.js';
 import AskCorrectionButton from './AskCorrectionButton.js';
 import DayEarnings from './DayEarnings.js';
@@ -53,6 +54,7 @@ const Facts = ({ crew, sheet, entry: shift }) => {
             <Callout message={effect && t(`attendance.effects.${effect}`)} />
             <DecisionHistory entry={shift} />
             <PunchRecords crew={crew} shift={shift} />
+            <DisputeButton subject={{ kind: 'shift', id: shift.id, crewId: crew.id, date: shift.date }} />
         </>
     );
 };

@@ -3,6 +3,10 @@ export default {
     languages: { zh: '简体中文', en: 'English' },
     statuses: { none: 'Not verified', pending: 'In review', verified: 'Verified', rejected: 'Rejected' },
     signIn: { title: 'Sign in', note: 'A new number gets a new account.' },
+    support: {
+        call: 'Call Gongdao: {{phone}}',
+        cannotDial: 'This phone cannot dial. Call {{phone}} from another.',
+    },
     code: {
         title: 'Enter the code',
         label: 'Code',

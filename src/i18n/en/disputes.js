@@ -1,1 +1,85 @@
-export default {};
+export default {
+    title: 'Disputes and reports',
+    progress: 'Progress',
+    staff: 'Gongdao’s staff',
+    kinds: {
+        shift: 'Shift',
+        payslip: 'Payslip',
+        advance: 'Advance',
+        contract: 'Contract',
+        job: 'Reported job',
+        conversation: 'Reported chat',
+    },
+    start: {
+        shift: 'Dispute this shift',
+        payslip: 'Dispute this payslip',
+        advance: 'Dispute this advance',
+        contract: 'Dispute this contract',
+        job: 'Report this job',
+        conversation: 'Report this chat',
+    },
+    what: 'What is wrong?',
+    send: 'Send to Gongdao',
+    sent: 'Sent. Follow it under Me',
+    follow: 'With Gongdao: see progress',
+    dispute: {
+        hint: 'Say what happened, and what you want done.',
+        promise: 'We check the records and hear both sides. The other side will see what you write.',
+        waiting: 'We are checking the records. Both sides can add to this until it is settled.',
+        readers: 'Both sides and Gongdao’s staff see this.',
+    },
+    report: {
+        hint: 'For example: asks for a deposit, lies about the pay, or is abusive.',
+        promise: 'Our staff get a copy of what you report. The other side does not see your report.',
+        waiting: 'We are looking into it, and will tell you the result.',
+        readers: 'The reported side does not see this.',
+    },
+    statuses: { open: 'In review', settled: 'Settled', withdrawn: 'Withdrawn' },
+    statements: 'What was said',
+    outcome: 'Outcome',
+    verdicts: {
+        upheld: 'Upheld',
+        partly: 'Partly upheld',
+        dismissed: 'Not upheld',
+        agreed: 'Settled by agreement',
+    },
+    rights: 'You can still go to labour arbitration, or call the labour hotline, 12333.',
+    add: { title: 'Add a statement', label: 'Statement', send: 'Send' },
+    withdraw: {
+        label: 'Withdraw',
+        title: 'Withdraw this?',
+        message: 'We will stop looking into it. You can raise it again later.',
+    },
+    empty: {
+        title: 'No disputes or reports',
+        message: 'If a shift, payslip, advance or contract is wrong, open it and tap Dispute at the bottom.',
+    },
+    alertKinds: {
+        'dispute-opened': {
+            title: '$t(disputes.kinds.{{subjectKind}}) disputed',
+            body: 'Read what the other side says, and give your side.',
+        },
+        'dispute-added-to': {
+            title: '$t(disputes.kinds.{{subjectKind}}): a new statement',
+            body: 'Open it to read and reply.',
+        },
+        'dispute-withdrawn': {
+            title: '$t(disputes.kinds.{{subjectKind}}): dispute withdrawn',
+            body: 'There is nothing more to do.',
+        },
+        'dispute-settled': {
+            title: '$t(disputes.kinds.{{subjectKind}}): Gongdao has decided',
+            body: 'Open it to read the outcome.',
+        },
+        'job-taken-down': { title: 'Gongdao took down {{jobTitle}}', body: '{{reason}}' },
+        'job-restored': {
+            title: 'Gongdao restored {{jobTitle}}',
+            body: 'You can open it for applications again.',
+        },
+    },
+    refusals: {
+        'dispute-closed': 'This was already settled or withdrawn.',
+        'dispute-full': 'Each side can add {{max}} statements. Wait for the outcome.',
+        'disputes-used-up': 'You can raise {{max}} disputes or reports a day. Try again tomorrow.',
+    },
+};

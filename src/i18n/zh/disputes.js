@@ -1,1 +1,73 @@
-export default {};
+export default {
+    title: '申诉与举报',
+    progress: '处理进度',
+    staff: '工道平台',
+    kinds: {
+        shift: '班次',
+        payslip: '工资条',
+        advance: '预支',
+        contract: '合同',
+        job: '岗位举报',
+        conversation: '聊天举报',
+    },
+    start: {
+        shift: '申诉这个班次',
+        payslip: '申诉这张工资条',
+        advance: '申诉这笔预支',
+        contract: '申诉这份合同',
+        job: '举报这个岗位',
+        conversation: '举报这段聊天',
+    },
+    what: '哪里有问题？',
+    send: '提交给平台',
+    sent: '已提交，可在“我的”里查看进度',
+    follow: '平台处理中，查看进度',
+    dispute: {
+        hint: '写清楚发生了什么，希望怎么解决。',
+        promise: '平台会核对记录，听取双方的说法。你写的内容对方也能看到。',
+        waiting: '平台正在核对记录。出结果之前，双方都可以补充说明。',
+        readers: '双方和平台都能看到。',
+    },
+    report: {
+        hint: '例如：收押金、工资不实、辱骂骚扰。',
+        promise: '被举报的内容会留存一份给平台核查。对方看不到你的举报。',
+        waiting: '平台正在核查，有结果会通知你。',
+        readers: '被举报的一方看不到。',
+    },
+    statuses: { open: '处理中', settled: '已处理', withdrawn: '已撤回' },
+    statements: '情况说明',
+    outcome: '处理结果',
+    verdicts: { upheld: '情况属实', partly: '部分属实', dismissed: '不予支持', agreed: '双方已协商解决' },
+    rights: '你仍然可以申请劳动仲裁，或拨打 12333 咨询。',
+    add: { title: '补充说明', label: '说明内容', send: '发送' },
+    withdraw: { label: '撤回', title: '确定撤回吗？', message: '撤回后平台不再处理，之后还可以重新提交。' },
+    empty: {
+        title: '没有申诉或举报',
+        message: '班次、工资条、预支或合同有问题时，打开它，点最下面的“申诉”。',
+    },
+    alertKinds: {
+        'dispute-opened': {
+            title: '对方对$t(disputes.kinds.{{subjectKind}})提出了申诉',
+            body: '请看看对方的说法，并说明你的情况。',
+        },
+        'dispute-added-to': {
+            title: '$t(disputes.kinds.{{subjectKind}})：有新的说明',
+            body: '点开查看并回复。',
+        },
+        'dispute-withdrawn': {
+            title: '$t(disputes.kinds.{{subjectKind}})申诉已撤回',
+            body: '你不用再处理了。',
+        },
+        'dispute-settled': {
+            title: '$t(disputes.kinds.{{subjectKind}})：平台已处理',
+            body: '点开查看处理结果。',
+        },
+        'job-taken-down': { title: '“{{jobTitle}}”已被平台下架', body: '{{reason}}' },
+        'job-restored': { title: '“{{jobTitle}}”已恢复', body: '你可以重新开始招聘了。' },
+    },
+    refusals: {
+        'dispute-closed': '这件事已经处理完或撤回了。',
+        'dispute-full': '每一方最多提交 {{max}} 条说明，请等待处理结果。',
+        'disputes-used-up': '每天最多提交 {{max}} 次申诉或举报，请明天再试。',
+    },
+};

@@ -2,6 +2,7 @@
 import { CODE } from '@gongdao/functions/domain/identity/code.js';
 import { codeRequest } from '@gongdao/functions/domain/schemas/account.js';
 import { View } from 'react-native';
+import SupportButton from '../../components/account/SupportButton.js';
 import { ActionForm, FormText } from '../../components/form/index.js';
 import { AppText, Button, Callout } from '../../components/ui/index.js';
 import { useLanguageChoice } from '../../hooks/useLanguageChoice.js';
@@ -61,6 +62,7 @@ const SignInScreen = ({ navigation }) => {
                     label={t('account.privacy.title')}
                     onPress={() => navigation.navigate('Privacy')}
                 />
+                <SupportButton />
             </View>
         </Doorway>
     );

@@ -18,6 +18,7 @@ export const HOLDINGS = {
     payslips: { seeker: 'workerId', stays: true },
     advances: { ...BOTH, stays: true },
     topUps: { employer: 'employerId', stays: true },
+    disputes: { ...BOTH, stays: true },
     courses: { employer: 'employerId' },
     lessons: { employer: 'employerId' },
     lessonUploads: { employer: 'employerId' },

@@ -80,6 +80,7 @@ const PostedJob = ({ job, navigation }) => {
             {EXPLAINED.includes(standing) ? (
                 <Callout
                     tone={standing === 'removed' ? 'bad' : 'info'}
+                    title={job.takedownReason}
                     message={t(`jobs.posted.why.${standing}`)}
                 />
             ) : null}

@@ -2,6 +2,7 @@
 import { otherPartyOf } from '../../../components/contracts/ContractItem.js';
 import ContractText from '../../../components/contracts/ContractText.js';
 import KeyTerms from '../../../components/contracts/KeyTerms.js';
+import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
 import { Loaded, Page } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -42,6 +43,7 @@ const ContractScreen = ({ route }) => {
                         </>
                     ) : null}
                     <ContractText text={contract.text} language={contract.values.language} />
+                    <DisputeButton subject={{ kind: 'contract', id: contract.id }} />
                 </Page>
             )}
         </Loaded>

@@ -1,6 +1,7 @@
 // Moves the account to another number, with a code on each.
 import { numberChange } from '@gongdao/functions/domain/schemas/account.js';
 import FormCode from '../../../components/account/FormCode.js';
+import SupportButton from '../../../components/account/SupportButton.js';
 import { FormPage, FormText } from '../../../components/form/index.js';
 import { Callout, Section } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -35,6 +36,7 @@ const ChangeNumberScreen = ({ navigation }) => {
                             disabled={!phone?.trim()}
                         />
                     </Section>
+                    <SupportButton />
                 </>
             )}
         </FormPage>

@@ -1,6 +1,7 @@
 // Says what stands in the way of deleting the account, or what deleting does, and takes a fresh code.
 import { accountDeletion } from '@gongdao/functions/domain/schemas/account.js';
 import FormCode from '../../../components/account/FormCode.js';
+import SupportButton from '../../../components/account/SupportButton.js';
 import { FormPage } from '../../../components/form/index.js';
 import { Button, Callout, Guidance, Item, Loaded, Page, Section } from '../../../components/ui/index.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -28,6 +29,7 @@ const Obstacles = ({ obstacles }) => {
                     />
                 ))}
             </Section>
+            <SupportButton />
         </Page>
     );
 };

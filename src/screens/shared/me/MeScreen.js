@@ -3,6 +3,7 @@ import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { overallStatus } from '@gongdao/functions/domain/identity/verification.js';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
+import SupportButton from '../../../components/account/SupportButton.js';
 import SuspensionCallout from '../../../components/account/SuspensionCallout.js';
 import VerifyStatus from '../../../components/account/VerifyStatus.js';
 import MenuItem from '../../../components/home/MenuItem.js';
@@ -50,6 +51,9 @@ const MeScreen = () => {
                     disabled={suspended}
                 />
             </Section>
+            <Section>
+                <MenuItem to="Disputes" icon="flag" title={t('disputes.title')} />
+            </Section>
             <Section title={t('account.me.settings')}>
                 {role === 'seeker' ? (
                     <MenuItem to="JobPreferences" icon="sliders" title={t('account.me.jobPreferences')} />
@@ -96,6 +100,7 @@ const MeScreen = () => {
                     onPress={() => setDialog('signOut')}
                 />
             </Section>
+            <SupportButton />
             <MeDialogs open={dialog} onClose={() => setDialog(null)} />
         </Page>
     );

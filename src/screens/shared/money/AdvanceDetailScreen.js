@@ -1,5 +1,6 @@
 // One advance and its whole history. Both parties see the same.
 import { advanceStateOf, stillOwedOf } from '@gongdao/functions/domain/pay/advances.js';
+import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import AmountCard from '../../../components/money/AmountCard.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import MoneyStatus from '../../../components/money/MoneyStatus.js';
@@ -54,6 +55,7 @@ const AdvanceDetailScreen = ({ route, navigation }) => {
                     <Actions advance={advance} />
                     <Section title={t('common.history')}>{advance.history.map(renderEvent)}</Section>
                     <PayoutFacts payout={advance} />
+                    <DisputeButton subject={{ kind: 'advance', id: advanceId }} />
                 </Page>
             )}
         </Loaded>

@@ -1,6 +1,7 @@
 // One payslip, traced to the fen. Both parties see the same.
 import { crewIdOf } from '@gongdao/functions/domain/crew.js';
 import { earningsIn } from '@gongdao/functions/domain/pay/trace.js';
+import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import AmountCard from '../../../components/money/AmountCard.js';
 import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
 import PayBreakdown from '../../../components/money/PayBreakdown.js';
@@ -47,6 +48,7 @@ const PayslipDetailScreen = ({ route }) => {
                         earnings={earningsIn(payslip)}
                         crewId={crewIdOf(payslip.employerId, payslip.workerId)}
                     />
+                    <DisputeButton subject={{ kind: 'payslip', id: payslipId }} />
                 </Page>
             )}
         </Loaded>

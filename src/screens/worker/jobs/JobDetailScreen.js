@@ -1,5 +1,6 @@
 // One job, with Apply pinned below.
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import JobFacts from '../../../components/jobs/JobFacts.js';
 import JobHeadline from '../../../components/jobs/JobHeadline.js';
 import { Initials, Item, Loaded, Page, Pill, Section } from '../../../components/ui/index.js';
@@ -31,6 +32,7 @@ const JobDetailScreen = ({ route }) => (
                 <JobHeadline job={job} />
                 <JobFacts job={job} />
                 <CompanySection job={job} />
+                <DisputeButton subject={{ kind: 'job', id: job.id }} />
             </Page>
         )}
     </Loaded>

@@ -1,0 +1,18 @@
+// Dials the platform's staff. The number is in the label too, for a tablet that cannot dial.
+import { useBackend, useDevice } from '../../context/OutsideContext.js';
+import { useWords } from '../../hooks/useWords.js';
+import { announce } from '../../utils/announce.js';
+import { Button } from '../ui/index.js';
+
+const SupportButton = () => {
+    const { t } = useWords();
+    const { supportPhone: phone } = useBackend();
+    const { openAddress } = useDevice();
+    const dial = () =>
+        openAddress(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
+            announce('bad', t('account.support.cannotDial', { phone })),
+        );
+    return <Button kind="text" icon="phone" label={t('account.support.call', { phone })} onPress={dial} />;
+};
+
+export default SupportButton;

@@ -1,0 +1,26 @@
+// A dispute as a row: what it is about, with whom, and where it stands.
+import { useAccount } from '../../hooks/useAccount.js';
+import { useWords } from '../../hooks/useWords.js';
+import { dotted } from '../../utils/dotted.js';
+import { Item, StatusDot } from '../ui/index.js';
+
+const TONES = { open: 'wait', settled: 'good', withdrawn: 'quiet' };
+
+const DisputeItem = ({ dispute: { subject, about, status, workerName, companyName }, ...row }) => {
+    const { t, format } = useWords();
+    const { role } = useAccount();
+    return (
+        <Item
+            title={dotted(
+                t(`disputes.kinds.${subject.kind}`),
+                about.title ?? format.day(about.date),
+                about.amountFen != null && format.money(about.amountFen),
+            )}
+            detail={dotted(role !== 'seeker' && workerName, role !== 'employer' && companyName)}
+            status={<StatusDot tone={TONES[status]} label={t(`disputes.statuses.${status}`)} />}
+            {...row}
+        />
+    );
+};
+
+export default DisputeItem;
