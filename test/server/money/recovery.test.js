@@ -1,8 +1,19 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { daily, march, payWorld } from './payWorld.js';
+import { addCrew } from '../../../bench/support/bulk.js';
 import { review, work } from '../../../dev/actors/attendance.js';
-import { confirm, decideAdvance, draft, requestAdvance, settled } from '../../../dev/actors/money.js';
+import { endEmployment } from '../../../dev/actors/contracts.js';
+import {
+    confirm,
+    decideAdvance,
+    draft,
+    requestAdvance,
+    retry,
+    runPayroll,
+    settled,
+} from '../../../dev/actors/money.js';
+import { seededRandom } from '../../../dev/seededRandom.js';
 import { LEASE_MS } from '../../../functions/src/payroll/longWork.js';
 import { eventually, refusalOf } from '../../support/outcomes.js';
 import { storedRows } from '../../support/stored.js';
@@ -110,4 +121,44 @@ test('payouts stay pending while the provider is down or slow, and go once when 
     expect(await storedRows(world, 'payouts')).toMatchObject(Array(2).fill({ status: 'paid', attempt: 1 }));
     expect(pay.received()).toEqual([10000, 10000]);
     expect(world.payouts.repeatCount).toBe(0);
+});
+
+test('a write-off between a confirm and its payslips gives up only what that run leaves owed', async (t) => {
+    const pay = await payWorld(t, { terms: [MONTHLY] });
+    const { world, employer } = pay;
+    const [worker] = pay.workers;
+    const advance = await decideAdvance(employer, await requestAdvance(worker, employer, 5000), 'approve');
+    await settled(world);
+    await endEmployment(worker, `${employer.uid}_${worker.uid}`, '2027-03-01');
+    world.clock.stopAt('2027-03-02T09:00');
+    const run = await draft(employer, {
+        period: march(1),
+        edits: [{ worker, deductions: [{ amountFen: 7000 }] }],
+    });
+
+    const beforeIssue = stallAfter(t, world, 2);
+    await confirm(employer, run);
+    const wake = await beforeIssue;
+    await employer.call('wallet.writeOffAdvance', { advanceId: advance.id }).finally(wake);
+    await settled(world);
+    expect(await pay.advanceNow(advance)).toMatchObject({ deductedFen: 3000, writtenOffFen: 2000 });
+});
+
+test('more than a chunk of payouts fail at a slow provider that limits its rate, and a doubled retry pays each once', async (t) => {
+    const pay = await payWorld(t, { balanceFen: 1_100_000 });
+    const { world, employer } = pay;
+    const workers = await addCrew(world, employer, {
+        count: 110,
+        random: seededRandom(1),
+        termsOf: () => MONTHLY,
+    });
+    Object.assign(world.payouts, { latencyMs: 1000, perSecond: 50, usualAnswer: () => 'declined' });
+    const run = await runPayroll(world, employer, { period: march(1) });
+    expect(run).toMatchObject({ status: 'failed', failedCount: 110 });
+
+    Object.assign(world.payouts, { latencyMs: 0, perSecond: Infinity, usualAnswer: () => 'pay' });
+    await Promise.all([retry(world, employer), retry(world, employer)]);
+    expect(await pay.runNow(run)).toMatchObject({ status: 'paid', paidCount: 110, failedCount: 0 });
+    expect(workers.map(({ uid }) => world.payouts.receivedBy(uid))).toEqual(Array(110).fill(10000));
+    await pay.expectSoundBooks();
 });

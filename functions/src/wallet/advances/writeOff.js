@@ -1,6 +1,6 @@
 // After an employment has ended, the employer gives up what is still owed of an advance.
 import { chinaDate } from '../../../domain/dates.js';
-import { canWriteOff, stillOwedOf } from '../../../domain/pay/advances.js';
+import { canWriteOff } from '../../../domain/pay/advances.js';
 import { owedAfter } from '../../../domain/pay/net.js';
 import { refuse } from '../../../domain/refusal.js';
 import { writeOffInput } from '../../../domain/schemas/wallet.js';
@@ -14,12 +14,13 @@ export const writeOffAdvance = {
     run: (request, server) =>
         betweenConfirms(request.caller.uid, server, async (transaction) => {
             const advance = await readOwnAdvance(transaction, request, server);
-            const amountFen = stillOwedOf(advance);
-            if (amountFen === 0) {
-                return advance;
-            }
             const crewRef = crewRefOf(advance, server);
             const crew = await readDoc(transaction, crewRef);
+            // The crew record knows of a deduction from the confirm on, the advance only once its payslip is issued.
+            const amountFen = crew.owedAdvances.find(({ advanceId }) => advanceId === advance.id)?.amountFen;
+            if (!amountFen) {
+                return advance;
+            }
             if (!canWriteOff(advance, crew, chinaDate(server.clock.now()))) {
                 refuse('still-employed');
             }
