@@ -161,6 +161,66 @@ service cloud.firestore {
 
         // ---- Messages and interviews
 
+        function isPartyTo(record) {
+            return isUser(record.seekerId) || isUser(record.employerId);
+        }
+
+        function isSentNowBy(record, sent) {
+            return writesAs(sent.senderId) && sent.senderId in [record.seekerId, record.employerId]
+                && sent.sentAt == request.time;
+        }
+
+        match /conversations/{applicationId} {
+            function application() {
+                return get(/databases/$(database)/documents/applications/$(applicationId)).data;
+            }
+
+            function isUnblocked(pair) {
+                return !exists(/databases/$(database)/documents/blocks/$(pair.employerId + '_' + pair.seekerId));
+            }
+
+            // Before the first message there is no conversation, and its two parties must be able to learn that.
+            allow get: if resource == null && signedIn() && isPartyTo(application());
+            allow read: if isUser(resource.data.seekerId) || isUser(resource.data.employerId);
+
+            match /messages/{messageId} {
+                function isTextMessage(message) {
+                    return message.keys().hasOnly(['conversationId', 'senderId', 'kind', 'body', 'sentAt'])
+                        && message.conversationId == applicationId && message.kind == 'text'
+                        && isText(message.body, 1, 2000);
+                }
+
+                allow read: if signedIn() && isPartyTo(application());
+                allow create: if signedIn() && isSentNowBy(application(), request.resource.data)
+                    && isUnblocked(application()) && isTextMessage(request.resource.data);
+            }
+        }
+
+        match /blocks/{pairId} {
+            allow get: if signedIn() && request.auth.uid in pairId.split('_') && isUser(request.auth.uid);
+        }
+
+        match /interviews/{interviewId} {
+            allow get: if isPartyTo(resource.data);
+
+            match /signals/{signalId} {
+                function interview() {
+                    return get(/databases/$(database)/documents/interviews/$(interviewId)).data;
+                }
+
+                function isSignal(signal) {
+                    return signal.keys().hasOnly(['senderId', 'kind', 'from', 'to', 'body', 'sentAt'])
+                        && signal.kind in ['hello', 'offer', 'answer', 'candidate']
+                        && isText(signal.from, 1, 40) && isText(signal.to, 0, 40)
+                        && signal.body is string && signal.body.size() <= 30000;
+                }
+
+                allow read: if signedIn() && isPartyTo(interview());
+                allow create: if signedIn() && isSentNowBy(interview(), request.resource.data)
+                    && interview().status == 'live' && isSignal(request.resource.data);
+            }
+        }
+
         // ---- Contracts
 
         match /contracts/{contractId} {

@@ -10,6 +10,8 @@ let state = {
     clock: { offsetMs: 0 },
     position: { ...SHENZHEN, accuracyM: 10, mocked: false },
     indoors: false,
+    // In a call, 'loudspeaker' or 'earpiece'.
+    callAudio: null,
     // What the person answers when asked; anything left out is granted.
     permissions: {},
     settingsOpened: 0,

@@ -8,6 +8,7 @@ import { decideAdvance, requestAdvance, runPayroll, settled } from '../actors/mo
 import { addCourse, addLesson, assignCourse, watchLesson } from '../actors/training.js';
 import { seededRandom } from '../seededRandom.js';
 import { NEWCOMER } from './cast.js';
+import { comingInterview } from './comingInterview.js';
 import { hireEveryone } from './hireEveryone.js';
 
 // What goes wrong, as "name, days ago, punch". False is a punch that never came.
@@ -117,4 +118,5 @@ export const makeSampleWeek = async (world) => {
         await happen();
     }
     world.clock.runFrom(Date.now());
+    await comingInterview(stage);
 };

@@ -12,6 +12,10 @@ export const devSettings = ({ dir, standInsUrl, settings }) => ({
     STORAGE_PATH: path.join(dir, 'files'),
     GATEWAY_TIMEOUT_MS: 15_000,
     HASH_KEY: DEV_SECRET,
+    // Two phones on one computer need no server between them.
+    ICE_URLS: [],
+    ICE_POLICY: 'all',
+    TURN_SECRET: DEV_SECRET,
     SMS_URL: `${standInsUrl}/sms`,
     SMS_SECRET: DEV_SECRET,
     PAYOUT_URL: `${standInsUrl}/payouts`,

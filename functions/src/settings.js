@@ -5,12 +5,23 @@ import { CODE } from '../domain/identity/code.js';
 const secret = z.string().check(z.minLength(32, 'must have at least 32 characters'));
 const httpsUrl = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
 const limit = (usual) => z._default(z.coerce.number().check(z.gte(0, 'must be zero or more')), usual);
+const iceUrls = z.pipe(
+    z.pipe(
+        z.string(),
+        z.transform((list) => list.split(',').map((url) => url.trim())),
+    ),
+    z.array(
+        z.string().check(z.regex(/^(stun|turn)s?:[^\s/]+$/, 'must list addresses such as turn:HOST:3478')),
+    ),
+);
 
 const PLAIN = {
     CODE_GAP_SECONDS: limit(CODE.gapSeconds),
     CODES_PER_NUMBER_DAY: limit(CODE.perDay),
     CODES_PER_ADDRESS_HOUR: limit(600),
     CODES_PER_HOUR: limit(20_000),
+    ICE_URLS: iceUrls,
+    ICE_POLICY: z._default(z.enum(['all', 'relay'], 'must be all or relay'), 'all'),
     STORAGE_PATH: z.string().check(z.startsWith('/', 'must be an absolute path')),
     SMS_URL: httpsUrl,
     PAYOUT_URL: httpsUrl,
@@ -20,6 +31,7 @@ const PLAIN = {
 
 const SECRETS = {
     HASH_KEY: secret,
+    TURN_SECRET: secret,
     SMS_SECRET: secret,
     PAYOUT_SECRET: secret,
 };

@@ -1,5 +1,6 @@
 // The phone's abilities, a thin adapter for each. Only entry points import this folder.
 import { background } from './background.js';
+import { calls } from './calls.js';
 import { connectivity } from './connectivity.js';
 import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
@@ -18,6 +19,7 @@ import { videos } from './videos.js';
 export const nativeDevice = {
     ...system,
     background,
+    calls,
     connectivity,
     DatePicker,
     DocumentFrame,

@@ -1,18 +1,13 @@
 // Where the phone is, read only while its screen shows: { position, fault, approximate }.
 // `fault` is a refusal's reason. A position is forgotten as soon as it cannot be renewed.
-import { useEffect, useReducer, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { useDevice } from '../context/OutsideContext.js';
 import { freshPosition, isFix } from '../services/position.service.js';
+import { useInFront } from './useInFront.js';
 import { useInView } from './useInView.js';
 
 // Indoors a watch falls silent without an error, so silence is answered by asking.
 const SILENCE_MS = 5000;
-
-const followAppState = (onChange) => {
-    const subscription = AppState.addEventListener('change', onChange);
-    return () => subscription.remove();
-};
 
 const follow = (device, approximate, report) => {
     let timer;
@@ -46,7 +41,7 @@ const follow = (device, approximate, report) => {
 export const usePosition = () => {
     const device = useDevice();
     const inView = useInView();
-    const inFront = useSyncExternalStore(followAppState, () => AppState.currentState !== 'background');
+    const inFront = useInFront();
     const [found, setFound] = useState({});
     const [attempt, lookAgain] = useReducer((count) => count + 1, 0);
     const requested = useRef(false);

@@ -5,6 +5,7 @@ import SuspensionDialog from '../components/account/SuspensionDialog.js';
 import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
 import { useLanguageOnProfile } from '../hooks/useLanguageOnProfile.js';
 import { useConsentDelivery } from '../hooks/useLocationConsent.js';
+import { useMessageSender } from '../hooks/useMessageSender.js';
 import { usePunchSender } from '../hooks/usePunchSender.js';
 import { useSessionHealth } from '../hooks/useSessionHealth.js';
 import OpeningScreen from '../screens/auth/OpeningScreen.js';
@@ -27,6 +28,7 @@ const RootNavigator = () => {
     useSessionHealth(profileRead);
     useConsentDelivery(account);
     usePunchSender(account.uid);
+    useMessageSender();
     useLanguageOnProfile(profileRead);
 
     const { uid, role, profile, employer } = account;

@@ -2,7 +2,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { badgeText } from '../components/ui/CountBadge.js';
 import { Icon } from '../components/ui/index.js';
+import { useUnreadConversations } from '../hooks/useUnreadConversations.js';
 import { useWords } from '../hooks/useWords.js';
 import { hue } from '../theme/look.js';
 import { HEADER_LOOK } from './headerLook.js';
@@ -16,6 +18,7 @@ const BAR_HEIGHT = 60;
 const WorkerTabsNavigator = () => {
     const { t } = useWords();
     const { bottom } = useSafeAreaInsets();
+    const waiting = { Messages: useUnreadConversations() };
     const tabs = Object.entries(routesFor('tabs')).sort(
         ([one], [other]) => ORDER.indexOf(one) - ORDER.indexOf(other),
     );
@@ -27,6 +30,7 @@ const WorkerTabsNavigator = () => {
                 tabBarAllowFontScaling: false,
                 tabBarInactiveTintColor: hue.caption,
                 tabBarLabelStyle: styles.label,
+                tabBarBadgeStyle: { backgroundColor: hue.bad },
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
             }}
         >
@@ -37,6 +41,7 @@ const WorkerTabsNavigator = () => {
                     getComponent={screen}
                     options={{
                         title: t(title),
+                        tabBarBadge: badgeText(waiting[name]),
                         tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
                         ...options,
                     }}

@@ -7,6 +7,7 @@ import connectivity, { connectivityChanged } from './connectivity.js';
 import lessonDownloads from './lessonDownloads.js';
 import lessonProgress from './lessonProgress.js';
 import lessonTransfers from './lessonTransfers.js';
+import outbox from './outbox.js';
 import preferences from './preferences.js';
 import punchQueue from './punchQueue.js';
 import { reads } from './reads.js';
@@ -52,6 +53,7 @@ const createStore = ({ device, backend }) => {
             storedCopies: stored('storedCopies', storedCopies, { throttle: 100 }),
             connectivity,
             punchQueue,
+            outbox: stored('outbox', outbox),
             reads: reads.reducer,
             lessonDownloads: stored('lessonDownloads', lessonDownloads),
             lessonProgress: stored('lessonProgress', lessonProgress, { blacklist: ['attempts'] }),

@@ -1,6 +1,7 @@
 // A browser's versions of the abilities in src/device.
 import { handset } from '../handset.js';
 import { background } from './background.js';
+import { calls } from './calls.js';
 import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
@@ -21,6 +22,7 @@ export const browserDevice = {
     deviceId: async () => `browser-${handset.name}`,
     reportError: (error) => console.error(error),
     background,
+    calls,
     connectivity: { watch: (onChange) => handset.follow('signal', onChange) },
     DatePicker,
     DocumentFrame,

@@ -2,12 +2,18 @@
 // that names such a user. `stays` marks what the other party keeps after a deletion.
 // Collections under a profile need no line.
 const BOTH = { seeker: 'workerId', employer: 'employerId' };
+const APPLYING = { seeker: 'seekerId', employer: 'employerId' };
 
 export const HOLDINGS = {
     verifications: { seeker: 'uid', employer: 'uid' },
     jobs: { employer: 'employerId' },
-    applications: { seeker: 'seekerId', employer: 'employerId' },
-    jobInvitations: { seeker: 'seekerId', employer: 'employerId' },
+    applications: APPLYING,
+    jobInvitations: APPLYING,
+    conversations: APPLYING,
+    // These lie under the conversations, and are erased with them.
+    messages: { seeker: 'senderId', employer: 'senderId', nested: true },
+    interviews: APPLYING,
+    blocks: APPLYING,
     contracts: { ...BOTH, stays: true },
     employments: { ...BOTH, stays: true },
     crew: { ...BOTH, stays: true },
@@ -40,10 +46,10 @@ export const holdingsOf = async ({ id: uid, role }, db) => {
     const ledger = db.collection(`employers/${uid}/ledger`);
     const listed = Object.entries(HOLDINGS).filter(([, holding]) => holding[role]);
     return [
-        ...listed.map(([path, { [role]: field, stays }]) => ({
+        ...listed.map(([path, { [role]: field, stays, nested }]) => ({
             path,
             stays,
-            query: db.collection(path).where(field, '==', uid),
+            query: (nested ? db.collectionGroup(path) : db.collection(path)).where(field, '==', uid),
         })),
         ...underProfile.map((query) => ({ path: query.path, query })),
         { path: ledger.path, query: ledger, stays: true },

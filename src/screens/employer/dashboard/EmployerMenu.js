@@ -1,15 +1,22 @@
 // The way to each of the employer's screens.
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Section } from '../../../components/ui/index.js';
+import { useUnreadConversations } from '../../../hooks/useUnreadConversations.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const EmployerMenu = () => {
     const { t } = useWords();
+    const unread = useUnreadConversations();
     return (
         <>
             <Section title={t('home.groups.hiring')}>
                 <MenuItem to="PostedJobs" icon="briefcase" title={t('home.menu.jobs')} />
-                <MenuItem to="Messages" icon="message-circle" title={t('home.menu.messages')} />
+                <MenuItem
+                    to="Messages"
+                    icon="message-circle"
+                    title={t('home.menu.messages')}
+                    count={unread}
+                />
                 <MenuItem to="Contracts" icon="file-text" title={t('home.menu.contracts')} />
             </Section>
             <Section title={t('home.groups.work')}>

@@ -2,10 +2,11 @@
 import { UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { useNavigation } from '@react-navigation/native';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
+import DecisionBar from '../../../components/jobs/DecisionBar.js';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
+import ApplicationTalk from '../../../components/talk/ApplicationTalk.js';
 import { BottomDialog, Initials, Item, Pill, Section } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
-import DecisionBar from './DecisionBar.js';
 
 const ApplicantCard = ({ application, onLeave }) => {
     const { t, format } = useWords();
@@ -28,6 +29,7 @@ const ApplicantCard = ({ application, onLeave }) => {
                 <Item title={t('jobs.fields.city')} value={words.city(card.city) || unsaid} />
                 <Item title={t('jobs.applicants.trades')} value={words.trades(card.trades) || unsaid} />
             </Section>
+            <ApplicationTalk application={application} onLeave={onLeave} />
             <Section>
                 <Item title={application.jobTitle} status={<ApplicationStatus application={application} />} />
                 <Item title={t('jobs.appliedAt')} value={format.moment(application.appliedAt)} />

@@ -4,6 +4,7 @@ import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DecisionBar from '../../../components/jobs/DecisionBar.js';
 import { AppText, Button, Callout, LiveList, Page } from '../../../components/ui/index.js';
 import { useSelection } from '../../../hooks/useSelection.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -12,7 +13,6 @@ import { jobById } from '../../../services/jobs.service.js';
 import { gap, TOUCH } from '../../../theme/look.js';
 import ApplicantDialog from './ApplicantDialog.js';
 import ApplicantItem from './ApplicantItem.js';
-import DecisionBar from './DecisionBar.js';
 
 const ApplicantsPage = ({ list, jobId, segment, segments }) => {
     const { t } = useWords();

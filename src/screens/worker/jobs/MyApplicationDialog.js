@@ -2,6 +2,7 @@
 import { UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import ApplicationTalk from '../../../components/talk/ApplicationTalk.js';
 import {
     ActionButton,
     BottomDialog,
@@ -97,6 +98,7 @@ const MyApplicationDialog = ({ application, onClose }) => {
             {application ? (
                 <>
                     <NextStep application={application} />
+                    <ApplicationTalk application={application} onLeave={onClose} />
                     <Section>
                         <Item
                             title={application.companyName}

@@ -1,5 +1,5 @@
 // A seeker's applications by status, each with its next step. A `status` param picks the segment.
-import { applicationStandingOf, ENDED, UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
+import { ENDED, UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { useState } from 'react';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
 import { AppText, Item, LiveList, Page, Segments } from '../../../components/ui/index.js';
@@ -9,8 +9,11 @@ import { useWords } from '../../../hooks/useWords.js';
 import { ownApplications } from '../../../services/applications.service.js';
 import { dotted } from '../../../utils/dotted.js';
 import MyApplicationDialog from './MyApplicationDialog.js';
+import { useNextStep } from './useNextStep.js';
 
 const SEGMENTS = { going: UNDECIDED, hired: ['hired'], ended: ENDED };
+
+const NextLine = ({ application }) => <AppText kind="caption">{useNextStep(application)}</AppText>;
 
 const MyApplicationsScreen = ({ navigation, route }) => {
     const { t, format } = useWords();
@@ -30,9 +33,7 @@ const MyApplicationsScreen = ({ navigation, route }) => {
             tags={
                 <>
                     <ApplicationStatus application={application} />
-                    <AppText kind="caption">
-                        {t(`jobs.mine.next.${applicationStandingOf(application)}`)}
-                    </AppText>
+                    <NextLine application={application} />
                 </>
             }
             onPress={() => setOpenId(application.id)}

@@ -2,17 +2,19 @@
 import { useApplicationStanding } from '../../../components/jobs/useApplicationStanding.js';
 import { Callout } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
+import { useNextStep } from './useNextStep.js';
 
 const NextStep = ({ application }) => {
     const { t } = useWords();
     const { standing, tone, label } = useApplicationStanding(application);
+    const next = useNextStep(application);
     const { rejectReason: reason } = application;
     return (
         <Callout
             tone={tone}
             icon={standing === 'offered' ? 'edit-3' : undefined}
             title={label}
-            message={reason ? t('jobs.mine.theirReason', { reason }) : t(`jobs.mine.next.${standing}`)}
+            message={reason ? t('jobs.mine.theirReason', { reason }) : next}
         />
     );
 };

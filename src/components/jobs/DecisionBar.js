@@ -1,16 +1,16 @@
 // Reject or Hire, for one applicant or several. Hire leads to the contract.
 import { hiringObstacleOf } from '@gongdao/functions/domain/jobs/applications.js';
 import { useNavigation } from '@react-navigation/native';
-import RejectButton from '../../../components/jobs/RejectButton.js';
-import { Button, ButtonBar, Callout } from '../../../components/ui/index.js';
-import { useWords } from '../../../hooks/useWords.js';
+import { useWords } from '../../hooks/useWords.js';
+import { Button, ButtonBar, Callout } from '../ui/index.js';
+import RejectButton from './RejectButton.js';
 
 const DecisionBar = ({ applications, onDone }) => {
     const { t } = useWords();
     const navigation = useNavigation();
     const obstacle = hiringObstacleOf(applications);
     const hire = () => {
-        onDone();
+        onDone?.();
         navigation.navigate('ContractIssue', {
             jobId: applications[0].jobId,
             applicationIds: applications.map(({ id }) => id),
