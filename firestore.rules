@@ -104,7 +104,8 @@ service cloud.firestore {
         match /jobs/{jobId} {
             function editedFields() {
                 return ['title', 'description', 'trade', 'city', 'address', 'lat', 'lng', 'payType', 'payFen', 'headcount',
-                    'shiftStart', 'shiftEnd', 'flexible', 'firstDate', 'lastDate', 'status', 'companyName'];
+                    'shiftStart', 'shiftEnd', 'flexible', 'firstDate', 'lastDate', 'status', 'companyName',
+                    'siteId', 'instantBooking', 'payAtCheckOut', 'unlisted'];
             }
 
             function isJobTime(value) {
@@ -117,12 +118,20 @@ service cloud.firestore {
                     && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
             }
 
+            function hasSoundOptions(job) {
+                return job.instantBooking is bool && job.payAtCheckOut is bool && job.unlisted is bool
+                    && (!job.instantBooking || job.flexible && job.siteId != null)
+                    && (!job.payAtCheckOut || job.payType in ['hourly', 'daily'])
+                    && (job.siteId == null
+                        || get(/databases/$(database)/documents/sites/$(job.siteId)).data.employerId == job.employerId);
+            }
+
             function isJob(job) {
                 return isText(job.title, 2, 40) && isText(job.description, 0, 5000) && isText(job.address, 1, 100)
                     && job.trade in trades() && isCityCode(job.city) && hasPin(job)
                     && job.payType in ['hourly', 'daily', 'monthly', 'piece'] && isWhole(job.payFen, 1, 100000000)
                     && isWhole(job.headcount, 1, 10000) && isJobTime(job.shiftStart) && isJobTime(job.shiftEnd)
-                    && job.flexible is bool
+                    && job.flexible is bool && hasSoundOptions(job)
                     && (job.flexible
                         ? isJobDate(job.firstDate) && isJobDate(job.lastDate) && job.firstDate <= job.lastDate
                         : job.firstDate == null && job.lastDate == null)
@@ -140,10 +149,16 @@ service cloud.firestore {
                     && (job.status != 'open' || job.hiredCount < job.headcount);
             }
 
+            function isPublished(job) {
+                return job.status in ['open', 'closed'] && job.takenDown == false;
+            }
+
             // A save looks first whether its job is there already.
             allow get: if signedIn() && resource == null;
-            allow read: if signedIn() && resource.data.status in ['open', 'closed'] && resource.data.takenDown == false
-                || isUser(resource.data.employerId);
+            // An unlisted job opens only by its random id, which a code or an invitation gives.
+            allow get: if signedIn() && isPublished(resource.data);
+            allow list: if signedIn() && isPublished(resource.data) && resource.data.unlisted == false;
+            allow read: if isUser(resource.data.employerId);
             // The id becomes part of each application's id.
             allow create: if writesAsVerifiedEmployer(request.resource.data.employerId)
                 && jobId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')

@@ -1,4 +1,5 @@
 // Posting and applying, as the app does them.
+import { NO_OPTIONS } from '../../functions/domain/jobs/options.js';
 import { parseInput } from '../../functions/domain/schemas/check.js';
 import { jobSchema } from '../../functions/domain/schemas/jobs.js';
 import { jobById, saveJob } from '../../src/services/jobs.service.js';
@@ -21,6 +22,7 @@ export const USUAL_JOB = {
     shiftStart: '08:00',
     shiftEnd: '17:00',
     flexible: false,
+    ...NO_OPTIONS,
 };
 
 // Resolves to the job as it is stored, with its id. With a `jobId` among the fields it is an edit.

@@ -2,6 +2,7 @@
 import commonEn from './en/common.js';
 import accountEn from './en/account.js';
 import jobsEn from './en/jobs.js';
+import dayWorkEn from './en/dayWork.js';
 import alertsEn from './en/alerts.js';
 import homeEn from './en/home.js';
 import talkEn from './en/talk.js';
@@ -16,6 +17,7 @@ import disputesEn from './en/disputes.js';
 import commonZh from './zh/common.js';
 import accountZh from './zh/account.js';
 import jobsZh from './zh/jobs.js';
+import dayWorkZh from './zh/dayWork.js';
 import alertsZh from './zh/alerts.js';
 import homeZh from './zh/home.js';
 import talkZh from './zh/talk.js';
@@ -32,6 +34,7 @@ const TOPICS = {
     common: { zh: commonZh, en: commonEn },
     account: { zh: accountZh, en: accountEn },
     jobs: { zh: jobsZh, en: jobsEn },
+    dayWork: { zh: dayWorkZh, en: dayWorkEn },
     alerts: { zh: alertsZh, en: alertsEn },
     home: { zh: homeZh, en: homeEn },
     talk: { zh: talkZh, en: talkEn },

@@ -13,6 +13,7 @@ const bestJobs = async ({ seeker, filters, limit }, read) => {
             ['city', '==', filters.city],
             ['status', '==', 'open'],
             ['takenDown', '==', false],
+            ['unlisted', '==', false],
             ['payType', 'in', payTypes],
             ['flexible', 'in', flexible],
             filters.trade && ['trade', '==', filters.trade],

@@ -112,7 +112,15 @@ test('anyone signed in reads published jobs; drafts and takedowns are for their 
         await allowed(getDoc(docAs('boss', path)));
         await denied(getDoc(docAs('stranger', path)));
     }
-    await allowed(list('stranger', 'jobs', ['status', '==', 'open'], ['takenDown', '==', false]));
+    await allowed(
+        list(
+            'stranger',
+            'jobs',
+            ['status', '==', 'open'],
+            ['takenDown', '==', false],
+            ['unlisted', '==', false],
+        ),
+    );
     await denied(list('rival', 'jobs', ['employerId', '==', 'boss']));
 });
 

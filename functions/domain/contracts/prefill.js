@@ -31,6 +31,7 @@ export const valuesForJob = (job, today) => {
         monthStartDay: 1,
         payCycle,
         payday: USUAL_PAYDAYS[payCycle],
+        payAtCheckOut: Boolean(job.payAtCheckOut),
         startDate,
         endDate: job.lastDate ? laterOf(job.lastDate, startDate) : endOfTerm(startDate, USUAL_MONTHS),
     };

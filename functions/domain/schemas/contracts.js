@@ -2,6 +2,7 @@
 import { CONTRACT_KINDS, PAY_CYCLES } from '../contracts/kinds.js';
 import { endOfTerm } from '../contracts/prefill.js';
 import { PAY_TYPES } from '../crew.js';
+import { optionsOf } from '../jobs/options.js';
 import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
 import {
@@ -35,6 +36,7 @@ const VALUES = {
     monthStartDay: wholeNumber(1, 28),
     payCycle: z.enum(PAY_CYCLES),
     payday: z.nullish(wholeNumber(1, LAST_PAYDAYS.month)),
+    payAtCheckOut: z.optional(z.boolean()),
     startDate: date,
     endDate: date,
     extraTerms: z.optional(paragraph(EXTRA_TERMS_CHARS, { min: 0 })),
@@ -69,7 +71,8 @@ const contractTo = (recipients) =>
     readWith(z.object({ ...recipients, ...VALUES }), (input) => {
         [paySuitsKind, paydayIsInCycle, termIsSound].forEach((check) => check(input));
         const payday = input.payCycle === 'day' ? null : input.payday;
-        return { ...input, payday, extraTerms: input.extraTerms ?? '' };
+        const { payAtCheckOut } = optionsOf(input);
+        return { ...input, payday, payAtCheckOut, extraTerms: input.extraTerms ?? '' };
     });
 
 export const offerInput = contractTo({

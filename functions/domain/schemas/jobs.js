@@ -1,6 +1,7 @@
 // Jobs, applications and a seeker's preferences. firestore.rules holds what a client writes to the same limits.
 import { PAY_TYPES } from '../crew.js';
 import { isCity } from '../jobs/cities.js';
+import { optionsOf } from '../jobs/options.js';
 import { isOver } from '../jobs/places.js';
 import { TRADES } from '../jobs/trades.js';
 import { LIMITS } from '../limits.js';
@@ -17,6 +18,9 @@ const hasItsDates = (job) =>
 
 const datesAreInOrder = ({ flexible, firstDate, lastDate }) =>
     flexible && lastDate < firstDate && refuse('job-dates-reversed', { field: 'lastDate' });
+
+const bookingHasItsSite = (job) =>
+    optionsOf(job).instantBooking && !job.siteId && refuse('booking-needs-site', { field: 'siteId' });
 
 export const jobSchema = readWith(
     z.object({
@@ -36,10 +40,19 @@ export const jobSchema = readWith(
         flexible: z.boolean(),
         firstDate: z.nullish(date),
         lastDate: z.nullish(date),
+        siteId: z.nullish(documentId),
+        instantBooking: z.optional(z.boolean()),
+        payAtCheckOut: z.optional(z.boolean()),
+        unlisted: z.optional(z.boolean()),
     }),
     ({ pin: place, ...job }) => {
-        [hasItsDates, datesAreInOrder].forEach((check) => check(job));
-        return { ...job, ...place, ...(!job.flexible && { firstDate: null, lastDate: null }) };
+        [hasItsDates, datesAreInOrder, bookingHasItsSite].forEach((check) => check(job));
+        return {
+            ...job,
+            ...place,
+            ...optionsOf(job),
+            ...(!job.flexible && { firstDate: null, lastDate: null }),
+        };
     },
 );
 

@@ -3,7 +3,8 @@ import { createHash } from 'node:crypto';
 import Mustache from 'mustache';
 import { yuanInCapitals } from '../../domain/contracts/capitals.js';
 import { hasPayMonth } from '../../domain/contracts/kinds.js';
-import { addDays } from '../../domain/dates.js';
+import { addDays, MINUTE_MS } from '../../domain/dates.js';
+import { shiftLengthOf } from '../../domain/jobs/shiftHours.js';
 import { formatYuan } from '../../domain/money.js';
 import { varsOf, WORDINGS } from './templates/index.js';
 
@@ -15,6 +16,7 @@ const variablesOf = ({ values, company, workerName, replaced }) => {
     const { payType, payCycle, payday, wageFen } = values;
     const written = (date, style = { dateStyle: 'long' }) =>
         new Date(date).toLocaleDateString(WORDINGS[values.language].locale, { ...style, timeZone: 'UTC' });
+    const minutes = shiftLengthOf(values) / MINUTE_MS;
     return {
         ...values,
         ...company,
@@ -23,6 +25,8 @@ const variablesOf = ({ values, company, workerName, replaced }) => {
         endDate: written(values.endDate),
         replacedStartDate: replaced ? written(replaced.startDate) : '',
         overnight: values.shiftEnd <= values.shiftStart,
+        shiftHours: Math.floor(minutes / 60),
+        shiftMinutes: minutes % 60,
         wage: formatYuan(wageFen),
         wageInCapitals: yuanInCapitals(wageFen),
         hourly: payType === 'hourly',

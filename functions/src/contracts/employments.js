@@ -1,6 +1,7 @@
 // Keeps Employment documents in step with a crew record's terms. An employment has its contract's id.
 import { isActive, lastDateOfTerms } from '../../domain/contracts/terms.js';
 import { chinaDate } from '../../domain/dates.js';
+import { shiftLengthOf } from '../../domain/jobs/shiftHours.js';
 
 export const termsOf = ({ id: employmentId, jobId, values }) => {
     const { jobTitle, payType, wageFen, startDate, endDate, monthStartDay, payCycle, payday } = values;
@@ -15,6 +16,10 @@ export const termsOf = ({ id: employmentId, jobId, values }) => {
         monthStartDay,
         payCycle,
         payday,
+        payAtCheckOut: values.payAtCheckOut,
+        shiftStart: values.shiftStart,
+        shiftEnd: values.shiftEnd,
+        shiftMs: shiftLengthOf(values),
     };
 };
 

@@ -7,7 +7,7 @@ import { jobInAlerts } from './jobInAlerts.js';
 export const DIRECTIONS = {
     job: {
         subjects: 'jobs',
-        isCurrent: takesApplications,
+        isCurrent: (job, today) => !job.unlisted && takesApplications(job, today),
         candidatesIn: (db, city) =>
             db
                 .collection('profiles')
@@ -31,9 +31,10 @@ export const DIRECTIONS = {
                 .where('city', '==', city)
                 .where('status', '==', 'open')
                 .where('takenDown', '==', false)
-                .select('employerId', 'title', 'city', 'trade', 'payType', 'flexible'),
+                .select('employerId', 'title', 'city', 'trade', 'payType', 'flexible', 'unlisted'),
         // An employer hears of a person once, however many of its jobs they suit.
         alertOf: (seeker, job) =>
+            !job.unlisted &&
             isMatch(job, seeker) && {
                 to: job.employerId,
                 kind: 'seeker-match',

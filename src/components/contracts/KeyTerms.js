@@ -8,7 +8,9 @@ const KeyTerms = ({ values, party }) => {
     const { t, format } = useWords();
     const facts = {
         term: t('contracts.termSpan', { startDate: values.startDate, endDate: values.endDate }),
-        payday: paydayInWords(values, t),
+        payday: values.payAtCheckOut
+            ? t('dayWork.paidAtCheckOut', { payday: paydayInWords(values, t) })
+            : paydayInWords(values, t),
         hours: `${values.shiftStart} – ${values.shiftEnd}`,
         workplace: values.workplace,
         extraTerms: values.extraTerms,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords.js';
 import { gap } from '../../theme/look.js';
 import { AppText, BigFigure, Inline, Pill, Section } from '../ui/index.js';
+import JobBadges from './JobBadges.js';
 
 const JobHeadline = ({ job, children }) => {
     const { t, format } = useWords();
@@ -16,6 +17,7 @@ const JobHeadline = ({ job, children }) => {
                 <Inline style={styles.tags}>
                     <Pill label={t(`jobs.trades.${job.trade}`)} />
                     {job.flexible ? <Pill tone="info" label={t('jobs.flexible')} /> : null}
+                    <JobBadges job={job} />
                     {children}
                 </Inline>
             </View>

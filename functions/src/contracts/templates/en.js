@@ -84,6 +84,9 @@ Each {{payday}} the Employer pays for the week before.
 {{#paidEachDay}}
 Each day’s work is paid by the end of the next day.
 {{/paidEachDay}}
+{{#payAtCheckOut}}
+Pay at check-out: a shift is {{shiftHours}} h{{#shiftMinutes}} {{shiftMinutes}} min{{/shiftMinutes}}. A day that falls short of that by no more than 30 minutes is paid when the Worker checks out. A day that is shorter{{#hourly}}, runs over by more than an hour{{/hourly}} or has a flagged punch, or that the Employer’s wallet cannot cover, is paid by the Employer no later than the payday above.
+{{/payAtCheckOut}}
 Pay is no less than the local minimum wage, and goes to the Worker’s own account. Each payment has a payslip that gives every deduction and its reason. Advances are deducted from later wages.
 
 6. Social insurance

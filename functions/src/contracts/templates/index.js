@@ -6,7 +6,7 @@ import en from './en.js';
 import zh from './zh.js';
 
 // Raise this with any change to the wording.
-const VERSION = 1;
+const VERSION = 2;
 
 export const WORDINGS = { zh, en };
 

@@ -79,6 +79,9 @@ const bodyOf = ({ name, term, hours, insurance, ending }) => `${name}
 {{#paidEachDay}}
 工资按日结算，最迟于次日支付。
 {{/paidEachDay}}
+{{#payAtCheckOut}}
+下班即结：每班时长为{{shiftHours}}小时{{#shiftMinutes}}{{shiftMinutes}}分钟{{/shiftMinutes}}。当日工时比班次时长少不超过三十分钟的，乙方下班打卡后即发当日工资。工时不足、{{#hourly}}超时一小时以上、{{/hourly}}打卡异常或甲方钱包余额不足的，由甲方最迟于上述发薪日支付。
+{{/payAtCheckOut}}
 工资不低于当地最低工资标准，付至乙方本人的收款账户。每次发薪都附工资条，写明各项扣款及原因。乙方预支的工资从之后的工资中扣回。
 
 六、社会保险

@@ -16,6 +16,7 @@ import FormPin from '../../../components/map/FormPin.js';
 import { Section } from '../../../components/ui/index.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
+import JobOptionFields from './JobOptionFields.js';
 
 const JobFields = ({ values }) => {
     const { t } = useWords();
@@ -66,6 +67,7 @@ const JobFields = ({ values }) => {
                 <FormText {...field('address')} hint={t('jobs.editor.addressHint')} />
                 <FormPin {...field('pin')} near={cityCentre(values.city)} />
             </Section>
+            <JobOptionFields values={values} />
         </>
     );
 };

@@ -2,6 +2,7 @@
 import { districtOf } from '@gongdao/functions/domain/jobs/district.js';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import JobBadges from '../../../components/jobs/JobBadges.js';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
 import { AppText, Inline, Pill, StatusDot } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -30,6 +31,7 @@ const FeedRow = ({ job, onPress }) => {
                 <AppText kind="detail">{dotted(districtOf(job), words.shift(job), words.dates(job))}</AppText>
                 <Inline style={styles.reasons}>
                     {job.applied ? <StatusDot tone="good" label={t('jobs.feed.applied')} /> : null}
+                    <JobBadges job={job} />
                     {reasons.map((reason) => (
                         <Pill
                             key={reason}
