@@ -77,6 +77,11 @@ service cloud.firestore {
 
         // ---- Alerts
 
+        match /profiles/{uid}/alerts/{alertId} {
+            allow read: if isUser(uid);
+            allow update: if isUser(uid) && changesOnly(['read']) && request.resource.data.read == true;
+        }
+
         // ---- Jobs and applications
 
         function isCityCode(value) {

@@ -14,7 +14,10 @@ let state = {
     callAudio: null,
     // What the person answers when asked; anything left out is granted.
     permissions: {},
+    lastAsked: null,
     settingsOpened: 0,
+    tray: [],
+    tapped: null,
     storageFull: false,
     // The app starts with no screen, as Android starts it for a background fetch.
     closed: false,

@@ -8,6 +8,7 @@ import { endSession, startSession } from '../../src/services/session.service.js'
 import { createEmulatorBackend } from '../emulatorBackend.js';
 import { wake } from './device/background.js';
 import { browserDevice } from './device/index.js';
+import { tapNotification } from './device/notifications.js';
 import { handset } from './handset.js';
 
 const world = JSON.parse(new URLSearchParams(location.search).get('world'));
@@ -17,6 +18,7 @@ const backend = createEmulatorBackend(world, { name: handset.name, persistence: 
 window.handset = {
     ...handset,
     wake,
+    tapNotification,
     uid: () => backend.auth.currentUser?.uid,
     signOut: () => endSession(null, { backend }),
     signIn: async (token) => void (await startSession({ token }, { backend })),

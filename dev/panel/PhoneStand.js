@@ -1,6 +1,7 @@
 // One pretend phone, under its own controls: who holds it, where it is, and whether it has signal.
 import { useEffect, useRef, useState } from 'react';
 import { metresNorthOf, SHENZHEN } from '../actors/places.js';
+import Tray from './Tray.js';
 
 const WHEREABOUTS = {
     'At the site': {},
@@ -83,6 +84,7 @@ const PhoneStand = ({ name, world, ask }) => {
                     ))}
                 </select>
             </div>
+            <Tray handset={handset} />
             <iframe
                 ref={frame}
                 title={name}

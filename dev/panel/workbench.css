@@ -90,8 +90,39 @@ button:enabled {
 }
 iframe {
     width: 390px;
-    height: clamp(600px, 100vh - 140px, 844px);
+    height: clamp(600px, 100vh - 190px, 844px);
     border: 6px solid #101828;
     border-radius: 24px;
     background: #fff;
+}
+.tray {
+    display: flex;
+    gap: 6px;
+    width: 0;
+    min-width: 100%;
+    height: 44px;
+    margin: 0 0 6px;
+    padding: 0;
+    overflow: auto hidden;
+    list-style: none;
+    scrollbar-width: thin;
+}
+.tray:empty::before {
+    content: 'No notifications';
+    margin: auto;
+    color: #5d6679;
+}
+.tray li {
+    flex: 1 0 85%;
+    min-width: 0;
+}
+.tray strong {
+    font-size: inherit;
+}
+.tray button {
+    width: 100%;
+    overflow: hidden;
+    text-align: left;
+    text-overflow: ellipsis;
+    white-space: nowrap;
 }

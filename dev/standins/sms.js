@@ -10,7 +10,8 @@ export const createSmsStandIn = ({ clock }) => {
         lastCodeFor: (phone) => sms.textsTo(phone).findLast(({ params }) => params.code)?.params.code,
     };
     sms.router = express.Router().post('/send', signedOnly(clock), (request, response) => {
-        if (!sms.down) {
+        const { key } = request.body;
+        if (!sms.down && !(key && sms.texts.some((text) => text.key === key))) {
             sms.texts.push({ ...request.body, at: clock.now() });
         }
         response.status(sms.down ? 503 : 200).json({});

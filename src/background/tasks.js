@@ -3,5 +3,6 @@
 import { sendProgress } from '../store/lessonProgress.js';
 import { sendWaitingMessages } from '../store/outbox.js';
 import { sendWaitingPunches } from '../store/punching.js';
+import { fetchAlerts } from '../store/raisingAlerts.js';
 
-export const TASKS = [sendWaitingPunches, sendWaitingMessages, sendProgress];
+export const TASKS = [sendWaitingPunches, sendWaitingMessages, sendProgress, fetchAlerts];

@@ -6,6 +6,7 @@ import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
 import MapFrame from './MapFrame.js';
+import { notifications } from './notifications.js';
 import { openAddress } from './openAddress.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
@@ -25,6 +26,7 @@ export const nativeDevice = {
     DocumentFrame,
     files,
     MapFrame,
+    notifications,
     openAddress,
     permissions,
     photos,

@@ -1,12 +1,14 @@
-// Permission for 'camera', 'microphone' or 'location': 'granted', 'denied' (may be asked for),
-// 'blocked' (only Settings can change it) or, for location, 'approximate'.
+// Permission for 'camera', 'microphone', 'location' or 'notifications': 'granted', 'denied' (may be
+// asked for), 'blocked' (only Settings can change it) or, for location, 'approximate'.
 import { Platform } from 'react-native';
 import {
     checkLocationAccuracy,
     checkMultiple,
+    checkNotifications,
     openSettings,
     PERMISSIONS,
     requestMultiple,
+    requestNotifications,
 } from 'react-native-permissions';
 
 const { ANDROID, IOS } = PERMISSIONS;
@@ -21,7 +23,12 @@ const NEEDS = Platform.select({
     ios: { camera: [IOS.CAMERA], microphone: [IOS.MICROPHONE], location: [IOS.LOCATION_WHEN_IN_USE] },
 });
 
-const standing = (ask) => async (name) => {
+const plainly = (answer) => (['granted', 'denied'].includes(answer) ? answer : 'blocked');
+
+const standing = (ask, askNotifications) => async (name) => {
+    if (name === 'notifications') {
+        return plainly((await askNotifications()).status);
+    }
     const answers = await ask(NEEDS[name]);
     const [full, coarse] = NEEDS[name].map((permission) => answers[permission]);
     if (full === 'granted') {
@@ -29,14 +36,11 @@ const standing = (ask) => async (name) => {
             name === 'location' && Platform.OS === 'ios' && (await checkLocationAccuracy()) === 'reduced';
         return reduced ? 'approximate' : 'granted';
     }
-    if (coarse === 'granted') {
-        return 'approximate';
-    }
-    return full === 'denied' ? 'denied' : 'blocked';
+    return coarse === 'granted' ? 'approximate' : plainly(full);
 };
 
 export const permissions = {
-    check: standing(checkMultiple),
-    request: standing(requestMultiple),
+    check: standing(checkMultiple, checkNotifications),
+    request: standing(requestMultiple, () => requestNotifications(['alert', 'sound'])),
     openSettings: () => openSettings('application'),
 };

@@ -3,13 +3,16 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import SuspensionDialog from '../components/account/SuspensionDialog.js';
 import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
+import { useAlertRaiser } from '../hooks/useAlertRaiser.js';
 import { useLanguageOnProfile } from '../hooks/useLanguageOnProfile.js';
 import { useConsentDelivery } from '../hooks/useLocationConsent.js';
 import { useMessageSender } from '../hooks/useMessageSender.js';
+import { useNotificationQuestion } from '../hooks/useNotificationQuestion.js';
 import { usePunchSender } from '../hooks/usePunchSender.js';
 import { useSessionHealth } from '../hooks/useSessionHealth.js';
 import OpeningScreen from '../screens/auth/OpeningScreen.js';
 import { navigationTheme } from '../theme/libraryThemes.js';
+import AlertOpener from './AlertOpener.js';
 import EmployerNavigator from './EmployerNavigator.js';
 import RouteStack from './RouteStack.js';
 import { routesFor } from './routes/index.js';
@@ -30,6 +33,8 @@ const RootNavigator = () => {
     usePunchSender(account.uid);
     useMessageSender();
     useLanguageOnProfile(profileRead);
+    useAlertRaiser(account);
+    useNotificationQuestion(account.profile);
 
     const { uid, role, profile, employer } = account;
     if (!known || (uid && profile === undefined) || (role === 'employer' && !employer)) {
@@ -42,7 +47,7 @@ const RootNavigator = () => {
                 theme={navigationTheme}
                 documentTitle={{ enabled: false }}
             >
-                {navigatorFor(account)}
+                <AlertOpener>{navigatorFor(account)}</AlertOpener>
             </NavigationContainer>
             {profile?.suspended ? <SuspensionDialog /> : null}
         </AccountContext>

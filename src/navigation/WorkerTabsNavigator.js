@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { badgeText } from '../components/ui/CountBadge.js';
 import { Icon } from '../components/ui/index.js';
 import { useUnreadConversations } from '../hooks/useUnreadConversations.js';
+import { useUnreadAlertCount } from '../hooks/useUnreadAlerts.js';
 import { useWords } from '../hooks/useWords.js';
 import { hue } from '../theme/look.js';
 import { HEADER_LOOK } from './headerLook.js';
@@ -18,7 +19,7 @@ const BAR_HEIGHT = 60;
 const WorkerTabsNavigator = () => {
     const { t } = useWords();
     const { bottom } = useSafeAreaInsets();
-    const waiting = { Messages: useUnreadConversations() };
+    const waiting = { Work: useUnreadAlertCount(), Messages: useUnreadConversations() };
     const tabs = Object.entries(routesFor('tabs')).sort(
         ([one], [other]) => ORDER.indexOf(one) - ORDER.indexOf(other),
     );

@@ -4,7 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const preferences = createSlice({
     name: 'preferences',
     // With no language chosen, the phone's own decides.
-    initialState: { language: null },
+    initialState: { language: null, notificationsAsked: false },
     reducers: {
         preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
     },

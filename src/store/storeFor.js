@@ -11,6 +11,7 @@ import outbox from './outbox.js';
 import preferences from './preferences.js';
 import punchQueue from './punchQueue.js';
 import { reads } from './reads.js';
+import seenAlerts from './seenAlerts.js';
 import session, { userChanged } from './session.js';
 import storedCopies from './storedCopies.js';
 
@@ -51,6 +52,7 @@ const createStore = ({ device, backend }) => {
             session: stored('session', session),
             preferences: stored('preferences', preferences),
             storedCopies: stored('storedCopies', storedCopies, { throttle: 100 }),
+            seenAlerts: stored('seenAlerts', seenAlerts),
             connectivity,
             punchQueue,
             outbox: stored('outbox', outbox),

@@ -6,6 +6,7 @@ import DatePicker from './DatePicker.js';
 import DocumentFrame from './DocumentFrame.js';
 import { files } from './files.js';
 import MapFrame from './MapFrame.js';
+import { notifications } from './notifications.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
@@ -28,6 +29,7 @@ export const browserDevice = {
     DocumentFrame,
     files,
     MapFrame,
+    notifications,
     openAddress: async (url) => void window.open(url, '_blank', 'noopener'),
     permissions,
     photos,

@@ -5,6 +5,9 @@ const answer = async (name) => handset.get().permissions[name] ?? 'granted';
 
 export const permissions = {
     check: answer,
-    request: answer,
+    request(name) {
+        handset.set({ lastAsked: name });
+        return answer(name);
+    },
     openSettings: async () => handset.set({ settingsOpened: handset.get().settingsOpened + 1 }),
 };

@@ -4,15 +4,13 @@ import { idFrom } from '../core/documents.js';
 
 const SMS_AFTER_MS = 15 * MINUTE_MS;
 
-const alertRef = ({ to, kind, key }, db) => db.doc(`profiles/${to}/alerts/${idFrom(kind, key)}`);
-
 export const alertRefOf = (db, { to, kind, key }) => db.doc(`profiles/${to}/alerts/${idFrom(kind, key)}`);
 
 // `key` names the event, so that a repeat makes no second alert. The app words `kind` and `params`
 // in the reader's language. An `urgent` alert that stays unread also goes out by SMS.
 export const addAlert = (writer, { to, kind, key, params = {}, urgent = false }, { db, clock }) => {
     const createdAt = clock.now();
-    writer.set(alertRef({ to, kind, key }, db), {
+    writer.set(alertRefOf(db, { to, kind, key }), {
         kind,
         params,
         createdAt,
@@ -22,4 +20,4 @@ export const addAlert = (writer, { to, kind, key, params = {}, urgent = false },
 };
 
 // Takes back an alert that asks for something no longer wanted.
-export const dropAlert = (writer, alert, { db }) => writer.delete(alertRef(alert, db));
+export const dropAlert = (writer, alert, { db }) => writer.delete(alertRefOf(db, alert));

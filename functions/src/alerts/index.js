@@ -1,1 +1,4 @@
-export default {};
+// The inbox. Every area writes to it through addAlert.js.
+import { textUnread } from './textUnread.js';
+
+export default { sweeps: [textUnread] };

@@ -4,6 +4,7 @@ import { refuse } from '../../domain/refusal.js';
 import { assignSitesSchema } from '../../domain/schemas/attendance.js';
 import { readDocs, readOwnDoc } from '../core/documents.js';
 import { enrolLatecomers } from '../training/enrolLatecomers.js';
+import { tellOfSites } from './tellOfSites.js';
 import { crewRef } from './workBook.js';
 
 export default {
@@ -14,7 +15,7 @@ export default {
         const { db } = server;
         const siteIds = [...new Set(input.siteIds)];
         const ref = crewRef(db, crewIdOf(uid, input.workerId));
-        await readOwnDoc(db, ref, uid, 'employerId');
+        const crew = await readOwnDoc(db, ref, uid, 'employerId');
         const sites = await readDocs(
             db,
             siteIds.map((id) => db.doc(`sites/${id}`)),
@@ -22,7 +23,9 @@ export default {
         if (sites.some((site) => site?.employerId !== uid)) {
             refuse('not-found');
         }
-        await ref.update({ siteIds });
+        const batch = db.batch().update(ref, { siteIds });
+        tellOfSites(batch, crew, siteIds, server);
+        await batch.commit();
         await enrolLatecomers(uid, [ref], server);
         return { siteIds };
     },

@@ -5,6 +5,7 @@ import { refuse } from '../../domain/refusal.js';
 import { assignWorkersSchema } from '../../domain/schemas/attendance.js';
 import { readDocs, readOwnDoc } from '../core/documents.js';
 import { enrolLatecomers } from '../training/enrolLatecomers.js';
+import { tellOfSites } from './tellOfSites.js';
 import { crewRef } from './workBook.js';
 
 export default {
@@ -15,12 +16,17 @@ export default {
         const { db } = server;
         await readOwnDoc(db, db.doc(`sites/${siteId}`), uid, 'employerId');
         const refs = [...new Set(workerIds)].map((workerId) => crewRef(db, crewIdOf(uid, workerId)));
-        if ((await readDocs(db, refs)).includes(null)) {
+        const crews = await readDocs(db, refs);
+        if (crews.includes(null)) {
             refuse('not-found');
         }
         const siteIds = assigned ? FieldValue.arrayUnion(siteId) : FieldValue.arrayRemove(siteId);
         const batch = db.batch();
         refs.forEach((ref) => batch.update(ref, { siteIds }));
+        for (const crew of crews) {
+            const others = crew.siteIds.filter((id) => id !== siteId);
+            tellOfSites(batch, crew, assigned ? [...others, siteId] : others, server);
+        }
         await batch.commit();
         await enrolLatecomers(uid, refs, server);
         return { count: refs.length };

@@ -1,4 +1,5 @@
 // Changing where wages go takes a fresh code and the ID number, so a borrowed phone is not enough.
+import { isDeepStrictEqual } from 'node:util';
 import { readPhone } from '../../domain/identity/phone.js';
 import { maskedAccountOf } from '../../domain/pay/payoutAccount.js';
 import { refuse } from '../../domain/refusal.js';
@@ -24,11 +25,14 @@ export const changePayoutAccount = {
         }
         // The default is not stored, so that it follows the sign-in number when that changes.
         const isDefault = account.channel === 'alipay' && account.phone === caller.profile.phone;
-        const batch = server.db.batch();
-        batch.update(server.db.doc(`profiles/${caller.uid}`), { payoutAccount: isDefault ? null : account });
-        const params = maskedAccountOf(account);
-        addAlert(batch, { to: caller.uid, kind: 'payout-account-changed', key: newId, params }, server);
-        await batch.commit();
+        const payoutAccount = isDefault ? null : account;
+        if (!isDeepStrictEqual(payoutAccount, caller.profile.payoutAccount ?? null)) {
+            const batch = server.db.batch();
+            batch.update(server.db.doc(`profiles/${caller.uid}`), { payoutAccount });
+            const params = maskedAccountOf(account);
+            addAlert(batch, { to: caller.uid, kind: 'payout-account-changed', key: newId, params }, server);
+            await batch.commit();
+        }
         // What failed to arrive is held for this worker already, and need not wait for the employer.
         await retryPayoutsOfWorker(caller.uid, server);
         return account;

@@ -6,6 +6,7 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useWords } from '../../hooks/useWords.js';
 import { gap, hue } from '../../theme/look.js';
+import InboxBell from '../alerts/InboxBell.js';
 import { AppText, BrandMark, Page } from '../ui/index.js';
 
 const partOfDay = (time) => (time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening');
@@ -22,6 +23,7 @@ const HomePage = ({ children, ...page }) => {
                     <BrandMark size={30} />
                     <AppText kind="title">{t('common.appName')}</AppText>
                 </View>
+                <InboxBell />
             </View>
             <Page {...page}>
                 <View style={styles.greeting}>

@@ -75,4 +75,10 @@ export default {
         'punch-not-saved':
             'Not saved: the phone’s storage is full. Free some space or find a signal, then try again.',
     },
+    alertKinds: {
+        'sites-changed': {
+            title: 'Your check-in sites changed',
+            body: '{{companyName}} changed where you may check in.',
+        },
+    },
 };

@@ -64,4 +64,7 @@ export default {
     refusals: {
         'punch-not-saved': '没有保存：手机存储已满。请清理空间或连上网络后再打一次。',
     },
+    alertKinds: {
+        'sites-changed': { title: '打卡地点有变动', body: '{{companyName}}调整了你可以打卡的地点。' },
+    },
 };

@@ -1,1 +1,3 @@
-export default {};
+import InboxScreen from '../../screens/shared/inbox/InboxScreen.js';
+
+export default { shared: { Inbox: { screen: () => InboxScreen, title: 'alerts.title' } } };

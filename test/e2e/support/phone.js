@@ -71,11 +71,23 @@ export const openPhone = async (browser, world, options = {}) => {
         // Waits until the phone's storage holds this text, as it must before a restart can show it.
         hasStored: (text) =>
             page.waitForFunction(
-                (part) => Object.values(localStorage).some((value) => value.includes(part)),
+                (part) =>
+                    Object.entries(localStorage).some(
+                        ([key, value]) => !key.startsWith('handset ') && value.includes(part),
+                    ),
                 text,
             ),
         // Grants a background fetch, and waits for its tasks.
         wake: () => page.evaluate(() => window.handset.wake()),
+        // The titles of the phone's notifications, newest first.
+        tray: () => page.evaluate(() => window.handset.get().tray.map(({ title }) => title)),
+        // A tap starts the app if it is closed.
+        async tapNotification(title) {
+            const { tray, closed } = await page.evaluate(() => window.handset.get());
+            const { id } = tray.find((notification) => notification.title === title);
+            await page.evaluate((tapped) => window.handset.tapNotification(tapped), id);
+            await (closed && page.reload());
+        },
         restart: () => page.reload(),
         // With E2E_SHOTS=1, saves a picture under test-results/shots.
         async look(what) {

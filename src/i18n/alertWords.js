@@ -1,0 +1,6 @@
+// An alert's title and body. A kind from a newer server gets general words.
+export const alertWords = ({ kind, params }, t) => {
+    const words = (part) =>
+        t([`alertKinds.${kind}.${part}`, `alerts.unknown.${part}`], { replace: params, count: params.count });
+    return { title: words('title'), body: words('body') };
+};
