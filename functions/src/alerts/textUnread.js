@@ -11,7 +11,8 @@ const RETRY_MS = 5 * MINUTE_MS;
 
 // A text names no person, company or amount: it only says to open the app.
 const TEMPLATES = {
-    'interview-invited': 'interview-waiting',
+    'interview-invited': 'interview-invitation',
+    'interview-moved': 'interview-invitation',
     'contract-sent': 'contract-waiting',
     'wages-failed': 'payout-failed',
     'advance-failed': 'payout-failed',

@@ -12,7 +12,7 @@ export default {
     },
     off: {
         title: 'Notifications are off',
-        message: 'You will not hear of contracts or pay until you open Gongdao.',
+        message: 'With them on, your phone tells you when a contract or your pay arrives.',
         turnOn: 'Turn them on',
     },
     channels: { work: 'Work and pay', suggestions: 'Suggested jobs and people' },

@@ -12,7 +12,7 @@ export default {
     },
     off: {
         title: '手机通知没有打开',
-        message: '不打开工道，就收不到合同和工资的消息。',
+        message: '打开后，来了合同、工资到账，手机会提醒你。',
         turnOn: '打开通知',
     },
     channels: { work: '工作和工资', suggestions: '岗位和人选推荐' },
