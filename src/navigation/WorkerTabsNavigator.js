@@ -31,7 +31,6 @@ const WorkerTabsNavigator = () => {
                 tabBarAllowFontScaling: false,
                 tabBarInactiveTintColor: hue.caption,
                 tabBarLabelStyle: styles.label,
-                tabBarBadgeStyle: { backgroundColor: hue.bad },
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
             }}
         >

@@ -1,5 +1,6 @@
 // Report, block and unblock.
 import { useState } from 'react';
+import DisputeDialog from '../../../components/disputes/DisputeDialog.js';
 import { BottomDialog, ConfirmDialog, Item, Section } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { setBlocked } from '../../../services/messages.service.js';
@@ -12,12 +13,24 @@ const Choices = ({ application, blocked, onDone }) => {
         <>
             <Section>
                 <Item
+                    icon="flag"
+                    tone="text"
+                    title={t('talk.menu.report')}
+                    onPress={() => setAsking('report')}
+                />
+                <Item
                     icon="slash"
                     tone={blocked ? 'text' : 'bad'}
                     title={t(`talk.${change}.button`)}
                     onPress={() => setAsking(change)}
                 />
             </Section>
+            <DisputeDialog
+                open={asking === 'report'}
+                onClose={() => setAsking(null)}
+                subject={{ kind: 'conversation', id: application.id }}
+                onDone={onDone}
+            />
             <ConfirmDialog
                 open={asking === change}
                 onClose={() => setAsking(null)}
