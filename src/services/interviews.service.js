@@ -1,5 +1,6 @@
 // Interviews, and the signals by which the two phones find each other.
 import { serverTimestamp } from 'firebase/firestore';
+import { oneAtATime } from '../utils/oneAtATime.js';
 import { commitWrites, newRequestId, serverCall } from './calls.service.js';
 import { liveDoc, liveQuery } from './sources.service.js';
 
@@ -15,9 +16,16 @@ export const declineInterview = serverCall('talk.decline');
 
 export const cancelInterview = serverCall('talk.cancel');
 
-export const joinInterview = serverCall('talk.join');
+const inTurn = oneAtATime();
 
-export const leaveInterview = serverCall('talk.leave');
+// In turn, so that a slow leave cannot land after the next join and hang that call up. The time-out is
+// shorter than a heartbeat, so that they do not pile up.
+const presenceCall = (name) => (input, context) =>
+    inTurn(context.backend, () => serverCall(name, { timeoutMs: 15_000 })(input, context));
+
+export const joinInterview = presenceCall('talk.join');
+
+export const leaveInterview = presenceCall('talk.leave');
 
 // What startCallLink needs of the server.
 export const roomOf = ({ roomId, theirId }, { backend, uid }) => {

@@ -10,8 +10,8 @@ export default {
             go: '查看我的报名',
         },
         employer: {
-            how: '打开一位报名者，就可以发消息或邀请面试。',
-            go: '查看报名者',
+            how: '点开报名的人，就可以发消息或邀请面试。',
+            go: '查看报名的人',
         },
     },
     thread: {
@@ -146,7 +146,7 @@ export default {
         missed: '这次面试没有进行',
         arrange: '可以发消息另约时间。',
         seeker: '企业有了决定，我们会通知你。',
-        employer: '可以现在决定，也可以稍后在报名者里处理。',
+        employer: '可以现在决定，也可以稍后再处理。',
     },
     refusals: {
         'talk-blocked': '你们之间有人拉黑了对方，不能邀请。',

@@ -33,6 +33,12 @@ pidfile=${dir}/pid
 log-file=stdout
 `;
 
+const knockOn = async (port) => {
+    const socket = net.connect(port, HOST);
+    await once(socket, 'connect');
+    socket.destroy();
+};
+
 export const startRelay = async (secret) => {
     const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'gongdao-relay-'));
     const port = await freePort();
@@ -45,7 +51,7 @@ export const startRelay = async (secret) => {
         await ended;
         fs.rmSync(dir, { recursive: true });
     };
-    await eventually(() => once(net.connect(port, HOST).end(), 'close')).catch(async (error) => {
+    await eventually(() => knockOn(port)).catch(async (error) => {
         await stop();
         throw error;
     });

@@ -85,6 +85,8 @@ const styles = StyleSheet.create({
         right: gap.md,
         width: 90,
         height: 120,
+        borderWidth: 1,
+        borderColor: hue.outline,
         borderRadius: corner.lg,
     },
 });

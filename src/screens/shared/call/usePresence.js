@@ -3,16 +3,12 @@ import { INTERVIEW } from '@gongdao/functions/domain/talk/interviews.js';
 import { useCallback, useEffect } from 'react';
 import { useBackend } from '../../../context/OutsideContext.js';
 import { joinInterview, leaveInterview } from '../../../services/interviews.service.js';
-import { oneAtATime } from '../../../utils/oneAtATime.js';
-
-const inTurn = oneAtATime();
 
 export const usePresence = (interviewId, on) => {
     const backend = useBackend();
-    // In turn, so that no heartbeat lands after the leaving. For one that is lost, there is the next, or the sweep.
+    // For one that is lost there is the next, or the sweep.
     const tell = useCallback(
-        (service, input) =>
-            inTurn(backend, () => service({ interviewId, ...input }, { backend }).catch(() => {})),
+        (service, input) => service({ interviewId, ...input }, { backend }).catch(() => {}),
         [backend, interviewId],
     );
 
