@@ -3,7 +3,7 @@
 //   state  'ready' when there is a value; otherwise 'loading', 'offline' or 'failed'
 //   fresh  true when the value is the server's answer and not a copy
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { reads } from '../store/reads.js';
 import { selectStoredCopy } from '../store/storedCopies.js';
@@ -22,7 +22,10 @@ const stateOf = (value, online, fault) => {
     return fault ? 'failed' : 'loading';
 };
 
-export const useValue = (source, { limit = PAGE_ROWS, refreshMs } = {}) => {
+export const useValue = (given, { limit = PAGE_ROWS, refreshMs } = {}) => {
+    // Screens make a source afresh as they render, and RTK Query would fetch again for each one, without end.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+    const source = useMemo(() => given, [given?.key]);
     const online = useOnline();
     const inView = useInView();
     const serial = useSelector((state) => state.session.serial);

@@ -4,7 +4,12 @@ import { Refusal } from '@gongdao/functions/domain/refusal.js';
 import { collection, doc, runTransaction } from 'firebase/firestore';
 import { httpsCallableFromURL } from 'firebase/functions';
 
-const REASONS = { 'permission-denied': 'forbidden', unauthenticated: 'signed-out', 'not-found': 'not-found' };
+const REASONS = {
+    'permission-denied': 'forbidden',
+    unauthenticated: 'signed-out',
+    'functions/unauthenticated': 'signed-out',
+    'not-found': 'not-found',
+};
 
 export const asRefusal = (error) => {
     if (error.name !== 'FirebaseError') {
