@@ -43,10 +43,10 @@ service cloud.firestore {
             return value is int && value >= min && value <= max;
         }
 
-        // size() counts a character such as 𠮷 twice, so those are made narrow first.
+        // size() counts a character such as 𠮷 twice, and trim() leaves a full-width space, so both are made narrow first.
         function isText(value, min, max) {
             return value is string && value.size() <= 2 * max
-                && isWhole(value.trim().replace('[^\\x{0}-\\x{FFFF}]', '.').size(), min, max);
+                && isWhole(value.replace('\\p{Z}', ' ').trim().replace('[^\\x{0}-\\x{FFFF}]', '.').size(), min, max);
         }
 
         function hasPin(place) {

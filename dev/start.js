@@ -7,7 +7,7 @@ import express from 'express';
 import { createServer } from 'vite';
 import { panelApi } from './panel/panelApi.js';
 import { makeSampleWeek } from './sample/sampleWeek.js';
-import { DEV_PORTS } from './server/project.js';
+import { DEV_PORTS, HOST } from './server/project.js';
 import { freePort } from './world/emulators.js';
 import { listen } from './world/http.js';
 import { startEmulatedWorld } from './world/world.js';
@@ -30,7 +30,8 @@ for (const [name, usual] of Object.entries(DEV_PORTS)) {
 
 console.log('Starting the emulators…');
 const showFaults = (text) => /"severity":"ERROR"|Error:/.test(text) && console.error(text);
-const world = await startEmulatedWorld({ ports, keepIn: DATA, onOutput: showFaults });
+const settings = { BACK_OFFICE_URL: `http://${HOST}:${ports.web}/office.html` };
+const world = await startEmulatedWorld({ ports, settings, keepIn: DATA, onOutput: showFaults });
 if (!resuming) {
     console.log('Making a week of sample data…');
     await makeSampleWeek(world);

@@ -1,6 +1,9 @@
 // People who sign in, choose a role and are verified, all through the real calls.
+import '../server/stayLocal.js';
 import { readPhone } from '../../functions/domain/identity/phone.js';
 import { PHOTO_SLOTS } from '../../functions/domain/identity/verification.js';
+import { operatorToken } from '../../functions/src/operator/passcodes.js';
+import { grantOperator } from '../../functions/src/operator/role.js';
 import { newCreditCode, newIdNumber, newPhoneNumber, TINY_PHOTO } from './identities.js';
 import { callerIn, personWithToken } from './person.js';
 
@@ -16,8 +19,14 @@ export const signIn = async (world, typed = newPhoneNumber()) => {
     return { ...(await personWithToken(world, token)), phone };
 };
 
-export const newOperator = async (world, { uid = 'operator' } = {}) =>
-    personWithToken(world, await world.server.auth.createCustomToken(uid, { operator: true }));
+export const SAMPLE_OPERATOR = 'operator@example.com';
+
+// Not by mailed passcode, since that session would end when the clock is moved on a day.
+export const newOperator = async (world, { email = SAMPLE_OPERATOR, language = 'zh' } = {}) => {
+    const grant = await grantOperator({ email, language }, world.server);
+    const token = await operatorToken(grant, Number.MAX_SAFE_INTEGER, world.server);
+    return { ...(await personWithToken(world, token)), email };
+};
 
 const operators = new WeakMap();
 

@@ -2,6 +2,7 @@
 // Its address is phone.html?name=WHICH_PHONE&world=JSON.
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
+import '../../backoffice/page.css';
 import App from '../../src/App.js';
 import { runTasks } from '../../src/background/runTasks.js';
 import { endSession, startSession } from '../../src/services/session.service.js';

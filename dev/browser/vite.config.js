@@ -1,4 +1,4 @@
-// The app in a browser. The panel's page is only ever served, never built.
+// The app and the back office in a browser. The panel's page is only ever served, never built.
 import path from 'node:path';
 import { build, defineConfig, mergeConfig } from 'vite';
 import { reactNativeWeb } from '../../vite.shared.config.js';
@@ -15,6 +15,9 @@ export default defineConfig(({ mode }) =>
         root: here('.'),
         publicDir: here('../../map/assets'),
         plugins: [mapPage],
-        build: { outDir: here('../../dist/browser'), rolldownOptions: { input: [here('phone.html')] } },
+        build: {
+            outDir: here('../../dist/browser'),
+            rolldownOptions: { input: [here('phone.html'), here('office.html')] },
+        },
     }),
 );

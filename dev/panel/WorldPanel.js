@@ -30,6 +30,28 @@ const WorldPanel = ({ world, ask }) => (
             ))}
         </ul>
 
+        <h2>Back office</h2>
+        <p>
+            <a href="/office.html?sample" target="_blank">
+                Open it as the sample operator
+            </a>
+            , or{' '}
+            <a href="/office.html" target="_blank">
+                sign in
+            </a>{' '}
+            as {world.operatorEmail} with the passcode that is mailed here.
+        </p>
+        <ul aria-label="Mail">
+            {world.mails.map(({ subject, text, passcode }, index) => (
+                <li key={index}>
+                    <details>
+                        <summary>{passcode ? <strong>{passcode}</strong> : subject}</summary>
+                        <p className="mail">{text}</p>
+                    </details>
+                </li>
+            ))}
+        </ul>
+
         <h2>Waiting for verification</h2>
         {world.verifications.length === 0 ? <p>Nobody is waiting.</p> : null}
         <ul aria-label="Waiting for verification">

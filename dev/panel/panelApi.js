@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import express from 'express';
 import { readDoc } from '../../functions/src/core/documents.js';
 import { decideVerification } from '../../functions/src/operator/decideVerification.js';
+import { newOperator, SAMPLE_OPERATOR } from '../actors/accounts.js';
 import { HOST } from '../server/project.js';
 import { worldReport } from './worldReport.js';
 
-const actionsOn = ({ db, server, clock, payouts }) => ({
+const actionsOn = ({ db, server, clock, payouts, address }) => ({
+    'operator-token': async () => ({ token: (await newOperator({ server, address })).customToken }),
     async token({ uid }) {
         const { sessionEpoch } = await readDoc(db, db.doc(`profiles/${uid}`));
         return { token: await server.auth.createCustomToken(uid, { sessionEpoch }) };
@@ -18,7 +20,7 @@ const actionsOn = ({ db, server, clock, payouts }) => ({
         const input = { uid, submissionId, verdict: 'approve', seenHash: idNumberHash };
         return decideVerification(
             kind,
-            { input, caller: { uid: 'panel', token: {} }, newId: randomUUID() },
+            { input, caller: { uid: 'panel', email: SAMPLE_OPERATOR }, newId: randomUUID() },
             server,
         );
     },

@@ -75,6 +75,10 @@ button:enabled {
     gap: 6px;
     margin-top: 6px;
 }
+.mail {
+    white-space: pre-wrap;
+    overflow-wrap: anywhere;
+}
 .stand {
     width: 402px;
 }

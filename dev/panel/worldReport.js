@@ -1,8 +1,10 @@
 // The state of a world, as the panel shows it.
 import { rowsOf } from '../../functions/src/core/documents.js';
+import { SAMPLE_OPERATOR } from '../actors/accounts.js';
 
 const MOST_ROWS = 200;
 const LATEST_TEXTS = 4;
+const LATEST_MAILS = 3;
 
 const accountOf = ({ id, role, phone, displayName, verifyStatus }, crews, companies) => {
     const own = crews.filter(({ workerId }) => workerId === id);
@@ -19,7 +21,7 @@ const accountOf = ({ id, role, phone, displayName, verifyStatus }, crews, compan
     };
 };
 
-export const worldReport = async ({ db, address, clock, sms, payouts }) => {
+export const worldReport = async ({ db, address, clock, sms, mail, payouts }) => {
     const [profiles, crews, companies, sites, waiting] = await Promise.all(
         [
             db.collection('profiles').orderBy('phone'),
@@ -38,6 +40,8 @@ export const worldReport = async ({ db, address, clock, sms, payouts }) => {
             .map((profile) => accountOf(profile, crews, companies)),
         sites: sites.sort((one, other) => one.radiusM - other.radiusM),
         texts: sms.texts.slice(-LATEST_TEXTS).reverse(),
+        operatorEmail: SAMPLE_OPERATOR,
+        mails: mail.received.slice(-LATEST_MAILS).reverse(),
         verifications: waiting.map(({ id, legalName, companyName }) => ({
             id,
             label: companyName ?? legalName,

@@ -3,16 +3,19 @@ import { addDays } from '../../functions/domain/dates.js';
 import { newEmployer, newSeeker } from '../actors/accounts.js';
 import { hire } from '../actors/contracts.js';
 import { postJob, prefer } from '../actors/hiring.js';
+import { newCreditCode, newIdNumber } from '../actors/identities.js';
 import { topUp } from '../actors/money.js';
 import { addSite } from '../actors/sites.js';
 import { COMPANIES, NEWCOMER, SEEKERS } from './cast.js';
+import { specimensOf } from './specimens.js';
 
 // Resolves to the people by name, and the jobs, each with its `employer`, `site` and the names of its `crew`.
 export const hireEveryone = async (world, today) => {
     const people = {};
     const join = async (signUp, facts) => {
         const phone = String(13_800_000_001 + Object.keys(people).length);
-        people[facts.name] = await signUp(world, { ...facts, phone });
+        const person = { ...facts, phone, idNumber: newIdNumber(), creditCode: newCreditCode() };
+        people[facts.name] = await signUp(world, { ...person, photos: await specimensOf(person) });
         return people[facts.name];
     };
 

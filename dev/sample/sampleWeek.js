@@ -1,7 +1,8 @@
 // A working week up to this moment, played through the real calls with the clock set back.
+import { crewIdOf } from '../../functions/domain/crew.js';
 import { addDays, chinaDate, chinaInstant, datesFrom, MINUTE_MS } from '../../functions/domain/dates.js';
 import { submitPerson } from '../actors/accounts.js';
-import { askCorrection, punch, tally } from '../actors/attendance.js';
+import { askCorrection, entriesOn, punch, review, tally } from '../actors/attendance.js';
 import { offer } from '../actors/contracts.js';
 import { apply } from '../actors/hiring.js';
 import { decideAdvance, requestAdvance, runPayroll, settled } from '../actors/money.js';
@@ -103,6 +104,30 @@ const officeWork = ({ world, people, jobs, day, at }) => [
     [at(1, '21:30'), () => submitPerson(people[NEWCOMER])],
 ];
 
+// A rejected shift, which the worker takes to the operator and the employer answers.
+const quarrel = ({ people: { 林晓梅: employer, 黄秀英: worker }, day, at }) => {
+    const date = day(2);
+    const say = (party, text) => async () => {
+        const [{ id }] = await entriesOn(employer, worker, date);
+        const subject = { kind: 'shift', id, crewId: crewIdOf(employer.uid, worker.uid), date };
+        await party.call('disputes.open', { subject, text });
+    };
+    return [
+        [
+            at(1, '10:05'),
+            () => review(employer, worker, { date, verdict: 'reject', reason: '组长说下午没在线上看到人' }),
+        ],
+        [
+            at(1, '12:30'),
+            say(
+                worker,
+                '那天下午主管把我调去3号门卸货了，一直干到六点，上下班都打了卡。请把这一天的工资算上。',
+            ),
+        ],
+        [at(1, '16:10'), say(employer, '分拣线下午点名她不在，调岗也没有登记。上午的工时我们认。')],
+    ];
+};
+
 export const makeSampleWeek = async (world) => {
     const now = Date.now();
     const day = (daysAgo) => addDays(chinaDate(now), -daysAgo);
@@ -110,7 +135,7 @@ export const makeSampleWeek = async (world) => {
 
     world.clock.stopAt(at(7, '06:00'));
     const stage = { world, day, at, ...(await hireEveryone(world, day(0))) };
-    const events = [punches, pay, officeWork]
+    const events = [punches, pay, quarrel, officeWork]
         .flatMap((eventsOf) => eventsOf(stage))
         .filter(([when]) => when <= now);
     for (const [when, happen] of events.sort(([one], [other]) => one - other)) {

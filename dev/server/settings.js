@@ -1,9 +1,10 @@
 // The server's settings in development, where the gateways are the stand-ins.
 import path from 'node:path';
+import { DEV_PORTS, HOST } from './project.js';
 
 export const DEV_SECRET = 'not-a-secret-and-only-for-development';
 
-export const devSettings = ({ dir, standInsUrl, settings }) => ({
+export const devSettings = ({ dir, standInsUrl, smtpPort, settings }) => ({
     // Sample data and tests sign in hundreds of people, often while the clock stands still.
     CODE_GAP_SECONDS: 0,
     CODES_PER_NUMBER_DAY: 1000,
@@ -16,6 +17,13 @@ export const devSettings = ({ dir, standInsUrl, settings }) => ({
     ICE_URLS: [],
     ICE_POLICY: 'all',
     TURN_SECRET: DEV_SECRET,
+    BACK_OFFICE_URL: `http://${HOST}:${DEV_PORTS.web}/office.html`,
+    SMTP_HOST: HOST,
+    SMTP_PORT: smtpPort,
+    SMTP_SECURITY: 'none',
+    SMTP_USER: 'gongdao',
+    SMTP_PASSWORD: DEV_SECRET,
+    MAIL_FROM: 'Gongdao <gongdao@example.com>',
     SMS_URL: `${standInsUrl}/sms`,
     SMS_SECRET: DEV_SECRET,
     PAYOUT_URL: `${standInsUrl}/payouts`,

@@ -1,7 +1,8 @@
-// One local server that stands in for a deployer's gateways.
+// Local servers that stand in for a deployer's gateways.
 import express from 'express';
 import { keepingRawBody, listen } from '../world/http.js';
 import { createSettableClock } from './clock.js';
+import { startMailStandIn } from './mail.js';
 import { createPayoutStandIn } from './payouts.js';
 import { createSmsStandIn } from './sms.js';
 
@@ -15,5 +16,11 @@ export const startStandIns = async ({ dir, functionsUrl }) => {
     for (const [name, { router }] of Object.entries(gateways)) {
         app.use(`/${name}`, router);
     }
-    return { gateways, ...(await listen(app)) };
+    const [http, smtp] = await Promise.all([listen(app), startMailStandIn()]);
+    return {
+        gateways: { ...gateways, mail: smtp.mail },
+        url: http.url,
+        smtpPort: smtp.port,
+        stop: () => [http, smtp].forEach(({ stop }) => stop()),
+    };
 };

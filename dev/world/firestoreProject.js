@@ -7,8 +7,9 @@ const manage = async (method, path, body) => {
     return { ok: response.ok, text: await response.text() };
 };
 
-export const loadRules = async (projectId) => {
-    const content = fs.readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
+export const readRules = () => fs.readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
+
+export const loadRules = async (projectId, content = readRules()) => {
     const { ok, text } = await manage('PUT', `${projectId}:securityRules`, {
         rules: { files: [{ content }] },
     });

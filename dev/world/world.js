@@ -24,7 +24,7 @@ const prepare = async ({ projectId, functionsPort, keepIn, settings }) => {
     fs.writeFileSync(path.join(dir, 'files', VOLUME_MARK), '');
     const functionsUrl = `http://${HOST}:${functionsPort}/${projectId}/${REGION}`;
     const standIns = await startStandIns({ dir, functionsUrl });
-    const config = { projectId, dir, standInsUrl: standIns.url, settings };
+    const config = { projectId, dir, standInsUrl: standIns.url, smtpPort: standIns.smtpPort, settings };
 
     const cleanUps = [];
     const assemble = (server, stopFunctions) => ({

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { CODE } from '../domain/identity/code.js';
 
 const secret = z.string().check(z.minLength(32, 'must have at least 32 characters'));
+const given = z.string().check(z.minLength(1));
 const httpsUrl = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
 const limit = (usual) => z._default(z.coerce.number().check(z.gte(0, 'must be zero or more')), usual);
 const iceUrls = z.pipe(
@@ -23,6 +24,15 @@ const PLAIN = {
     ICE_URLS: iceUrls,
     ICE_POLICY: z._default(z.enum(['all', 'relay'], 'must be all or relay'), 'all'),
     STORAGE_PATH: z.string().check(z.startsWith('/', 'must be an absolute path')),
+    BACK_OFFICE_URL: httpsUrl,
+    SMTP_HOST: given,
+    SMTP_PORT: z._default(
+        z.coerce.number().check(z.gte(1, 'must be a port'), z.lte(65_535, 'must be a port')),
+        465,
+    ),
+    SMTP_SECURITY: z._default(z.enum(['tls', 'starttls'], 'must be tls or starttls'), 'tls'),
+    SMTP_USER: given,
+    MAIL_FROM: given,
     SMS_URL: httpsUrl,
     PAYOUT_URL: httpsUrl,
     PAYOUTS_PER_SECOND: z._default(z.coerce.number().check(z.gte(1, 'must be 1 or more')), 50),
@@ -32,6 +42,7 @@ const PLAIN = {
 const SECRETS = {
     HASH_KEY: secret,
     TURN_SECRET: secret,
+    SMTP_PASSWORD: given,
     SMS_SECRET: secret,
     PAYOUT_SECRET: secret,
 };

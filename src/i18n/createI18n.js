@@ -3,13 +3,13 @@ import { createInstance } from 'i18next';
 import { FORMATS } from './formats.js';
 import { STRINGS } from './strings.js';
 
-export const createI18n = (language, reportError) => {
+export const createI18n = (language, reportError, strings = STRINGS) => {
     const i18n = createInstance();
     i18n.init({
         lng: language,
         fallbackLng: false,
         initAsync: false,
-        resources: { zh: { translation: STRINGS.zh }, en: { translation: STRINGS.en } },
+        resources: { zh: { translation: strings.zh }, en: { translation: strings.en } },
         // React shows values as text, so escaping them again would show the escapes.
         interpolation: { escapeValue: false },
         saveMissing: true,

@@ -1,5 +1,6 @@
 // A source says what to read, and useList or useValue reads it. Each takes these options:
 //   stored    false: never copied to the phone's storage. 'always': the last copy to be dropped for room.
+//   unchanging  true: a fetched answer that no action outdates.
 //   freshFor  seconds for which a fetched answer is reused when its screen comes back into view.
 import {
     collection,

@@ -64,7 +64,10 @@ export const reads = createApi({
         `${serial} ${attempt} ${limit} ${source?.key}`,
     endpoints: (build) => ({
         watch: build.query({ queryFn: () => ({ data: {} }), onCacheEntryAdded: keepWatching }),
-        load: build.query({ queryFn: loadOnce, providesTags: ['fetched'] }),
+        load: build.query({
+            queryFn: loadOnce,
+            providesTags: (value, fault, { source }) => (source.unchanging ? [] : ['fetched']),
+        }),
     }),
 });
 

@@ -68,6 +68,7 @@ test('a person is rejected with a reason, sends again and is verified, all on th
     expect((await storedRows(world, 'auditLog')).map(({ action }) => action).sort()).toEqual([
         'person-rejected',
         'person-verified',
+        'role-granted',
         'verification-photo',
         'verification-queue',
     ]);

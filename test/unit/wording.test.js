@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { STRINGS } from '../../src/i18n/strings.js';
+import { OFFICE_STRINGS } from '../../backoffice/i18n/strings.js';
 
 const flat = (strings, prefix = '') =>
     Object.entries(strings).flatMap(([key, value]) =>
@@ -10,7 +10,7 @@ const flat = (strings, prefix = '') =>
             : flat(value, `${prefix}${key}.`),
     );
 
-const [zh, en] = [STRINGS.zh, STRINGS.en].map((strings) => new Set(flat(strings)));
+const [zh, en] = [OFFICE_STRINGS.zh, OFFICE_STRINGS.en].map((strings) => new Set(flat(strings)));
 
 const foundIn = (folders, pattern) =>
     folders.flatMap((folder) =>
@@ -56,7 +56,7 @@ test('no two topics word the same refusal or alert', async () => {
 });
 
 test('every string that the app names exists', () => {
-    const keys = foundIn(['src'], /\bt\(\s*'([\w.-]+)'/g);
+    const keys = foundIn(['src', 'backoffice'], /\bt\(\s*'([\w.-]+)'/g);
     expect(keys).toContain('common.retry');
     expect(unworded(keys, zh)).toEqual([]);
 });

@@ -60,6 +60,9 @@ const signOnce = async (transaction, { contractId, docHash, workerId, workerSign
     if (contract.status !== 'sent' || contract.lapsesAt <= signedAt) {
         refuse('offer-closed');
     }
+    if ((await readDoc(db, db.doc(`profiles/${contract.employerId}`))).suspended) {
+        refuse('employer-suspended');
+    }
     const job = contract.applicationId && (await readDoc(transaction, db.doc(`jobs/${contract.jobId}`)));
     const crew = await readDoc(transaction, db.doc(`crew/${contract.crewId}`));
     if (contract.applicationId) {

@@ -25,9 +25,20 @@ const member = async (token, { who, verified, whileSuspended }, { db }, read) =>
     return { uid, role: profile.role, profile, employer };
 };
 
+// The claim stays in a token for up to an hour after it is revoked, so the grant is looked up too.
+const operator = async (token, definition, { db, clock }, read) => {
+    if (token.operator !== true) {
+        refuse('forbidden');
+    }
+    const [grant] = await read([db.doc(`operators/${token.uid}`)]);
+    return grant && grant.grantId === token.grantId && clock.now() < token.endsAt
+        ? { uid: token.uid, email: grant.email }
+        : refuse('signed-out');
+};
+
 const AUDIENCES = {
     signedIn: (token) => ({ uid: token.uid, token }),
-    operator: (token) => (token.operator === true ? { uid: token.uid, token } : refuse('forbidden')),
+    operator,
     member,
     seeker: member,
     employer: member,

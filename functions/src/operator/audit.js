@@ -1,7 +1,7 @@
 // The log of every look and action of an operator. An entry is { action, subjectId, details }.
-const entryOf = ({ uid, token }, { action, subjectId = null, details = {} }, clock) => ({
+const entryOf = ({ uid, email = null }, { action, subjectId = null, details = {} }, clock) => ({
     operatorId: uid,
-    operatorEmail: token.email ?? null,
+    operatorEmail: email,
     action,
     subjectId,
     details,

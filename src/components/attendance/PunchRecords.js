@@ -5,10 +5,10 @@ import { punchesOn } from '../../services/timesheets.service.js';
 import { Item, Section } from '../ui/index.js';
 import { dotted, timeFrom } from './shiftWords.js';
 
-const PunchRecords = ({ crew, shift }) => {
+// `punches` are those of the shift's date.
+export const PunchRows = ({ shift, punches = [] }) => {
     const words = useWords();
     const { t } = words;
-    const { value: punches = [] } = useValue(punchesOn(crew, shift.date));
     const made = ['in', 'out'].flatMap((type) =>
         punches.filter((punch) => punch.shiftId === shift.id && punch.type === type && !punch.byServer),
     );
@@ -27,5 +27,9 @@ const PunchRecords = ({ crew, shift }) => {
         </Section>
     );
 };
+
+const PunchRecords = ({ crew, shift }) => (
+    <PunchRows shift={shift} punches={useValue(punchesOn(crew, shift.date)).value} />
+);
 
 export default PunchRecords;

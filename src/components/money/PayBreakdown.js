@@ -8,7 +8,7 @@ import { Section } from '../ui/index.js';
 import AmountItem from './AmountItem.js';
 import { quantityText } from './wording.js';
 
-const PayBreakdown = ({ pay, onEdit }) => {
+const PayBreakdown = ({ pay, onEdit, unlinked }) => {
     const { t, format } = useWords();
     const navigation = useNavigation();
     const itemsOf = (list, sign) =>
@@ -46,7 +46,9 @@ const PayBreakdown = ({ pay, onEdit }) => {
                         title={t('payroll.advancesDeducted')}
                         detail={t('payroll.advanceOf', { date: chinaDate(approvedAt) })}
                         fen={-amountFen}
-                        onPress={() => navigation.navigate('AdvanceDetail', { advanceId })}
+                        onPress={
+                            unlinked ? undefined : () => navigation.navigate('AdvanceDetail', { advanceId })
+                        }
                     />
                 ))}
             </Section>

@@ -6,7 +6,7 @@ import { Pill, Section } from '../ui/index.js';
 import AmountItem from './AmountItem.js';
 import { quantityText } from './wording.js';
 
-const WorkTrace = ({ earnings, crewId }) => {
+const WorkTrace = ({ earnings, crewId, unlinked }) => {
     const { t, format } = useWords();
     const navigation = useNavigation();
     const detailOf = ({ quantity, inAt, outAt, monthDays }, payType) =>
@@ -30,7 +30,11 @@ const WorkTrace = ({ earnings, crewId }) => {
                     detail={detailOf(work, earning.payType)}
                     tags={work.suspect ? <Pill tone="wait" label={t('payroll.flags.suspect.name')} /> : null}
                     fen={work.amountFen}
-                    onPress={() => navigation.navigate('WorkCalendar', { crewId, date: work.date })}
+                    onPress={
+                        unlinked
+                            ? undefined
+                            : () => navigation.navigate('WorkCalendar', { crewId, date: work.date })
+                    }
                 />
             ))}
         </Section>

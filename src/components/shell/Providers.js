@@ -17,21 +17,24 @@ import CrashBoundary from './CrashBoundary.js';
 
 const PAPER_SETTINGS = { icon: (icon) => <Icon {...icon} /> };
 
-const InChosenLanguage = ({ children }) => {
+const InChosenLanguage = ({ strings, children }) => {
     const device = useDevice();
     const language = useSelector((state) => selectLanguage(state, device));
-    const i18n = useMemo(() => createI18n(language, device.reportError), [language, device]);
+    const i18n = useMemo(
+        () => createI18n(language, device.reportError, strings),
+        [language, device, strings],
+    );
     return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 };
 
-const Providers = ({ device, backend, children }) => {
+const Providers = ({ device, backend, strings, children }) => {
     const outside = useMemo(() => ({ device, backend }), [device, backend]);
     const { store, persistor } = storeFor(outside);
     return (
         <OutsideContext value={outside}>
             <Provider store={store}>
                 <PersistGate persistor={persistor}>
-                    <InChosenLanguage>
+                    <InChosenLanguage strings={strings}>
                         <GestureHandlerRootView style={styles.fill}>
                             <SafeAreaProvider>
                                 <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>

@@ -213,6 +213,8 @@ export default {
             body: 'The business licence passed the review.',
         },
         'company-rejected': { title: 'Your company was rejected', body: '{{reason}}' },
+        'account-suspended': { title: 'Your account is suspended', body: '{{reason}}' },
+        'account-restored': { title: 'Your account is restored', body: 'You can use all of Gongdao again.' },
         'number-rebound': {
             title: 'Your phone number was changed',
             body: 'Our staff changed it, and signed out every device.',
@@ -231,6 +233,7 @@ export default {
         'code-too-soon': 'A code was just sent. Ask again in {{seconds}} s.',
         'codes-used-up': 'This number has had too many codes. Try again after {{againAt, moment}}.',
         'codes-busy': 'Too many codes are being asked for. Try again after {{againAt, time}}.',
+        'employer-suspended': 'This employer is suspended, so its contracts cannot be signed.',
         'role-chosen': 'This account already has its role.',
         'id-old-style': 'This is an old 15-digit number. Use the 18 characters on your current card.',
         'id-length': 'An ID number has 18 characters. You typed {{typed}}.',

@@ -171,6 +171,8 @@ export default {
         'person-rejected': { title: '实名认证没有通过', body: '{{reason}}' },
         'company-verified': { title: '企业认证已通过', body: '营业执照已通过审核。' },
         'company-rejected': { title: '企业认证没有通过', body: '{{reason}}' },
+        'account-suspended': { title: '你的账号已被停用', body: '{{reason}}' },
+        'account-restored': { title: '你的账号已恢复', body: '可以正常使用工道了。' },
         'number-rebound': { title: '手机号已更换', body: '平台已为你更换手机号，并退出了所有设备。' },
     },
     refusals: {
@@ -185,6 +187,7 @@ export default {
         'code-too-soon': '刚发过验证码，请{{seconds}}秒后再获取。',
         'codes-used-up': '这个号码获取验证码的次数太多，请在{{againAt, moment}}以后再试。',
         'codes-busy': '获取验证码的人太多，请在{{againAt, time}}以后再试。',
+        'employer-suspended': '这家企业已被平台停用，暂时不能签它的合同。',
         'role-chosen': '这个账号已经选过身份。',
         'id-old-style': '这是15位的旧号码，请填现在身份证上的18位号码。',
         'id-length': '身份证号有18位，你填了{{typed}}位。',

@@ -9,6 +9,7 @@ import VerificationScreen from '../../screens/shared/verification/VerificationSc
 
 const Me = { screen: () => MeScreen, title: 'account.me.title', icon: 'user' };
 const Privacy = { screen: () => PrivacyScreen, title: 'account.privacy.title' };
+const toMe = (_, role) => (role === 'seeker' ? ['Tabs', { screen: 'Me' }] : ['Me']);
 const toVerification = () => ['Verification'];
 
 export default {
@@ -31,6 +32,8 @@ export default {
         'person-rejected': toVerification,
         'company-verified': toVerification,
         'company-rejected': toVerification,
-        'number-rebound': (_, role) => (role === 'seeker' ? ['Tabs', { screen: 'Me' }] : ['Me']),
+        'number-rebound': toMe,
+        'account-suspended': toMe,
+        'account-restored': toMe,
     },
 };

@@ -9,6 +9,24 @@ import { startRadio } from './radio.js';
 const NOT_OURS =
     /Failed to load resource|@firebase\/|WebChannelConnection|BackHandler is not supported|The disk is full/;
 
+export const errorsOn = (page) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    page.on(
+        'console',
+        (line) => line.type() === 'error' && !NOT_OURS.test(line.text()) && errors.push(line.text()),
+    );
+    return errors;
+};
+
+// With E2E_SHOTS=1, saves a picture under test-results/shots.
+export const lookAt = (page, folder) => async (what) => {
+    if (process.env.E2E_SHOTS) {
+        await page.waitForTimeout(400);
+        await page.screenshot({ path: `test-results/shots/${folder}/${what}.png` });
+    }
+};
+
 export const openPhone = async (browser, world, options = {}) => {
     const {
         as: person,
@@ -27,12 +45,7 @@ export const openPhone = async (browser, world, options = {}) => {
         ...contextOptions,
     });
     const page = await context.newPage();
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error.stack));
-    page.on(
-        'console',
-        (line) => line.type() === 'error' && !NOT_OURS.test(line.text()) && errors.push(line.text()),
-    );
+    const errors = errorsOn(page);
 
     await page.addInitScript(
         ([key, state]) =>
@@ -89,13 +102,7 @@ export const openPhone = async (browser, world, options = {}) => {
             await (closed && page.reload());
         },
         restart: () => page.reload(),
-        // With E2E_SHOTS=1, saves a picture under test-results/shots.
-        async look(what) {
-            if (process.env.E2E_SHOTS) {
-                await page.waitForTimeout(400);
-                await page.screenshot({ path: `test-results/shots/${language}-${width}/${what}.png` });
-            }
-        },
+        look: lookAt(page, `${language}-${width}`),
         async close() {
             await context.close();
             radio.stop();

@@ -1,10 +1,10 @@
 // The rules on an empty project, with a cast of people who are there again before each test.
 import '../../../dev/server/stayLocal.js';
 import { randomBytes } from 'node:crypto';
-import fs from 'node:fs';
 import { after, beforeEach } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { readRules } from '../../../dev/world/firestoreProject.js';
 
 export { assertFails as denied, assertSucceeds as allowed } from '@firebase/rules-unit-testing';
 
@@ -39,7 +39,7 @@ const CAST = {
 export const rulesWorld = async () => {
     const environment = await initializeTestEnvironment({
         projectId: `demo-rules-${randomBytes(4).toString('hex')}`,
-        firestore: { rules: fs.readFileSync(process.env.RULES_FILE ?? 'firestore.rules', 'utf8') },
+        firestore: { rules: readRules() },
     });
     const clients = new Map();
 

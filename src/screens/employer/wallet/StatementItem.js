@@ -5,7 +5,7 @@ import { AppText, Item } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { dotted } from '../../../utils/dotted.js';
 
-const StatementItem = ({ entry, onPress }) => {
+const StatementItem = ({ entry, ...row }) => {
     const { t, format } = useWords();
     const { kind, count, workerName, amountFen, balanceAfterFen } = entry;
     const changeFen = changeOf(entry, 'walletBalanceFen');
@@ -30,7 +30,7 @@ const StatementItem = ({ entry, onPress }) => {
                         : t('wallet.company.left', { fen: balanceAfterFen })}
                 </AppText>
             }
-            onPress={onPress}
+            {...row}
         />
     );
 };

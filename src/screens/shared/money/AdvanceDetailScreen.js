@@ -1,6 +1,7 @@
 // One advance and its whole history. Both parties see the same.
 import { advanceStateOf, stillOwedOf } from '@gongdao/functions/domain/pay/advances.js';
 import DisputeButton from '../../../components/disputes/DisputeButton.js';
+import AdvanceHistory from '../../../components/money/AdvanceHistory.js';
 import AmountCard from '../../../components/money/AmountCard.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import MoneyStatus from '../../../components/money/MoneyStatus.js';
@@ -16,20 +17,10 @@ import { EmployerActions, WorkerActions } from './AdvanceActions.js';
 
 const AdvanceDetailScreen = ({ route, navigation }) => {
     const { advanceId } = route.params;
-    const { t, format } = useWords();
+    const { t } = useWords();
     const { uid, role } = useAccount();
     const read = useListedValue(advanceById(advanceId), advancesOf(uid), advanceId);
     const Actions = role === 'employer' ? EmployerActions : WorkerActions;
-
-    const renderEvent = ({ event, at, by, amountFen, payslipId, failure, note }, index) => (
-        <Item
-            key={index}
-            title={t(`wallet.advances.events.${event}`, { who: t(`wallet.advances.parties.${by}`) })}
-            detail={dotted(format.moment(at), failure && t(`wallet.failures.${failure}`), note)}
-            value={amountFen ? format.money(amountFen) : null}
-            onPress={payslipId && (() => navigation.navigate('PayslipDetail', { payslipId }))}
-        />
-    );
 
     return (
         <Loaded page read={read}>
@@ -53,7 +44,10 @@ const AdvanceDetailScreen = ({ route, navigation }) => {
                         ) : null}
                     </Section>
                     <Actions advance={advance} />
-                    <Section title={t('common.history')}>{advance.history.map(renderEvent)}</Section>
+                    <AdvanceHistory
+                        advance={advance}
+                        onOpenPayslip={(payslipId) => navigation.navigate('PayslipDetail', { payslipId })}
+                    />
                     <PayoutFacts payout={advance} />
                     <DisputeButton subject={{ kind: 'advance', id: advanceId }} />
                 </Page>

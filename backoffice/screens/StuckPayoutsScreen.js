@@ -1,0 +1,94 @@
+// Payouts that failed, or that the provider has not answered for half an hour.
+import { STUCK_STATUSES } from '@gongdao/functions/domain/schemas/operator.js';
+import { paidOutsideInput } from '@gongdao/functions/domain/schemas/wallet.js';
+import { useState } from 'react';
+import { FormText } from '../../src/components/form/index.js';
+import AmountCard from '../../src/components/money/AmountCard.js';
+import { accountText, periodText } from '../../src/components/money/wording.js';
+import { Callout, Item, Page, Section, Segments } from '../../src/components/ui/index.js';
+import { useList } from '../../src/hooks/useList.js';
+import { useWords } from '../../src/hooks/useWords.js';
+import { dotted } from '../../src/utils/dotted.js';
+import AccountLink from '../components/AccountLink.js';
+import FormButton from '../components/FormButton.js';
+import ListAndDetail from '../components/ListAndDetail.js';
+import { closePayout, stuckPayouts } from '../operator.service.js';
+
+const Payout = ({ payout }) => {
+    const { t, format } = useWords();
+    const { status, failure, amountFen, period, payee, workerName } = payout;
+    const closing = (
+        <FormButton
+            kind="filled"
+            words="office.paidOutside"
+            about={dotted(workerName, format.money(amountFen))}
+            schema={paidOutsideInput}
+            service={closePayout}
+            input={{ payoutId: payout.id }}
+        >
+            <FormText
+                multiline
+                name="proof"
+                label={t('office.paidOutside.proof')}
+                hint={t('office.paidOutside.proofHint')}
+            />
+        </FormButton>
+    );
+    return (
+        <Page footer={status === 'failed' ? closing : null}>
+            <AmountCard
+                fen={amountFen}
+                label={
+                    period
+                        ? dotted(t('disputes.kinds.payslip'), periodText(period, format))
+                        : t('disputes.kinds.advance')
+                }
+            />
+            <Callout
+                tone="wait"
+                title={failure && t(`wallet.failures.${failure}`)}
+                message={t(`office.payouts.${status}.advice`)}
+            />
+            <Section>
+                <AccountLink uid={payout.workerId} name={workerName} />
+                <AccountLink uid={payout.employerId} name={payout.companyName} role="employer" />
+            </Section>
+            <Section>
+                {payee ? <Item title={t('wallet.account.title')} value={accountText(payee, t)} /> : null}
+                <Item title={t('office.payouts.since')} value={format.moment(payout.createdAt)} />
+                <Item title={t('office.payouts.attempts')} value={payout.attempt} />
+                <Item title={t('office.payouts.key')} value={payout.key} />
+            </Section>
+        </Page>
+    );
+};
+
+const StuckPayoutsScreen = () => {
+    const { t, format } = useWords();
+    const [status, setStatus] = useState('failed');
+    const options = STUCK_STATUSES.map((value) => ({ value, label: t(`office.payouts.${value}.name`) }));
+    return (
+        <ListAndDetail
+            header={<Segments options={options} value={status} onChange={setStatus} />}
+            list={useList(stuckPayouts({ status }), { pageRows: 100 })}
+            empty={{
+                icon: 'check',
+                tone: 'good',
+                title: t(`office.payouts.${status}.none`),
+                message: t('office.mailedOfNew'),
+            }}
+            renderRow={({ workerName, companyName, amountFen }, choose) => (
+                <Item
+                    title={workerName}
+                    detail={companyName}
+                    value={format.money(amountFen)}
+                    valueKind="strong"
+                    onPress={choose}
+                />
+            )}
+            renderDetail={(payout) => <Payout payout={payout} />}
+        />
+    );
+};
+
+export default StuckPayoutsScreen;
