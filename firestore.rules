@@ -179,6 +179,16 @@ service cloud.firestore {
             allow read: if isUser(resource.data.seekerId) || isUser(resource.data.employerId);
         }
 
+        // ---- Day work
+
+        match /crewCodes/{jobId} {
+            allow read: if isUser(resource.data.employerId);
+        }
+
+        match /jobPasses/{passId} {
+            allow read: if isUser(resource.data.seekerId);
+        }
+
         // ---- Messages and interviews
 
         function isPartyTo(record) {

@@ -94,6 +94,8 @@ export const COMPANIES = [
                 payFen: 26_000,
                 headcount: 10,
                 flexible: true,
+                instantBooking: true,
+                payAtCheckOut: true,
                 site: 0,
             },
             {

@@ -30,7 +30,13 @@ export const hireEveryone = async (world, today) => {
         for (const { site: index, crew = [], applicants = [], ...fields } of plannedJobs) {
             const site = sites[index];
             const dates = fields.flexible && { firstDate: today, lastDate: addDays(today, 2) };
-            const job = await postJob(employer, { lat: site?.lat, lng: site?.lng, ...fields, ...dates });
+            const job = await postJob(employer, {
+                siteId: site?.id,
+                lat: site?.lat,
+                lng: site?.lng,
+                ...fields,
+                ...dates,
+            });
             for (const name of crew) {
                 const worker = await join(newSeeker, { name });
                 await prefer(worker, { trades: [job.trade], findable: false });

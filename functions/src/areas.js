@@ -8,6 +8,7 @@
 //   runtime    the callable's memory and time-out, where the usual ones are too small
 import accounts from './accounts/index.js';
 import hiring from './hiring/index.js';
+import dayWork from './dayWork/index.js';
 import talk from './talk/index.js';
 import contracts from './contracts/index.js';
 import attendance from './attendance/index.js';
@@ -22,6 +23,7 @@ import operator from './operator/index.js';
 export const areas = {
     accounts,
     hiring,
+    dayWork,
     talk,
     contracts,
     attendance,

@@ -12,6 +12,7 @@ import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import SignaturePad from './SignaturePad.js';
 import { position } from './position.js';
+import { shareText } from './shareText.js';
 import { storage } from './storage.js';
 import { system } from './system.js';
 import VideoPlayer from './VideoPlayer.js';
@@ -32,6 +33,7 @@ export const nativeDevice = {
     photos,
     SignaturePad,
     position,
+    shareText,
     storage,
     VideoPlayer,
     videos,

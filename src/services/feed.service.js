@@ -5,15 +5,19 @@ import { reasonsFor } from '@gongdao/functions/domain/jobs/matching.js';
 import { titleTermFor } from '@gongdao/functions/domain/jobs/titleSearch.js';
 import { fetched, liveQuery } from './sources.service.js';
 
+export const listedIn = (city) => [
+    ['city', '==', city],
+    ['status', '==', 'open'],
+    ['takenDown', '==', false],
+    ['unlisted', '==', false],
+];
+
 // One class at a time, each asked only for the rows still missing, so a page costs what it shows.
 const bestJobs = async ({ seeker, filters, limit }, read) => {
     const jobs = [];
     for (const { payTypes, flexible } of feedClasses(seeker, filters)) {
         const where = [
-            ['city', '==', filters.city],
-            ['status', '==', 'open'],
-            ['takenDown', '==', false],
-            ['unlisted', '==', false],
+            ...listedIn(filters.city),
             ['payType', 'in', payTypes],
             ['flexible', 'in', flexible],
             filters.trade && ['trade', '==', filters.trade],
@@ -42,15 +46,16 @@ const appliedAmong = async (jobs, seeker, read) => {
 };
 
 // `read` gives the rows of one query.
-export const readFeed = async (page, read) => {
-    const jobs = await bestJobs(page, read);
-    const applied = await appliedAmong(jobs, page.seeker, read);
+export const asFeedRows = async (jobs, seeker, read) => {
+    const applied = await appliedAmong(jobs, seeker, read);
     return jobs.map(({ description, titleTerms, ...job }) => ({
         ...job,
-        reasons: reasonsFor(job, page.seeker),
+        reasons: reasonsFor(job, seeker),
         applied: applied.has(job.id),
     }));
 };
+
+export const readFeed = async (page, read) => asFeedRows(await bestJobs(page, read), page.seeker, read);
 
 // `seeker` is the profile, and the filters are { city, payType, trade, flexible, search }. The key leaves
 // out the pay types applied for, so that the stored copy outlives an application.

@@ -16,6 +16,8 @@ export const shareContract = paper('contractPdf', PDF);
 
 export const sharePayslip = paper('payslipPdf', PDF);
 
+export const shareProofOfWork = paper('proofOfWork', PDF);
+
 export const shareWageLedger = paper('wageLedger', SPREADSHEET);
 
 export const shareAttendanceSheet = paper('attendanceSheet', SPREADSHEET);

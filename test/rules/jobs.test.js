@@ -154,3 +154,32 @@ test('a seeker writes their own preferences, and not what ranks or caps them', a
     await allowed(prefer({ trades: TRADES, prefersFlexible: true, jobAlerts: false, findable: true }));
     await denied(setDoc(docAs('boss', 'profiles/boss/counters/jobInvitations'), { count: 0 }));
 });
+
+test('booking at once needs dates and a site of one’s own, and pay at check-out a wage by time', async () => {
+    await given({ 'sites/own': { employerId: 'boss' }, 'sites/theirs': { employerId: 'rival' } });
+    const bookable = {
+        flexible: true,
+        firstDate: '2027-03-01',
+        lastDate: '2027-03-01',
+        siteId: 'own',
+        instantBooking: true,
+        payAtCheckOut: true,
+    };
+    for (const fault of [
+        { siteId: null },
+        { siteId: 'theirs' },
+        { flexible: false, firstDate: null, lastDate: null },
+        { payType: 'piece' },
+        { unlisted: 'no' },
+    ]) {
+        await denied(post('boss', { ...bookable, ...fault }));
+    }
+    await allowed(post('boss', bookable));
+});
+
+test('an unlisted job opens by its id, and is in no list but its owner’s', async () => {
+    await given({ 'jobs/a': job({ unlisted: true }) });
+    await allowed(getDoc(docAs('stranger', 'jobs/a')));
+    await denied(list('stranger', 'jobs', ['status', '==', 'open'], ['takenDown', '==', false]));
+    await allowed(list('boss', 'jobs', ['employerId', '==', 'boss']));
+});

@@ -35,6 +35,7 @@ export const browserDevice = {
     photos,
     SignaturePad,
     position,
+    shareText: (message) => navigator.clipboard.writeText(message),
     storage,
     VideoPlayer,
     videos,

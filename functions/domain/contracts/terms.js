@@ -8,6 +8,10 @@ const hasDays = ({ startDate, endDate }) => startDate <= endDate;
 
 const cutAt = (terms, lastDate) => (terms.endDate > lastDate ? { ...terms, endDate: lastDate } : terms);
 
+// A record always keeps one entry, so that it can name the job of someone who never began.
+const thoseWithDays = (allTerms) =>
+    allTerms.some(hasDays) ? allTerms.filter(hasDays) : allTerms.slice(0, 1);
+
 const overlap = (one, other) => one.startDate <= other.endDate && other.startDate <= one.endDate;
 
 export const lastDateOfTerms = (allTerms) => latestOf(allTerms.map(({ endDate }) => endDate));
@@ -58,7 +62,11 @@ export const termsAfterEnding = (crew, lastDate, today) => {
     if (lastDate > crew.lastDate) {
         refuse('ends-sooner', { field: 'lastDate', lastDate: crew.lastDate });
     }
-    const cut = crew.terms.map((terms) => cutAt(terms, lastDate));
-    // A record always keeps one entry, so that it can name the job of someone who never began.
-    return cut.some(hasDays) ? cut.filter(hasDays) : cut.slice(0, 1);
+    return thoseWithDays(crew.terms.map((terms) => cutAt(terms, lastDate)));
 };
+
+// Ends one employment, and leaves the others as they are.
+export const termsAfterCancelling = (crew, employmentId, lastDate) =>
+    thoseWithDays(
+        crew.terms.map((terms) => (terms.employmentId === employmentId ? cutAt(terms, lastDate) : terms)),
+    );

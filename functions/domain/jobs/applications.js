@@ -22,7 +22,11 @@ export const vacancyOf = (job) => {
 };
 
 // All that an employer learns of a seeker, beside the name. Never the phone number.
-export const personCardOf = ({ city = null, trades = [] }) => ({ city, trades });
+export const personCardOf = ({ city = null, trades = [], workRecord }) => ({
+    city,
+    trades,
+    ...(workRecord && { workRecord }),
+});
 
 // Its status, unless it waits on a job that is 'filled' or 'removed'.
 export const applicationStandingOf = ({ status, vacancy }) =>

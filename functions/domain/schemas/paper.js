@@ -11,3 +11,5 @@ export const wageLedgerInput = readWith(
 );
 
 export const attendanceSheetInput = z.object({ month, language });
+
+export const proofOfWorkInput = z.object({ contractId: documentId, language });

@@ -12,7 +12,8 @@ import { readTemplate } from './templates/index.js';
 const OFFER_LAPSE_MS = 7 * DAY_MS;
 
 // What all the contracts of one sending share. `sender` is the employer: { uid, profile, employer }.
-export const prepareOffer = async ({ sender, values, lapseMs = OFFER_LAPSE_MS }, server) => ({
+// A `booked` contract is day work: its shifts are reminded of, and it can be cancelled by itself.
+export const prepareOffer = async ({ sender, values, lapseMs = OFFER_LAPSE_MS, booked = false }, server) => ({
     employerId: sender.uid,
     company: {
         companyName: sender.employer.companyName,
@@ -23,6 +24,7 @@ export const prepareOffer = async ({ sender, values, lapseMs = OFFER_LAPSE_MS },
     template: await readTemplate(values, server),
     values,
     lapseMs,
+    booked,
 });
 
 // `worker` is a profile. Refuses a contract that could not be signed as things stand.
@@ -48,6 +50,7 @@ export const drawUp = (
         jobId,
         applicationId,
         replaces,
+        booked: offer.booked,
         templateId: template.id,
         values,
         text,

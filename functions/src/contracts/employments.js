@@ -1,6 +1,7 @@
 // Keeps Employment documents in step with a crew record's terms. An employment has its contract's id.
 import { isActive, lastDateOfTerms } from '../../domain/contracts/terms.js';
 import { chinaDate } from '../../domain/dates.js';
+import { nextReminderAt } from '../../domain/dayWork/reminders.js';
 import { shiftLengthOf } from '../../domain/jobs/shiftHours.js';
 
 export const termsOf = ({ id: employmentId, jobId, values }) => {
@@ -29,8 +30,8 @@ export const crewFieldsFor = (terms) => ({
     lastPieceDate: lastDateOfTerms(terms.filter(({ payType }) => payType === 'piece')),
 });
 
-export const startEmployment = (transaction, contract, { db }) => {
-    const { employerId, workerId, crewId } = contract;
+export const startEmployment = (transaction, contract, { db, clock }) => {
+    const { employerId, workerId, crewId, booked = false } = contract;
     const { employmentId, ...terms } = termsOf(contract);
     transaction.create(db.doc(`employments/${employmentId}`), {
         ...terms,
@@ -40,6 +41,8 @@ export const startEmployment = (transaction, contract, { db }) => {
         contractId: contract.id,
         active: true,
         ending: null,
+        booked,
+        remindAt: booked ? nextReminderAt(terms, clock.now()) : null,
     });
 };
 

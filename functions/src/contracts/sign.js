@@ -1,5 +1,6 @@
 // Signing. One transaction stores the signature, creates the Employment, counts the hire and closes a full job.
 import { randomUUID } from 'node:crypto';
+import { mayPunchAt } from '../../domain/attendance/circles.js';
 import { termsAfterSigning } from '../../domain/contracts/terms.js';
 import { newCrewRecord } from '../../domain/crew.js';
 import { addDays, chinaDate } from '../../domain/dates.js';
@@ -12,6 +13,7 @@ import { settleContract } from './closeOffer.js';
 import { hashOfText } from './contractText.js';
 import { alertAbout } from './drafting.js';
 import { crewFieldsFor, endEarly, startEmployment, termsOf } from './employments.js';
+import { inTurnOnJob } from './jobTurns.js';
 import { readSignature } from './signature.js';
 
 const countHire = (transaction, { applicationId }, job, { db, clock }) => {
@@ -27,14 +29,18 @@ const countHire = (transaction, { applicationId }, job, { db, clock }) => {
     transaction.update(db.doc(`applications/${applicationId}`), { status: 'hired', updatedAt: clock.now() });
 };
 
-const joinCrew = (transaction, contract, crew, server) => {
+// Someone who was tied to other sites must be able to check in at this job's.
+const sitesFor = (crew, siteId) =>
+    siteId && !mayPunchAt(crew, siteId) && { siteIds: [...crew.siteIds, siteId] };
+
+const joinCrew = (transaction, contract, { crew, job }, server) => {
     const { replaces, values } = contract;
     const ref = server.db.doc(`crew/${contract.crewId}`);
     const record = crew ?? newCrewRecord(contract);
     const today = chinaDate(server.clock.now());
     const fields = crewFieldsFor(termsAfterSigning(record, termsOf(contract), { replaces, today }));
     if (crew) {
-        transaction.update(ref, fields);
+        transaction.update(ref, { ...fields, ...sitesFor(crew, job?.siteId) });
     } else {
         transaction.create(ref, { ...record, ...fields });
     }
@@ -68,7 +74,7 @@ const signOnce = async (transaction, { contractId, docHash, workerId, workerSign
     if (contract.applicationId) {
         countHire(transaction, contract, job, server);
     }
-    joinCrew(transaction, contract, crew, server);
+    joinCrew(transaction, contract, { crew, job }, server);
     settleContract(
         transaction,
         contract,
@@ -90,7 +96,10 @@ export const sign = {
         await files.write(workerSignatureUrl, readSignature(signature));
         const signing = { contractId, docHash, workerId: caller.uid, workerSignatureUrl };
         try {
-            const standing = await db.runTransaction((transaction) => signOnce(transaction, signing, server));
+            const { jobId } = await readOwnDoc(db, db.doc(`contracts/${contractId}`), caller.uid, 'workerId');
+            const standing = await inTurnOnJob(jobId, server, (transaction) =>
+                signOnce(transaction, signing, server),
+            );
             if (standing !== workerSignatureUrl) {
                 await files.remove(workerSignatureUrl);
             }

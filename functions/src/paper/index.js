@@ -2,6 +2,7 @@
 import { attendanceSheet } from './attendanceSheet.js';
 import { contractPdf } from './contractPdf.js';
 import { payslipPdf } from './payslipPdf.js';
+import { proofOfWork } from './proof/proofOfWork.js';
 import { wageLedger } from './wageLedger.js';
 
-export default { downloads: { contractPdf, payslipPdf, wageLedger, attendanceSheet } };
+export default { downloads: { contractPdf, payslipPdf, proofOfWork, wageLedger, attendanceSheet } };

@@ -2,7 +2,7 @@
 import { MINUTE_MS } from '../../domain/dates.js';
 import { formatYuan } from '../../domain/money.js';
 
-const rateInWords = ({ jobTitle, wageFen, payType }, words) =>
+export const rateInWords = ({ jobTitle, wageFen, payType }, words) =>
     `${jobTitle} · ${formatYuan(wageFen, { short: true })}${words.perUnit[payType]}`;
 
 export const quantityInWords = (payType, quantity, words) => {

@@ -8,7 +8,7 @@ import { earningInWords, quantityInWords } from './payInWords.js';
 import { pdfOf } from './pdf.js';
 import { accountInWords, itemInWords, momentOf, payoutInWords, periodOf, WORDS } from './words/index.js';
 
-const line = (label, fen, strong) => ({ label, value: formatYuan(fen), strong });
+export const amountLine = (label, fen, strong) => ({ label, value: formatYuan(fen), strong });
 
 const whenOf = ({ date, lastDate, inAt, outAt }) => {
     if (inAt) {
@@ -16,6 +16,13 @@ const whenOf = ({ date, lastDate, inAt, outAt }) => {
     }
     return lastDate ? `${date} – ${lastDate}` : date;
 };
+
+export const workLines = (earnings, words) =>
+    earnings.flatMap(({ payType, work }) =>
+        work.map((item) =>
+            amountLine(`${whenOf(item)} · ${quantityInWords(payType, item.quantity, words)}`, item.amountFen),
+        ),
+    );
 
 export const payslipBlocks = (payslip, words) => {
     const { additions, deductions, repayments } = payslip;
@@ -26,26 +33,22 @@ export const payslipBlocks = (payslip, words) => {
         fact(words.worker, payslip.workerName),
         fact(words.period, periodOf(payslip)),
         { heading: words.gross },
-        ...earnings.map((earning) => line(earningInWords(earning, words), earning.amountFen)),
-        ...additions.map((item) => line(itemInWords(item, words), item.amountFen)),
-        line(words.total, payslip.grossFen),
+        ...earnings.map((earning) => amountLine(earningInWords(earning, words), earning.amountFen)),
+        ...additions.map((item) => amountLine(itemInWords(item, words), item.amountFen)),
+        amountLine(words.total, payslip.grossFen),
         deductions.length + repayments.length > 0 && { heading: words.deductions },
-        ...deductions.map((item) => line(itemInWords(item, words), -item.amountFen)),
+        ...deductions.map((item) => amountLine(itemInWords(item, words), -item.amountFen)),
         ...repayments.map(({ approvedAt, amountFen }) =>
-            line(words.advanceOf(chinaDate(approvedAt)), -amountFen),
+            amountLine(words.advanceOf(chinaDate(approvedAt)), -amountFen),
         ),
-        line(words.net, payslip.netFen, true),
+        amountLine(words.net, payslip.netFen, true),
         { heading: words.payment },
         fact(words.status, payoutInWords(payslip, words)),
         fact(words.paidAt, momentOf(payslip.paidAt)),
         fact(words.account, accountInWords(payslip, words)),
         fact(words.reference, payslip.payoutRef),
         earnings.length > 0 && { heading: words.workDone },
-        ...earnings.flatMap(({ payType, work }) =>
-            work.map((item) =>
-                line(`${whenOf(item)} · ${quantityInWords(payType, item.quantity, words)}`, item.amountFen),
-            ),
-        ),
+        ...workLines(earnings, words),
     ];
 };
 

@@ -1,12 +1,12 @@
 // The one way to make a PDF. A block is one of:
-//   { heading }   { text }   { note }   { image }   { attachment, name }   { label, value, strong }, a ruled line of a table
+//   { chapter }   { heading }   { text }   { note }   { image }   { attachment, name }   { label, value, strong }, a ruled line of a table
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
 const FONT = '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
 const [MARGIN, VALUE_WIDTH, IMAGE_BOX, ROOM_FOR_HEADING] = [56, 130, [200, 80], 70];
 const [INK, GREY, RULE] = ['#101828', '#5D6679', '#D0D5DD'];
-const SIZES = { title: 20, strong: 13, heading: 12.5, text: 10.5, note: 8.5 };
+const SIZES = { title: 20, chapter: 15, strong: 13, heading: 12.5, text: 10.5, note: 8.5 };
 
 // Loaded on first use, so that the functions that print nothing start without them.
 let tools;
@@ -51,6 +51,10 @@ const penOn = (pdf, font) => {
 
     return {
         title: ({ title }) => write(title, 'title', { align: 'center' }).moveDown(0.3),
+        chapter: ({ chapter }) => {
+            makeRoom(2 * ROOM_FOR_HEADING);
+            write(chapter, 'chapter', { y: pdf.y + 20 });
+        },
         // `keep` is how much of what follows must be on the same page.
         heading: ({ heading, keep = ROOM_FOR_HEADING }) => {
             makeRoom(keep);

@@ -1,5 +1,5 @@
 // A button that fetches a PDF or a spreadsheet and opens the share sheet on it.
-//   paper   'contract', 'payslip', 'wageLedger' or 'attendanceSheet'
+//   paper   'contract', 'payslip', 'proof', 'wageLedger' or 'attendanceSheet'
 //   input   which one, such as { payslipId }
 //   about   what follows the paper's name in the file's name
 import { useAction } from '../../hooks/useAction.js';
@@ -8,6 +8,7 @@ import {
     shareAttendanceSheet,
     shareContract,
     sharePayslip,
+    shareProofOfWork,
     shareWageLedger,
 } from '../../services/paper.service.js';
 import { ActionButton } from '../ui/index.js';
@@ -15,6 +16,7 @@ import { ActionButton } from '../ui/index.js';
 const SERVICES = {
     contract: shareContract,
     payslip: sharePayslip,
+    proof: shareProofOfWork,
     wageLedger: shareWageLedger,
     attendanceSheet: shareAttendanceSheet,
 };

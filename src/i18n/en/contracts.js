@@ -153,6 +153,7 @@ export default {
     paper: {
         contract: { save: 'Download PDF', file: 'Contract' },
         payslip: { save: 'Download PDF', file: 'Payslip' },
+        proof: { save: 'PDF', file: 'Proof of work' },
         wageLedger: { save: 'Export the wage ledger', file: 'Wage ledger' },
         attendanceSheet: { save: 'Export the month', file: 'Attendance' },
     },

@@ -143,6 +143,7 @@ export default {
     paper: {
         contract: { save: '下载 PDF', file: '合同' },
         payslip: { save: '下载 PDF', file: '工资条' },
+        proof: { save: '下载', file: '务工证明' },
         wageLedger: { save: '导出工资台账', file: '工资台账' },
         attendanceSheet: { save: '导出当月考勤表', file: '考勤表' },
     },

@@ -6,6 +6,7 @@
 import account from './account.js';
 import home from './home.js';
 import jobs from './jobs.js';
+import dayWork from './dayWork.js';
 import alerts from './alerts.js';
 import talk from './talk.js';
 import contracts from './contracts.js';
@@ -21,6 +22,7 @@ const TOPICS = [
     account,
     home,
     jobs,
+    dayWork,
     alerts,
     talk,
     contracts,

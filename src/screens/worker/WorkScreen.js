@@ -3,6 +3,7 @@ import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import VerificationPrompt from '../../components/account/VerificationPrompt.js';
 import TodayCard from '../../components/checkIn/TodayCard.js';
 import ContractItem from '../../components/contracts/ContractItem.js';
+import OwnBookings from '../../components/dayWork/OwnBookings.js';
 import HomePage from '../../components/home/HomePage.js';
 import MenuItem from '../../components/home/MenuItem.js';
 import { Section } from '../../components/ui/index.js';
@@ -28,6 +29,7 @@ const WorkScreen = () => {
                     <ContractItem key={contract.id} contract={contract} />
                 ))}
             </Section>
+            <OwnBookings />
             {earnings?.length > 0 ? (
                 <Section>
                     <MenuItem
@@ -48,6 +50,7 @@ const WorkScreen = () => {
                     count={dueCourses.length}
                 />
                 <MenuItem to="MyApplications" icon="send" title={t('home.menu.applications')} />
+                <MenuItem to="WorkRecord" icon="award" title={t('dayWork.record.title')} />
             </Section>
         </HomePage>
     );

@@ -9,6 +9,8 @@ export const HOLDINGS = {
     jobs: { employer: 'employerId' },
     applications: APPLYING,
     jobInvitations: APPLYING,
+    crewCodes: { employer: 'employerId' },
+    jobPasses: APPLYING,
     conversations: APPLYING,
     // These lie under the conversations, and are erased with them.
     messages: { seeker: 'senderId', employer: 'senderId', nested: true },

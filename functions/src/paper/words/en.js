@@ -1,4 +1,5 @@
 import { ITEM_NAMES } from '../../../domain/pay/itemNames.js';
+import proof from '../proof/words/en.js';
 
 export default {
     fact: (label, value) => `${label}: ${value}`,
@@ -42,6 +43,7 @@ export default {
         outside: 'Paid another way',
     },
     channels: { alipay: 'Alipay', wechat: 'WeChat' },
+    proof,
     attendance: {
         hoursByDay: (month) => `Hours ${month}`,
         shifts: 'Shifts',

@@ -1,4 +1,5 @@
 import { ITEM_NAMES } from '../../../domain/pay/itemNames.js';
+import proof from '../proof/words/zh.js';
 
 export default {
     fact: (label, value) => `${label}：${value}`,
@@ -42,6 +43,7 @@ export default {
         outside: '已通过其他方式支付',
     },
     channels: { alipay: '支付宝', wechat: '微信' },
+    proof,
     attendance: {
         hoursByDay: (month) => `${month} 工时`,
         shifts: '班次明细',

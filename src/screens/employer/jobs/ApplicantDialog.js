@@ -28,6 +28,9 @@ const ApplicantCard = ({ application, onLeave }) => {
                 />
                 <Item title={t('jobs.fields.city')} value={words.city(card.city) || unsaid} />
                 <Item title={t('jobs.applicants.trades')} value={words.trades(card.trades) || unsaid} />
+                {card.workRecord ? (
+                    <Item title={t('dayWork.record.onCard')} value={words.record(card.workRecord)} />
+                ) : null}
             </Section>
             <ApplicationTalk application={application} onLeave={onLeave} />
             <Section>

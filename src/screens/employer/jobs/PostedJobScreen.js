@@ -51,6 +51,14 @@ const Progress = ({ job, open, navigation }) => {
                         onPress={show('SuggestedPeople')}
                     />
                 ) : null}
+                {open ? (
+                    <Item
+                        icon="hash"
+                        title={t('dayWork.crew.title')}
+                        detail={t('dayWork.crew.detail')}
+                        onPress={show('BringCrew')}
+                    />
+                ) : null}
             </Section>
         </>
     );

@@ -1,4 +1,5 @@
 // Where a contract stands, and why.
+import ClashWarning from '../../../components/dayWork/ClashWarning.js';
 import { Callout } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useToday } from '../../../hooks/useNow.js';
@@ -6,7 +7,7 @@ import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { employmentUnder } from '../../../services/contracts.service.js';
 
-const Sent = ({ contract: { lapsesAt, replaces, values } }) => {
+const Sent = ({ contract: { employerId, lapsesAt, replaces, values } }) => {
     const { t } = useWords();
     const { role } = useAccount();
     const { value: before } = useValue(replaces && employmentUnder(replaces));
@@ -23,6 +24,7 @@ const Sent = ({ contract: { lapsesAt, replaces, values } }) => {
                     t('contracts.waiting.replaces', { before, after: values, date: values.startDate })
                 }
             />
+            <ClashWarning values={values} employerId={employerId} />
         </>
     );
 };

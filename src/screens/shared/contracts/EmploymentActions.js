@@ -1,24 +1,32 @@
-// What can follow a signed contract: new terms or a renewal from the employer, or an ending from either party.
+// What can follow a signed contract: new terms or a renewal from the employer, an ending from either party,
+// and the worker's proof of work.
 import { isActive } from '@gongdao/functions/domain/contracts/terms.js';
+import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import { canCancel, firstDayToCancel } from '@gongdao/functions/domain/dayWork/cancelling.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import EndEmploymentDialog from '../../../components/contracts/EndEmploymentDialog.js';
+import CancelBookingDialog from '../../../components/dayWork/CancelBookingDialog.js';
+import ProofItem from '../../../components/dayWork/ProofItem.js';
 import { Item, Section } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useToday } from '../../../hooks/useNow.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { employmentUnder } from '../../../services/contracts.service.js';
 import { crewRecord } from '../../../services/crew.service.js';
 
-const EmploymentActions = ({ contract: { id, crewId } }) => {
+const EmploymentActions = ({ contract }) => {
+    const { id, crewId } = contract;
     const { t } = useWords();
     const { role } = useAccount();
     const navigation = useNavigation();
-    const today = useToday();
+    const now = useNow();
+    const today = chinaDate(now);
     const { value: crew } = useValue(crewRecord(crewId));
     const { value: employment } = useValue(employmentUnder(id));
     const [ending, setEnding] = useState(false);
+    const [cancelling, setCancelling] = useState(false);
     if (!crew || !employment) {
         return null;
     }
@@ -40,7 +48,29 @@ const EmploymentActions = ({ contract: { id, crewId } }) => {
                         onPress={() => navigation.navigate('ContractIssue', { crewId })}
                     />
                 ) : null}
-                {isActive(employment, today) && crew.lastDate > today ? (
+                {role === 'seeker' && employment.booked && isActive(employment, today) ? (
+                    <Item
+                        icon="map-pin"
+                        title={t('checkIn.open')}
+                        onPress={() => navigation.navigate('CheckIn', { crewId })}
+                    />
+                ) : null}
+                {role === 'seeker' ? (
+                    <ProofItem
+                        contract={contract}
+                        title={t('dayWork.proof.title')}
+                        detail={t('dayWork.proof.about')}
+                    />
+                ) : null}
+                {canCancel(crew, employment, { role, now }) ? (
+                    <Item
+                        icon="x-circle"
+                        tone="bad"
+                        title={t('dayWork.cancel.open')}
+                        onPress={() => setCancelling(true)}
+                    />
+                ) : null}
+                {!employment.booked && isActive(employment, today) && crew.lastDate > today ? (
                     <Item
                         icon="log-out"
                         tone="bad"
@@ -49,6 +79,12 @@ const EmploymentActions = ({ contract: { id, crewId } }) => {
                     />
                 ) : null}
             </Section>
+            <CancelBookingDialog
+                open={cancelling}
+                onClose={() => setCancelling(false)}
+                employment={employment}
+                firstDay={firstDayToCancel(crew, employment, { role, now })}
+            />
             <EndEmploymentDialog open={ending} onClose={() => setEnding(false)} crew={crew} />
         </>
     );

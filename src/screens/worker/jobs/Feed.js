@@ -10,6 +10,7 @@ import { useSettled } from '../../../hooks/useSettled.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { jobFeed } from '../../../services/feed.service.js';
 import { gap } from '../../../theme/look.js';
+import FeedShortcuts from '../dayWork/FeedShortcuts.js';
 import FeedFilters, { NO_FILTERS } from './FeedFilters.js';
 import FeedRow from './FeedRow.js';
 import FindMeQuestion from './FindMeQuestion.js';
@@ -48,6 +49,7 @@ const Feed = ({ city, onCityPress, saveCity, navigation }) => {
                 filtered={[search.trim(), ...Object.values(filters)].some(Boolean)}
                 header={
                     <>
+                        <FeedShortcuts city={city} />
                         <FeedFilters filters={filters} onChange={setFilters} />
                         {city === profile.city ? (
                             <FindMeQuestion />

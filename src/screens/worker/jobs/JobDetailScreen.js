@@ -28,7 +28,7 @@ const CompanySection = ({ job }) => {
 const JobDetailScreen = ({ route }) => (
     <Loaded page read={useValue(jobById(route.params.jobId))}>
         {(job) => (
-            <Page footer={<ApplyBar job={job} />}>
+            <Page footer={<ApplyBar job={job} fromTomorrow={route.params.fromTomorrow} />}>
                 <JobHeadline job={job} />
                 <JobFacts job={job} />
                 <CompanySection job={job} />

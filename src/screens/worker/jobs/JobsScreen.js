@@ -7,6 +7,7 @@ import { useAccount } from '../../../hooks/useAccount.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { saveJobPreferences } from '../../../services/matching.service.js';
+import FeedShortcuts from '../dayWork/FeedShortcuts.js';
 import Feed from './Feed.js';
 
 const JobsScreen = ({ navigation }) => {
@@ -37,6 +38,7 @@ const JobsScreen = ({ navigation }) => {
                         }}
                     />
                     <VerificationPrompt />
+                    <FeedShortcuts />
                 </Page>
             )}
             <CityDialog open={choosing} onClose={() => setChoosing(false)} value={city} onChoose={choose} />

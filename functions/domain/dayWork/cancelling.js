@@ -1,0 +1,16 @@
+// How much of a booking can still be cancelled.
+import { earliestStartFor } from '../contracts/terms.js';
+import { addDays, chinaDate, laterOf } from '../dates.js';
+import { isDayOpen } from './booking.js';
+
+// A worker can give up today until its shift starts. An employer cannot take today back, since the
+// worker may be on the way, or have checked in with no signal.
+export const firstDayToCancel = (crew, terms, { role, now }) => {
+    const today = chinaDate(now);
+    const soonest = role === 'seeker' && isDayOpen(terms, today, { now }) ? today : addDays(today, 1);
+    return laterOf(earliestStartFor(crew) ?? soonest, soonest);
+};
+
+export const canCancel = (crew, employment, who) =>
+    Boolean(employment.booked) &&
+    laterOf(firstDayToCancel(crew, employment, who), employment.startDate) <= employment.endDate;

@@ -1,0 +1,101 @@
+// Either party cancels the days of one booking that are still to come. Its place goes back to the job,
+// and the pair's other contracts stay.
+import { termsAfterCancelling } from '../../domain/contracts/terms.js';
+import { addDays, laterOf } from '../../domain/dates.js';
+import { canCancel, firstDayToCancel } from '../../domain/dayWork/cancelling.js';
+import { vacancyOf } from '../../domain/jobs/applications.js';
+import { refuse } from '../../domain/refusal.js';
+import { cancelBookingInput } from '../../domain/schemas/dayWork.js';
+import { addAlert } from '../alerts/addAlert.js';
+import { settleContract, voided } from '../contracts/closeOffer.js';
+import { alertAbout } from '../contracts/drafting.js';
+import { crewFieldsFor, endEarly } from '../contracts/employments.js';
+import { inTurnOnJob } from '../contracts/jobTurns.js';
+import { readOpenNewTerms } from '../contracts/newTerms.js';
+import { readDocs, readOwnDoc } from '../core/documents.js';
+import { isEmployerActive } from '../hiring/newApplication.js';
+
+const BY_ROLE = {
+    seeker: { told: 'employerId', kind: 'booking-given-up', ending: () => ({ status: 'withdrawn' }) },
+    employer: {
+        told: 'workerId',
+        kind: 'booking-cancelled',
+        ending: (rejectReason) => ({ status: 'rejected', rejectReason }),
+    },
+};
+
+const givePlaceBack = async (transaction, { contract, role, reason }, server) => {
+    const refs = [`jobs/${contract.jobId}`, `applications/${contract.applicationId}`].map((path) =>
+        server.db.doc(path),
+    );
+    // Either may have gone with its owner's account.
+    const [job, application] = await readDocs(transaction, refs);
+    if (job) {
+        const reopens =
+            role === 'seeker' && vacancyOf(job) === 'filled' && (await isEmployerActive(job, server));
+        transaction.update(refs[0], { hiredCount: job.hiredCount - 1, ...(reopens && { status: 'open' }) });
+    }
+    if (application) {
+        transaction.update(refs[1], {
+            ...BY_ROLE[role].ending(reason),
+            contractId: null,
+            updatedAt: server.clock.now(),
+        });
+    }
+};
+
+const cancel = async (transaction, { contract, role, reason }, server) => {
+    const { db, clock } = server;
+    const crewRef = db.doc(`crew/${contract.crewId}`);
+    const [crew, employment] = await readDocs(transaction, [crewRef, db.doc(`employments/${contract.id}`)]);
+    if (!employment) {
+        refuse('not-signed');
+    }
+    if (employment.ending?.cancelled) {
+        return {};
+    }
+    const who = { role, now: clock.now() };
+    if (!canCancel(crew, employment, who)) {
+        refuse('nothing-to-cancel');
+    }
+    const firstDay = firstDayToCancel(crew, employment, who);
+    const endDate = addDays(firstDay, -1);
+    // Signing these later would bring the booking back.
+    const newTerms = await readOpenNewTerms(transaction, crew, server);
+    if (newTerms?.replaces === contract.id) {
+        settleContract(transaction, newTerms, voided('ended'), server);
+    }
+    transaction.update(crewRef, crewFieldsFor(termsAfterCancelling(crew, contract.id, endDate)));
+    endEarly(
+        transaction,
+        { ...employment, employmentId: contract.id },
+        { endDate, by: role, reason, cancelled: true },
+        server,
+    );
+    await givePlaceBack(transaction, { contract, role, reason }, server);
+    const { params, ...alert } = alertAbout(contract, BY_ROLE[role].kind, contract[BY_ROLE[role].told]);
+    addAlert(
+        transaction,
+        { ...alert, params: { ...params, date: laterOf(firstDay, employment.startDate) } },
+        server,
+    );
+    return {};
+};
+
+export const cancelBooking = {
+    who: 'member',
+    input: cancelBookingInput,
+    async run({ input: { contractId, reason }, caller: { uid, role } }, server) {
+        const { db } = server;
+        const contract = await readOwnDoc(
+            db,
+            db.doc(`contracts/${contractId}`),
+            uid,
+            'employerId',
+            'workerId',
+        );
+        return inTurnOnJob(contract.jobId, server, (transaction) =>
+            cancel(transaction, { contract, role, reason }, server),
+        );
+    },
+};

@@ -1,0 +1,4 @@
+// Hands a message to the share sheet.
+import { Share } from 'react-native';
+
+export const shareText = (message) => Share.share({ message });

@@ -1,0 +1,29 @@
+// The feed's two quicker ways to work. Day work needs a city.
+import { useNavigation } from '@react-navigation/native';
+import { Button, ButtonBar } from '../../../components/ui/index.js';
+import { useWords } from '../../../hooks/useWords.js';
+
+const FeedShortcuts = ({ city }) => {
+    const { t } = useWords();
+    const { navigate } = useNavigation();
+    return (
+        <ButtonBar>
+            {city ? (
+                <Button
+                    kind="outlined"
+                    icon="sunrise"
+                    label={t('dayWork.days.title')}
+                    onPress={() => navigate('DayWork', { city })}
+                />
+            ) : null}
+            <Button
+                kind="outlined"
+                icon="hash"
+                label={t('dayWork.join.title')}
+                onPress={() => navigate('JoinCrew')}
+            />
+        </ButtonBar>
+    );
+};
+
+export default FeedShortcuts;

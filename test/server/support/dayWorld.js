@@ -1,0 +1,26 @@
+// An employer with a site, a verified seeker, and a way to post jobs that can be booked.
+import { newEmployer, newSeeker } from '../../../dev/actors/accounts.js';
+import { postDayJob } from '../../../dev/actors/dayWork.js';
+import { addSite } from '../../../dev/actors/sites.js';
+import { refusalOf } from '../../support/outcomes.js';
+import { testWorld } from '../../support/testWorld.js';
+
+export const day = (number) => `2027-03-0${number}`;
+
+export const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
+
+export const manySeekers = async (world, count) => {
+    const seekers = [];
+    while (seekers.length < count) {
+        seekers.push(await newSeeker(world));
+    }
+    return seekers;
+};
+
+export const dayWorld = async (test, options) => {
+    const world = await testWorld(test, { at: `${day(1)}T07:00`, ...options });
+    const [employer, worker] = await Promise.all([newEmployer(world), newSeeker(world)]);
+    const site = await addSite(employer);
+    const post = (days, fields) => postDayJob(employer, site, { dates: days.map(day), ...fields });
+    return { world, employer, worker, site, post };
+};
