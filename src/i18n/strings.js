@@ -12,6 +12,7 @@ import checkInEn from './en/checkIn.js';
 import attendanceEn from './en/attendance.js';
 import payrollEn from './en/payroll.js';
 import walletEn from './en/wallet.js';
+import wagesEn from './en/wages.js';
 import trainingEn from './en/training.js';
 import disputesEn from './en/disputes.js';
 import commonZh from './zh/common.js';
@@ -27,6 +28,7 @@ import checkInZh from './zh/checkIn.js';
 import attendanceZh from './zh/attendance.js';
 import payrollZh from './zh/payroll.js';
 import walletZh from './zh/wallet.js';
+import wagesZh from './zh/wages.js';
 import trainingZh from './zh/training.js';
 import disputesZh from './zh/disputes.js';
 
@@ -44,6 +46,7 @@ const TOPICS = {
     attendance: { zh: attendanceZh, en: attendanceEn },
     payroll: { zh: payrollZh, en: payrollEn },
     wallet: { zh: walletZh, en: walletEn },
+    wages: { zh: wagesZh, en: wagesEn },
     training: { zh: trainingZh, en: trainingEn },
     disputes: { zh: disputesZh, en: disputesEn },
 };

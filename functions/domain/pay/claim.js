@@ -1,8 +1,9 @@
 // What paying a draft line changes in a worker's records.
 import { laterOf, monthOf } from '../dates.js';
+import { waitingDaysOf, waitingFieldsFor } from './checkOutPay.js';
 import { spanOf, workIn } from './lines.js';
 import { owedAfter } from './net.js';
-import { joined } from './spans.js';
+import { covers, joined } from './spans.js';
 import { mayStillEarn } from './unpaid.js';
 
 const latestOf = (dates) => dates.filter(Boolean).reduce(laterOf, '') || null;
@@ -28,11 +29,18 @@ export const crewChangesForSelection = (crew, { periodEnd }) => ({
     lastPeriodEnd: latestOf([crew.lastPeriodEnd, periodEnd]),
 });
 
+const endedWaits = (crew, earnings) => {
+    const waiting = waitingDaysOf(crew);
+    const left = waiting.filter(({ date }) => !covers(workIn(earnings).map(spanOf), date));
+    return left.length < waiting.length && waitingFieldsFor(left);
+};
+
 // `timesheets` are those of the unpaid months, with this payslip's work marked already.
 export const crewChangesForPayslip = (crew, timesheets, { earnings, repayments }) => {
     const monthlySpans = workIn(earnings.filter(({ payType }) => payType === 'monthly')).map(spanOf);
     const paidSpans = joined([...crew.paidSpans, ...monthlySpans]);
     return {
+        ...endedWaits(crew, earnings),
         paidSpans,
         payslipCount: crew.payslipCount + 1,
         owedAdvances: owedAfter(crew.owedAdvances, repayments),

@@ -39,9 +39,10 @@ export const totalled = (line, crew) => {
 export const CARRIED_FIELDS = ['additions', 'deductions', 'netFen', 'payslipCount', 'paidSince'];
 
 // `previous` has those fields of the line that this one refreshes.
-export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today }, previous) => {
+export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today, automatic }, previous) => {
     const eve = addDays(periodStart, -1);
-    const backPay = crew.lastPeriodEnd ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];
+    // Pay at check-out must not sweep up the earlier days that wait for the employer.
+    const backPay = crew.lastPeriodEnd && !automatic ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];
     const earnings = earningsOf(crew, timesheets, [...backPay, { first: periodStart, last: periodEnd }]);
     const earlier = earningsOf(crew, timesheets, without([upTo(eve)], backPay));
     const work = workIn(earnings);

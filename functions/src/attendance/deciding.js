@@ -5,6 +5,7 @@ import { isUnanswered } from '../../domain/attendance/timesheet.js';
 import { crewIdOf } from '../../domain/crew.js';
 import { refuse } from '../../domain/refusal.js';
 import { addAlert } from '../alerts/addAlert.js';
+import { callGatherer } from '../payroll/checkOut/callGatherer.js';
 import { openWorkBooks } from './workBook.js';
 
 const checkUnpaid = (book, { date, shiftId }, decision) => {
@@ -34,7 +35,7 @@ export const decidingCall = ({ input: schema, partsOf, decide, prepare = () => (
             dates: partsFor(workerId).flatMap(({ dates }) => dates),
         }));
 
-        await db.runTransaction(async (transaction) => {
+        const payIsDue = await db.runTransaction(async (transaction) => {
             const books = await openWorkBooks(transaction, db, wanted);
             const decision = { id: newId, at: clock.now(), reason: input.reason || null };
             for (const book of books) {
@@ -51,7 +52,11 @@ export const decidingCall = ({ input: schema, partsOf, decide, prepare = () => (
                     addAlert(transaction, { to: workerId, kind, key: newId, params }, server);
                 }
             }
+            return books.some((book) => book.madePayDue());
         });
+        if (payIsDue) {
+            await callGatherer(caller.uid, server);
+        }
         return { id: newId };
     },
 });

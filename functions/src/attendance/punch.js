@@ -7,6 +7,7 @@ import { addDays, chinaDate, monthOf } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
 import { punchSchema } from '../../domain/schemas/attendance.js';
 import { idFrom } from '../core/documents.js';
+import { callGatherer } from '../payroll/checkOut/callGatherer.js';
 import { deviceKeyOf, sharesDevice } from './sharedDevice.js';
 import { crewRef, monthOfSheet, sheetRef, workBookOf } from './workBook.js';
 
@@ -76,7 +77,8 @@ export default {
             sheetRef(db, crewId, monthOf(chinaDate(Math.min(input.queuedAt ?? Infinity, clock.now())))),
         ];
     },
-    async run({ input, transaction, refs, found: [first, crew, site, sheet] }, { db, clock }) {
+    async run({ input, transaction, refs, found: [first, crew, site, sheet], afterwards }, server) {
+        const { db, clock } = server;
         if (first) {
             return replyOf(first);
         }
@@ -97,6 +99,9 @@ export default {
         }
         book.changeCrew(crewChangesOf(crew, punch));
         book.save();
+        if (book.madePayDue()) {
+            afterwards(() => callGatherer(crew.employerId, server));
+        }
         return replyOf(punch);
     },
 };

@@ -1,9 +1,10 @@
 // One worker's crew record and timesheets inside a transaction. Every change to attendance goes through
-// here, so that the indexed fields, `unpaidMonths` and `lastWorkDate` always follow it.
+// here, so that the indexed fields, `unpaidMonths`, `lastWorkDate` and `payDue` always follow it.
 import { FieldPath } from 'firebase-admin/firestore';
 import { entriesOf, newTimesheet, timesheetIndexOf } from '../../domain/attendance/timesheet.js';
 import { timesheetIdOf } from '../../domain/crew.js';
 import { addDays, laterOf, monthOf } from '../../domain/dates.js';
+import { makesPayDue } from '../../domain/pay/checkOutPay.js';
 import { refuse } from '../../domain/refusal.js';
 import { readDocs } from '../core/documents.js';
 
@@ -74,7 +75,12 @@ export const workBookOf = (transaction, db, crew, read) => {
             if (kind !== 'requests') {
                 noteWorkOn(entry.date);
             }
+            if (kind === 'shifts' && makesPayDue(crew, entry)) {
+                crewChanges.payDue = true;
+            }
         },
+
+        madePayDue: () => Boolean(crewChanges.payDue),
 
         changeCrew: (changes) => Object.assign(crewChanges, changes),
 

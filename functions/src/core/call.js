@@ -5,7 +5,8 @@
 //   input           the schema
 //   run             async ({ input, caller, newId, address, bytes }, server) => reply
 //   firstReads      for a member's call that must be quick: ({ input, uid }, server) => `refs`, which are
-//                   read together with the profile. `run` then runs in that `transaction`, with what was `found`
+//                   read together with the profile. `run` then runs in that `transaction`, with what was `found`,
+//                   and may leave one task for `afterwards`, when the transaction has committed
 import { refuse } from '../../domain/refusal.js';
 import { checkInput, parseInput } from '../../domain/schemas/check.js';
 import { documentId } from '../../domain/schemas/fields.js';
@@ -39,12 +40,16 @@ export const runCall = async (definitions, { action, input, requestId, token, ht
         return runAs(await admitCaller(token, definition, server), parseInput(definition.input, input ?? {}));
     }
     const refs = definition.firstReads({ input: sound, uid: token.uid }, server);
-    return server.db.runTransaction(async (transaction) => {
+    let task;
+    const afterwards = (left) => (task = left);
+    const reply = await server.db.runTransaction(async (transaction) => {
         let found;
         const caller = await admitCaller(token, definition, server, async (callerRefs) => {
             found = await readDocs(transaction, [...callerRefs, ...refs]);
             return found.splice(0, callerRefs.length);
         });
-        return runAs(caller, sound, { transaction, refs, found });
+        return runAs(caller, sound, { transaction, refs, found, afterwards });
     });
+    await task?.();
+    return reply;
 };

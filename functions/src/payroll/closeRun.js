@@ -5,13 +5,17 @@ import { readDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
 import { runRefOf } from './runRecords.js';
 
-const tellEmployer = (transaction, { id: runId, employerId, count, totalFen, failedCount }, server) => {
+const tellEmployer = (transaction, run, server) => {
+    const { id: runId, employerId, count, totalFen, failedCount, automatic } = run;
     const alert = (kind, params) => ({ to: employerId, kind, key: runId, params: { runId, ...params } });
     const failed = alert('run-failed', { count: failedCount });
     if (failedCount > 0) {
         addAlert(transaction, { ...failed, urgent: true }, server);
-    } else {
-        dropAlert(transaction, failed, server);
+        return;
+    }
+    dropAlert(transaction, failed, server);
+    // Pay at check-out makes many runs a day, and only their failures are news.
+    if (!automatic) {
         addAlert(transaction, alert('run-paid', { count, amountFen: totalFen }), server);
     }
 };

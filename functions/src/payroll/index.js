@@ -5,6 +5,7 @@ import {
     lineInput,
     runInput,
 } from '../../domain/schemas/payroll.js';
+import { gatherPay, payWhenFunded, resumeGatherings } from './checkOut/gather.js';
 import { confirmRun, resumeConfirms } from './confirming/confirmRun.js';
 import { editLine, refreshLine } from './drafts/changeLine.js';
 import { discardRun, draftRun, refreshRun } from './drafts/draftRun.js';
@@ -30,6 +31,7 @@ export default {
         confirm: byEmployer(confirmInput, confirmRun),
         retry: byEmployer(runInput, retryRun),
     },
-    sweeps: [resumeConfirms, clearScrappedDrafts],
+    triggers: { gatherPay, payWhenFunded },
+    sweeps: [resumeConfirms, resumeGatherings, clearScrappedDrafts],
     runtime: { memory: '1GiB', timeoutSeconds: 540 },
 };

@@ -14,6 +14,7 @@ export default {
         title: 'Needs you',
         failedRuns: 'Wages that did not arrive',
         failedAdvances: 'Advances that did not arrive',
+        waitingPay: 'Not paid at check-out',
         advances: 'Advance requests',
         review: 'Attendance to review',
         applicants: 'New applicants',

@@ -13,6 +13,7 @@ export default {
     waiting: {
         title: '等你处理',
         failedRuns: '有工资没到账',
+        waitingPay: '下班未结的工资',
         failedAdvances: '有预支没到账',
         advances: '预支申请',
         review: '考勤要核对',

@@ -15,6 +15,7 @@ import checkIn from './checkIn.js';
 import attendance from './attendance.js';
 import payroll from './payroll.js';
 import wallet from './wallet.js';
+import wages from './wages.js';
 import training from './training.js';
 import disputes from './disputes.js';
 
@@ -31,6 +32,7 @@ const TOPICS = [
     attendance,
     payroll,
     wallet,
+    wages,
     training,
     disputes,
 ];

@@ -82,7 +82,7 @@ const confirmInTurn = async (turn, alertIfRefused, server) => {
             await inLanes(await readParts(run, 'claimed', server), (part) =>
                 releasePart(turn, run, part, server),
             );
-            await endTurn(turn, alertIfRefused, server);
+            await endTurn(turn, !run.automatic && alertIfRefused, server);
         }
         throw error;
     }

@@ -9,12 +9,16 @@ import { readCrews } from '../workRecords.js';
 import { selectionOf } from './selection.js';
 import { keepDraft, periodOf, scrapDraft, writeDraft } from './writeDraft.js';
 
-const newRun = ({ employerId, periodStart, periodEnd, siteId = null, workerIds }, { clock }) => ({
+const newRun = (
+    { employerId, periodStart, periodEnd, siteId = null, workerIds, automatic = false },
+    { clock },
+) => ({
     employerId,
     periodStart,
     periodEnd,
     selection: workerIds ? 'chosen' : siteId ? 'site' : 'all',
     siteId,
+    automatic,
     status: 'draft',
     revision: 1,
     createdAt: clock.now(),

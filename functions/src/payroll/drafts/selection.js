@@ -40,13 +40,14 @@ async function* wholeCrew({ employerId, siteId, periodStart }, { db }) {
     }
 }
 
-// What `writeDraft` takes.
+// What `writeDraft` takes. The server's own orders may narrow their workers with `selects`.
 export const selectionOf = (order, server) => {
-    const { employerId, siteId, workerIds } = order;
+    const { employerId, siteId, workerIds, selects } = order;
     if (workerIds) {
         return {
             chunks: chunksOf([...new Set(workerIds)], CHUNK_SIZE),
             load: async (chunk) => ({ crews: await readCrews(server.db, employerId, chunk, server) }),
+            selects,
         };
     }
     return {

@@ -10,9 +10,10 @@ import { checkRunSize } from './selection.js';
 
 const SCRAPPED_PER_SWEEP = 20;
 
-export const periodOf = ({ periodStart, periodEnd }, { clock }) => ({
+export const periodOf = ({ periodStart, periodEnd, automatic }, { clock }) => ({
     periodStart,
     periodEnd,
+    automatic,
     today: chinaDate(clock.now()),
 });
 

@@ -8,6 +8,7 @@ import { advanceCount } from '../../../services/advances.service.js';
 import { newApplicantCount } from '../../../services/applications.service.js';
 import { failedRunCount } from '../../../services/payroll.service.js';
 import { reviewCount } from '../../../services/timesheets.service.js';
+import { waitingWorkerCount } from '../../../services/wages.service.js';
 import { useDashboardCount } from './useDashboardCount.js';
 
 const WaitingWork = () => {
@@ -26,6 +27,11 @@ const WaitingWork = () => {
             to: 'Advances',
             params: { view: 'failed' },
             urgent: true,
+        },
+        waitingPay: {
+            count: useDashboardCount(waitingWorkerCount(uid)),
+            icon: 'pause-circle',
+            to: 'WaitingPay',
         },
         advances: {
             count: useDashboardCount(advanceCount(uid, 'pending')),

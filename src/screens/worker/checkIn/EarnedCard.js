@@ -7,6 +7,7 @@ import { HOUR_MS } from '@gongdao/functions/domain/dates.js';
 import { earnedOn } from '@gongdao/functions/domain/pay/figures.js';
 import { AppText, BigFigure, Section, StatusDot } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
+import CheckOutPay from './CheckOutPay.js';
 
 const SHOWN_FOR_MS = 2 * HOUR_MS;
 
@@ -21,7 +22,7 @@ const EarnedCard = ({ crew, sheet, today: { state, date, at }, now }) => {
     const { amountFen } = earnedOn(crew, hourly ? { shifts: { [shift.id]: shift } } : sheet, date);
     const untallied = terms.payType === 'piece' && amountFen === 0;
     const unknown = untallied || (amountFen === 0 && awaitsReview(shift));
-    return (
+    const earned = (
         <Section padded>
             <BigFigure
                 label={t(hourly ? 'checkIn.earned.shift' : 'checkIn.earned.day')}
@@ -36,6 +37,13 @@ const EarnedCard = ({ crew, sheet, today: { state, date, at }, now }) => {
                 {awaitsReview(shift) ? <StatusDot tone="wait" label={t('checkIn.earned.review')} /> : null}
             </BigFigure>
         </Section>
+    );
+    return terms.payAtCheckOut ? (
+        <CheckOutPay crew={crew} sheet={sheet} date={date}>
+            {earned}
+        </CheckOutPay>
+    ) : (
+        earned
     );
 };
 

@@ -1,0 +1,19 @@
+// Pay at check-out, and wages held for a job.
+import '../server/stayLocal.js';
+import { setTimeout as pause } from 'node:timers/promises';
+import { settled } from './money.js';
+
+const PATIENCE_MS = 240_000;
+
+// Waits until every day that is due has been paid or set aside, and its payout has settled.
+export const paidAtCheckOut = async (world) => {
+    const deadline = performance.now() + PATIENCE_MS;
+    const marked = world.db.collection('crew').where('payDue', '==', true).limit(1);
+    while (!(await marked.get()).empty) {
+        if (performance.now() > deadline) {
+            throw new Error('Some days are still due.');
+        }
+        await pause(50);
+    }
+    await settled(world);
+};

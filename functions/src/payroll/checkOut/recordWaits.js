@@ -1,0 +1,57 @@
+// Takes the mark off workers who have nothing more to be paid now, and tells both sides why a day waits.
+import { waitingDayOn, waitingDaysOf, waitingFieldsFor } from '../../../domain/pay/checkOutPay.js';
+import { addAlert, alertRefOf, dropAlert } from '../../alerts/addAlert.js';
+import { readDocs } from '../../core/documents.js';
+import { betweenConfirms } from '../confirming/turns.js';
+import { readCrews } from '../workRecords.js';
+import { sortDays } from './sortDays.js';
+
+const newsOf = ({ crew, waiting }) =>
+    waiting.filter(({ date, reason }) => waitingDayOn(crew, date)?.reason !== reason);
+
+const tellWorker = (transaction, { crew, waiting }, server) => {
+    const alertOf = ({ date, reason }) => ({
+        to: crew.workerId,
+        kind: 'pay-waits',
+        key: `${crew.id} ${date}`,
+        params: { crewId: crew.id, companyName: crew.companyName, date, cause: reason },
+    });
+    waitingDaysOf(crew)
+        .filter(({ date }) => !waiting.some((day) => day.date === date))
+        .forEach((day) => dropAlert(transaction, alertOf(day), server));
+    newsOf({ crew, waiting }).forEach((day) => addAlert(transaction, alertOf(day), server));
+};
+
+// Once for each date and reason, however many workers it is true of.
+const tellEmployer = async (transaction, employerId, days, server) => {
+    const byKey = new Map(days.map(({ date, reason }) => [`${date} ${reason}`, { date, cause: reason }]));
+    const alerts = Array.from(byKey, ([key, params]) => ({
+        to: employerId,
+        kind: 'pay-needs-you',
+        key,
+        params,
+    }));
+    const told = await readDocs(
+        server.db,
+        alerts.map((alert) => alertRefOf(server.db, alert)),
+    );
+    alerts.filter((_, index) => !told[index]).forEach((alert) => addAlert(transaction, alert, server));
+};
+
+// Between confirms, since work that a confirm has claimed looks paid and may yet be released.
+export const recordWaits = (employerId, workerIds, server) =>
+    betweenConfirms(employerId, server, async (transaction) => {
+        const workers = await sortDays(
+            transaction,
+            await readCrews(transaction, employerId, workerIds, server),
+            server,
+        );
+        await tellEmployer(transaction, employerId, workers.flatMap(newsOf), server);
+        for (const worker of workers) {
+            tellWorker(transaction, worker, server);
+            transaction.update(server.db.doc(`crew/${worker.crew.id}`), {
+                payDue: worker.payDate !== null,
+                ...waitingFieldsFor(worker.waiting),
+            });
+        }
+    });

@@ -1,0 +1,16 @@
+// An action that drafts a run and opens it. `options` are those of useAction.
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '../../../hooks/useAction.js';
+import { draftRun } from '../../../services/payroll.service.js';
+
+export const useDraftOpener = (options) => {
+    const navigation = useNavigation();
+    return useAction(draftRun, {
+        ...options,
+        verified: true,
+        onDone: ({ id }) => {
+            options?.onDone?.();
+            navigation.navigate('PayrollRun', { runId: id });
+        },
+    });
+};
