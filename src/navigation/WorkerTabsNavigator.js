@@ -51,6 +51,9 @@ const WorkerTabsNavigator = () => {
     );
 };
 
-const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 16, fontWeight: '600' } });
+const styles = StyleSheet.create({
+    // It may use its tab's padding, which "Messages" needs on a small phone.
+    label: { maxWidth: 96, marginHorizontal: -5, fontSize: 11, lineHeight: 16, fontWeight: '600' },
+});
 
 export default WorkerTabsNavigator;

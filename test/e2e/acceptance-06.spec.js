@@ -56,6 +56,8 @@ test('both join an interview: video connects, and it is live, then done after th
 
     await test.step('the call goes on after one app has died', async () => {
         await worker.restart();
+        await boss.sees('talk.call.states.reconnecting');
+        await boss.look('call-reconnecting');
         await openThread(worker, job.companyName);
         await joinCall(worker);
         await seesAndHears(worker);

@@ -66,7 +66,9 @@ const InviteButton = ({ application, moving, onDone, kind = 'outlined', style })
             <FormDialog
                 open={asking}
                 onClose={() => setAsking(false)}
-                title={moving ? label : t('talk.invite.title', { name: application.seekerName })}
+                title={t(moving ? 'talk.invite.moveTitle' : 'talk.invite.title', {
+                    name: application.seekerName,
+                })}
                 label={t('talk.invite.send')}
                 schema={inviteSchema}
                 service={inviteToInterview}

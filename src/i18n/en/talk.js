@@ -64,7 +64,8 @@ export default {
     },
     invite: {
         button: 'Invite to interview',
-        move: 'Change time',
+        move: 'Move',
+        moveTitle: 'Pick a new time',
         title: 'Invite {{name}} to a video call',
         times: {
             now: 'Now',

@@ -64,6 +64,7 @@ export default {
     invite: {
         button: '邀请面试',
         move: '改时间',
+        moveTitle: '选一个新的时间',
         title: '邀请{{name}}视频面试',
         times: {
             now: '现在',
