@@ -7,15 +7,18 @@ const MOST_SHOWN = 20;
 
 // The flexible jobs that have a shift on a date, the shortest first.
 export const jobsOn = (seeker, city, date) =>
-    fetched(['jobsOn', city, date], async ({ backend, limit }) => {
-        const read = (query) => query.readOnce({ backend });
-        const where = [...listedIn(city), ['lastDate', '>=', date], ['firstDate', '<=', date]];
-        const orderBy = [
-            ['lastDate', 'asc'],
-            ['firstDate', 'asc'],
-        ];
-        return asFeedRows(await read(liveQuery('jobs', { where, orderBy, limit })), seeker, read);
-    });
+    fetched(
+        ['jobsOn', city, date, seeker.city, seeker.trades, seeker.prefersFlexible],
+        async ({ backend, limit }) => {
+            const read = (query) => query.readOnce({ backend });
+            const where = [...listedIn(city), ['lastDate', '>=', date], ['firstDate', '<=', date]];
+            const orderBy = [
+                ['lastDate', 'asc'],
+                ['firstDate', 'asc'],
+            ];
+            return asFeedRows(await read(liveQuery('jobs', { where, orderBy, limit })), seeker, read);
+        },
+    );
 
 export const bookJob = serverCall('dayWork.book', { timeoutMs: 60_000 });
 

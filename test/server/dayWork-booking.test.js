@@ -47,7 +47,7 @@ test('30 seekers booking 10 places at once make 10 offers, and all 30 can join b
     const { code } = await employer.call('dayWork.makeCode', { jobId: steady.id });
     await Promise.all(seekers.map((seeker) => joinByCode(world, seeker, code)));
     expect(await latest(world, steady)).toMatchObject({ offeredCount: 0, hiredCount: 30, status: 'closed' });
-    expect(await storedRows(world, 'crew')).toHaveLength(30);
+    expect(await storedRows(world, 'employments')).toHaveLength(30);
 });
 
 test('a booking holds its place for 30 minutes, and carries the job’s pay terms', async (t) => {

@@ -11,6 +11,9 @@ export const firstDayToCancel = (crew, terms, { role, now }) => {
     return laterOf(earliestStartFor(crew) ?? soonest, soonest);
 };
 
+// Once new terms follow it, it is the first part of an ordinary employment.
+export const isBooking = ({ booked, ending }) => Boolean(booked) && !ending?.contractId;
+
 export const canCancel = (crew, employment, who) =>
-    Boolean(employment.booked) &&
+    isBooking(employment) &&
     laterOf(firstDayToCancel(crew, employment, who), employment.startDate) <= employment.endDate;

@@ -41,12 +41,12 @@ export default {
         days: '出工{{count}}天',
         jobs: '干完{{count}}份工作',
         show: '给企业看',
-        showDetail: '企业只能看到这两个数字，看不到你在哪里干过。',
+        showDetail: '只显示这两个数字，不显示在哪里干过。',
         howCounted: '按打卡和计件记录统计。干到合同期满，算干完一份工作。',
     },
     proof: {
         title: '务工证明',
-        about: '含合同、打卡、工资和欠薪，可用于讨薪。',
+        about: '包含合同、打卡记录、工资条和未结工资，可用于讨薪。',
         empty: { title: '还没有务工证明', message: '签了合同以后，可以在这里下载。' },
     },
     join: {

@@ -1,4 +1,5 @@
 // One employment as a PDF, for a wage claim: what is owed, the contract, the work and the payments.
+import { outlineOf } from '../../../domain/contracts/outline.js';
 import { chinaDate } from '../../../domain/dates.js';
 import { stillOwedOn } from '../../../domain/dayWork/stillOwed.js';
 import { proofOfWorkInput } from '../../../domain/schemas/paper.js';
@@ -8,7 +9,7 @@ import { rateInWords } from '../payInWords.js';
 import { pdfOf } from '../pdf.js';
 import { momentOf, WORDS } from '../words/index.js';
 import { owedBlocks, paymentBlocks } from './moneyBlocks.js';
-import { dotted, part } from './part.js';
+import { dotted } from './part.js';
 import { readProof } from './readProof.js';
 import { workBlocks } from './workBlocks.js';
 
@@ -42,7 +43,8 @@ export const proofOfWork = {
             blocks: [
                 ...openingBlocks(signed.contract, record.employment, words, now),
                 ...owedBlocks(stillOwedOn(record, chinaDate(now)), words),
-                ...part('contract', contractBlocks(signed), words),
+                { chapter: outlineOf(signed.contract.text).title },
+                ...contractBlocks(signed),
                 ...workBlocks(record, words, now),
                 ...paymentBlocks(record, words),
             ],

@@ -38,8 +38,8 @@ const ContractScreen = ({ route }) => {
                     <KeyTerms values={contract.values} party={otherPartyOf(contract, role)} />
                     {contract.status === 'signed' ? (
                         <>
-                            <SignatureRecord contract={contract} />
                             <EmploymentActions contract={contract} />
+                            <SignatureRecord contract={contract} />
                         </>
                     ) : null}
                     <ContractText text={contract.text} language={contract.values.language} />

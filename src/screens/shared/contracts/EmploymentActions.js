@@ -1,8 +1,9 @@
 // What can follow a signed contract: new terms or a renewal from the employer, an ending from either party,
 // and the worker's proof of work.
 import { isActive } from '@gongdao/functions/domain/contracts/terms.js';
+import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
-import { canCancel, firstDayToCancel } from '@gongdao/functions/domain/dayWork/cancelling.js';
+import { canCancel, firstDayToCancel, isBooking } from '@gongdao/functions/domain/dayWork/cancelling.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import EndEmploymentDialog from '../../../components/contracts/EndEmploymentDialog.js';
@@ -48,7 +49,7 @@ const EmploymentActions = ({ contract }) => {
                         onPress={() => navigation.navigate('ContractIssue', { crewId })}
                     />
                 ) : null}
-                {role === 'seeker' && employment.booked && isActive(employment, today) ? (
+                {role === 'seeker' && isBooking(employment) && termsOn(crew, today)?.employmentId === id ? (
                     <Item
                         icon="map-pin"
                         title={t('checkIn.open')}
@@ -70,7 +71,7 @@ const EmploymentActions = ({ contract }) => {
                         onPress={() => setCancelling(true)}
                     />
                 ) : null}
-                {!employment.booked && isActive(employment, today) && crew.lastDate > today ? (
+                {!isBooking(employment) && isActive(employment, today) && crew.lastDate > today ? (
                     <Item
                         icon="log-out"
                         tone="bad"

@@ -12,7 +12,6 @@ export default {
     source: 'Made from Gongdao’s records, which neither party can alter without a trace. Times are China time.',
     parts: {
         owed: 'What is still owed',
-        contract: 'The contract',
         shifts: 'Shifts and decisions',
         tallies: 'Tallies',
         requests: 'Requests for a correction',

@@ -8,7 +8,6 @@ export default {
     source: '本文件根据工道平台的记录生成，双方对记录的任何改动都会留痕。时间均为北京时间。',
     parts: {
         owed: '未结工资',
-        contract: '合同',
         shifts: '班次和处理记录',
         tallies: '计件记录',
         requests: '更正申请',
