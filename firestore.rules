@@ -154,6 +154,23 @@ service cloud.firestore {
                     && (job.status != 'open' || job.hiredCount < job.headcount);
             }
 
+            function minutesOf(time) {
+                return 60 * int(time[0:2]) + int(time[3:5]);
+            }
+
+            // An end at or before the start is on the next day.
+            function shiftMinutes(job) {
+                return (minutesOf(job.shiftEnd) - minutesOf(job.shiftStart) + 1439) % 1440 + 1;
+            }
+
+            // Only the server, which can hold more money in the same commit, lets such a job grow.
+            function keepsWithinHeldWages(job, was) {
+                return !was.get('wagesHeld', false)
+                    || job.flexible && job.payType == was.payType && job.payFen <= was.payFen
+                        && job.headcount <= was.headcount && job.firstDate >= was.firstDate && job.lastDate <= was.lastDate
+                        && (job.payType == 'daily' || shiftMinutes(job) <= shiftMinutes(was));
+            }
+
             function isPublished(job) {
                 return job.status in ['open', 'closed'] && job.takenDown == false;
             }
@@ -171,6 +188,7 @@ service cloud.firestore {
             allow update: if writesAsVerifiedEmployer(resource.data.employerId) && !resource.data.takenDown
                 && changesOnly(editedFields())
                 && request.resource.data.status in ['open', resource.data.status == 'draft' ? 'draft' : 'closed']
+                && keepsWithinHeldWages(request.resource.data, resource.data)
                 && keepsItsPlaces(request.resource.data) && isJob(request.resource.data);
             allow delete: if writesAs(resource.data.employerId) && resource.data.status == 'draft';
         }
@@ -330,6 +348,10 @@ service cloud.firestore {
 
         match /payslips/{payslipId} {
             allow read: if isEmployerOrWorker();
+        }
+
+        match /wagesDue/{employerId} {
+            allow get: if isUser(employerId);
         }
 
         // ---- The wallet and advances

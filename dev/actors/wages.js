@@ -1,6 +1,7 @@
 // Pay at check-out, and wages held for a job.
 import '../server/stayLocal.js';
 import { setTimeout as pause } from 'node:timers/promises';
+import { billOf, coverOf } from '../../functions/domain/pay/wageBill.js';
 import { settled } from './money.js';
 
 const PATIENCE_MS = 240_000;
@@ -17,3 +18,8 @@ export const paidAtCheckOut = async (world) => {
     }
     await settled(world);
 };
+
+export const holdWages = (employer, job) =>
+    employer.call('wallet.holdWages', { jobId: job.id, agreedFen: billOf(coverOf(job)) });
+
+export const returnHeldWages = (employer, job) => employer.call('wallet.returnHeldWages', { jobId: job.id });

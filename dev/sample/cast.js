@@ -96,6 +96,7 @@ export const COMPANIES = [
                 flexible: true,
                 instantBooking: true,
                 payAtCheckOut: true,
+                wagesHeld: true,
                 site: 0,
             },
             {

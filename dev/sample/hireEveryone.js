@@ -6,6 +6,7 @@ import { postJob, prefer } from '../actors/hiring.js';
 import { newCreditCode, newIdNumber } from '../actors/identities.js';
 import { topUp } from '../actors/money.js';
 import { addSite } from '../actors/sites.js';
+import { holdWages } from '../actors/wages.js';
 import { COMPANIES, NEWCOMER, SEEKERS } from './cast.js';
 import { specimensOf } from './specimens.js';
 
@@ -27,7 +28,7 @@ export const hireEveryone = async (world, today) => {
         for (const site of plannedSites) {
             sites.push(await addSite(employer, site));
         }
-        for (const { site: index, crew = [], applicants = [], ...fields } of plannedJobs) {
+        for (const { site: index, crew = [], applicants = [], wagesHeld, ...fields } of plannedJobs) {
             const site = sites[index];
             const dates = fields.flexible && { firstDate: today, lastDate: addDays(today, 2) };
             const job = await postJob(employer, {
@@ -37,6 +38,9 @@ export const hireEveryone = async (world, today) => {
                 ...fields,
                 ...dates,
             });
+            if (wagesHeld) {
+                await holdWages(employer, job);
+            }
             for (const name of crew) {
                 const worker = await join(newSeeker, { name });
                 await prefer(worker, { trades: [job.trade], findable: false });

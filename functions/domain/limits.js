@@ -24,6 +24,7 @@ export const LIMITS = {
     workersPerRun: 10_000,
     periodDays: 62,
     itemsPerPayslip: 20,
+    heldJobs: 100,
     sitesPerEmployer: 200,
     minRadiusM: 50,
     maxRadiusM: 5000,

@@ -33,3 +33,10 @@ export const parseCount = (typed) => {
 };
 
 export const sumOf = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+// From [key, number] pairs to { key: their sum }, without the sums that are zero.
+export const sumsOf = (pairs) => {
+    const sums = new Map();
+    pairs.forEach(([key, value]) => sums.set(key, (sums.get(key) ?? 0) + value));
+    return Object.fromEntries([...sums].filter(([, sum]) => sum !== 0));
+};

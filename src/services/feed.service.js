@@ -20,6 +20,7 @@ const bestJobs = async ({ seeker, filters, limit }, read) => {
             ...listedIn(filters.city),
             ['payType', 'in', payTypes],
             ['flexible', 'in', flexible],
+            filters.wagesHeld && ['wagesHeld', '==', true],
             filters.trade && ['trade', '==', filters.trade],
             filters.term && ['titleTerms', 'array-contains', filters.term],
         ];
@@ -57,8 +58,8 @@ export const asFeedRows = async (jobs, seeker, read) => {
 
 export const readFeed = async (page, read) => asFeedRows(await bestJobs(page, read), page.seeker, read);
 
-// `seeker` is the profile, and the filters are { city, payType, trade, flexible, search }. The key leaves
-// out the pay types applied for, so that the stored copy outlives an application.
+// `seeker` is the profile, and the filters are { city, payType, trade, flexible, wagesHeld, search }.
+// The key leaves out the pay types applied for, so that the stored copy outlives an application.
 export const jobFeed = (seeker, { search = '', ...chosen }) => {
     const filters = { ...chosen, term: titleTermFor(search) };
     return fetched(

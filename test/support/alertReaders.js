@@ -3,7 +3,8 @@ const ONLY = {
     seeker: `job-match job-invitation job-filled job-removed application-rejected sites-changed
         payout-account-changed course-assigned course-extended course-reminder shift-soon invited-back`,
     employer: `seeker-match application-received application-withdrawn run-paid run-failed run-stopped
-        topped-up money-returned job-taken-down job-restored pay-needs-you`,
+        topped-up money-returned job-taken-down job-restored pay-needs-you hold-returned
+        payday-soon wages-overdue`,
 };
 
 const ROLES = Object.keys(ONLY);

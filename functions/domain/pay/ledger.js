@@ -6,6 +6,10 @@ export const MOVES = {
     'bank-top-up': { paidInFen: 1, walletBalanceFen: 1 },
     return: { walletBalanceFen: -1, returnedFen: 1 },
     hold: { walletBalanceFen: -1, heldFen: 1 },
+    'job-hold': { walletBalanceFen: -1, heldFen: 1 },
+    // What was held for a job is from then on held for a run or an advance.
+    'job-draw': {},
+    'job-return': { heldFen: -1, walletBalanceFen: 1 },
     payout: { heldFen: -1, paidOutFen: 1 },
     'paid-outside': { heldFen: -1, walletBalanceFen: 1 },
 };

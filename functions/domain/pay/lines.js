@@ -1,6 +1,7 @@
 // A draft line: what one run would pay one worker.
 import { addDays, earlierOf } from '../dates.js';
 import { earningsOf, totalOf } from './earnings.js';
+import { workByJob } from './jobHolds.js';
 import { netOf } from './net.js';
 import { upTo, without } from './spans.js';
 import { earningsIn, traceOf } from './trace.js';
@@ -53,6 +54,7 @@ export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today, a
         payslipCount: crew.payslipCount,
         trace: traceOf(earnings),
         workFen: totalOf(earnings),
+        workByJob: workByJob(crew, earnings),
         additions: previous?.additions ?? [],
         deductions: previous?.deductions ?? [],
         suspectDates: datesOf(work.filter(({ suspect }) => suspect)),

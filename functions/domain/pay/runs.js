@@ -1,4 +1,5 @@
 // A payroll run's totals and status.
+import { sumsOf } from '../numbers.js';
 import { LINE_FLAGS } from './lines.js';
 
 export const draftPathOf = ({ employerId, draftId }) => `employers/${employerId}/drafts/${draftId}`;
@@ -14,6 +15,12 @@ const SUMS = {
     totalFen: (line) => line.netFen,
 };
 
+// The most that these lines can draw on each job's held wages, for the confirmation to show.
+const netsByJob = (lines, sign) =>
+    lines.flatMap(({ workByJob, netFen }) =>
+        Object.entries(workByJob).map(([jobId, fen]) => [jobId, sign * Math.min(fen, netFen)]),
+    );
+
 // The totals of a run after some lines are added and others removed.
 export const totalsWith = (totals, added, removed = []) => {
     const moved = (start = 0, valueOf) =>
@@ -26,6 +33,11 @@ export const totalsWith = (totals, added, removed = []) => {
         ...Object.fromEntries(
             Object.entries(SUMS).map(([name, valueOf]) => [name, moved(totals[name], valueOf)]),
         ),
+        netByJob: sumsOf([
+            ...Object.entries(totals.netByJob ?? {}),
+            ...netsByJob(added, 1),
+            ...netsByJob(removed, -1),
+        ]),
         flagCounts: Object.fromEntries(LINE_FLAGS.map((flag) => [flag, flagCount(flag)])),
     };
 };

@@ -5,6 +5,7 @@ import { hashIdNumber } from '../accounts/hashes.js';
 import { idClaimRef, subjectRef, submissionRef } from '../accounts/verification/records.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { readDoc, readDocs } from '../core/documents.js';
+import { startCounting } from '../payroll/record/dueRecord.js';
 import { auditAction } from './audit.js';
 
 // Each approval returns what it adds to the profile or employer.
@@ -21,8 +22,10 @@ const approvePerson = async (transaction, { input, subject, submission }, server
     return { legalName, idNumberHash, displayName: subject.displayName || legalName };
 };
 
-const approveCompany = (transaction, { submission: { uid, companyName, address } }, { db, clock }) => {
+const approveCompany = (transaction, { submission: { uid, companyName, address } }, server) => {
+    const { db, clock } = server;
     transaction.set(db.doc(`companyCards/${uid}`), { companyName, address, verifiedAt: clock.now() });
+    startCounting(transaction, uid, server);
     return {};
 };
 

@@ -10,6 +10,7 @@ import { confirmRun, resumeConfirms } from './confirming/confirmRun.js';
 import { editLine, refreshLine } from './drafts/changeLine.js';
 import { discardRun, draftRun, refreshRun } from './drafts/draftRun.js';
 import { clearScrappedDrafts } from './drafts/writeDraft.js';
+import { recountWagesDue } from './record/recount.js';
 import { retryRun } from './retryRun.js';
 
 // Each action is a plain function of its input, an `employerId` and a `runId`, which the server can call too.
@@ -32,6 +33,6 @@ export default {
         retry: byEmployer(runInput, retryRun),
     },
     triggers: { gatherPay, payWhenFunded },
-    sweeps: [resumeConfirms, resumeGatherings, clearScrappedDrafts],
+    sweeps: [resumeConfirms, resumeGatherings, clearScrappedDrafts, recountWagesDue],
     runtime: { memory: '1GiB', timeoutSeconds: 540 },
 };

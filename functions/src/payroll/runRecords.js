@@ -22,7 +22,7 @@ export const readParts = async (run, stage, server) =>
     rowsOf(
         await partsOf(run, server)
             .where('stage', '==', stage)
-            .select('workerIds')
+            .select('workerIds', 'sums')
             .limit(LIMITS.workersPerRun)
             .get(),
     );

@@ -3,6 +3,8 @@ import { cancelAdvance, requestAdvance } from './advances/request.js';
 import { retryAdvance } from './advances/retry.js';
 import { writeOffAdvance } from './advances/writeOff.js';
 import { changePayoutAccount } from './changePayoutAccount.js';
+import { holdWages } from './jobHolds/holdWages.js';
+import { returnEndedHolds, returnHeldWages } from './jobHolds/returnWages.js';
 import { resumePayoutJobs, runPayoutJob } from './payouts/runJob.js';
 import { reconcileDaily } from './reconciliation/daily.js';
 import { payoutCallback, topUp } from './topUp.js';
@@ -16,6 +18,8 @@ export default {
         retryAdvance,
         writeOffAdvance,
         changePayoutAccount,
+        holdWages,
+        returnHeldWages,
     },
     endpoints: { payoutCallback },
     triggers: {
@@ -25,5 +29,5 @@ export default {
             run: ({ after }, server) => runPayoutJob(after, server),
         },
     },
-    sweeps: [resumePayoutJobs, reconcileDaily],
+    sweeps: [resumePayoutJobs, returnEndedHolds, reconcileDaily],
 };

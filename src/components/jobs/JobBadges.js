@@ -8,6 +8,7 @@ const JobBadges = ({ job }) => {
         job[option] ? <Pill tone={tone} icon={icon} label={t(`dayWork.options.${option}.title`)} /> : null;
     return (
         <>
+            {job.wagesHeld ? <Pill tone="good" icon="lock" label={t('wages.held.badge')} /> : null}
             {badge('payAtCheckOut', 'good', 'check-circle')}
             {badge('instantBooking', 'info', 'zap')}
             {badge('unlisted', 'quiet', 'eye-off')}

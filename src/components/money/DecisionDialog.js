@@ -1,7 +1,10 @@
 // The facts of a request for an advance, its effect on the wallet, and the employer's decision.
 import { crewIdOf } from '@gongdao/functions/domain/crew.js';
+import { drawsFor, holdsOf } from '@gongdao/functions/domain/pay/jobHolds.js';
 import { decisionInput } from '@gongdao/functions/domain/schemas/wallet.js';
+import { useAccount } from '../../hooks/useAccount.js';
 import { useEarnedIn } from '../../hooks/useEarned.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useWords } from '../../hooks/useWords.js';
 import { decideAdvance } from '../../services/advances.service.js';
 import { announce } from '../../utils/announce.js';
@@ -11,9 +14,9 @@ import AmountCard from './AmountCard.js';
 import AmountItem from './AmountItem.js';
 import WalletEffect, { TopUpButton, useBalanceAfter } from './WalletEffect.js';
 
-const Verdicts = ({ advance, capFen, state: { form, values, error, submitButton } }) => {
+const Verdicts = ({ advance, capFen, draws, state: { form, values, error, submitButton } }) => {
     const { t } = useWords();
-    const afterFen = useBalanceAfter(advance.amountFen);
+    const afterFen = useBalanceAfter(advance.amountFen, draws);
     const { busy } = submitButton;
     // An approval lowers the cap and the balance before its own answer arrives.
     const overCap = advance.amountFen > capFen && !busy;
@@ -45,6 +48,9 @@ const Verdicts = ({ advance, capFen, state: { form, values, error, submitButton 
 const DecisionDialog = ({ advance, open, onClose }) => {
     const { t } = useWords();
     const { value: earned } = useEarnedIn(crewIdOf(advance.employerId, advance.workerId));
+    const holds = holdsOf(useAccount().employer);
+    const today = useToday();
+    const draws = earned && drawsFor({ ...earned, amountFen: advance.amountFen }, holds, today);
     const onDone = (_, { verdict }) => {
         announce('good', t(`wallet.advances.decided.${verdict}`));
         onClose();
@@ -63,14 +69,16 @@ const DecisionDialog = ({ advance, open, onClose }) => {
                     onClose={onClose}
                     locked={state.action.busy}
                     title={t('wallet.advances.requestOf', { name: advance.workerName })}
-                    footer={<Verdicts advance={advance} capFen={earned?.capFen} state={state} />}
+                    footer={
+                        <Verdicts advance={advance} capFen={earned?.capFen} draws={draws} state={state} />
+                    }
                 >
                     <AmountCard fen={advance.amountFen} caption={advance.reason} />
                     <Section>
                         <AmountItem title={t('wallet.earned')} fen={earned?.earnedFen} />
                         <AmountItem title={t('wallet.owed')} fen={earned?.owedFen} />
                     </Section>
-                    <WalletEffect fen={advance.amountFen} />
+                    <WalletEffect fen={advance.amountFen} draws={draws} />
                     <FormText optional name="note" label={t('wallet.advances.note')} />
                 </BottomDialog>
             )}

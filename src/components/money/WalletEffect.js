@@ -1,4 +1,6 @@
 // What paying `fen` does to the company's wallet: the balance afterwards, or the shortfall.
+// `draws` is what it may take from the wages held for jobs.
+import { fundingOf } from '@gongdao/functions/domain/pay/jobHolds.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useOnline } from '../../hooks/useOnline.js';
@@ -7,9 +9,9 @@ import { Button, Section } from '../ui/index.js';
 import AmountItem from './AmountItem.js';
 
 // Below zero when the wallet is short, and undefined until its balance is known.
-export const useBalanceAfter = (fen) => {
+export const useBalanceAfter = (fen, draws) => {
     const { employer } = useAccount();
-    return employer ? employer.walletBalanceFen - fen : undefined;
+    return employer ? employer.walletBalanceFen - fundingOf(employer, fen, draws).fromBalanceFen : undefined;
 };
 
 export const TopUpButton = ({ amountFen, ...button }) => {
@@ -25,11 +27,13 @@ export const TopUpButton = ({ amountFen, ...button }) => {
     );
 };
 
-const WalletEffect = ({ fen }) => {
+const WalletEffect = ({ fen, draws }) => {
     const { t } = useWords();
-    const afterFen = useBalanceAfter(fen);
+    const afterFen = useBalanceAfter(fen, draws);
+    const drawnFen = afterFen - useBalanceAfter(fen);
     return (
         <Section>
+            {drawnFen > 0 ? <AmountItem title={t('wages.held.drawn')} fen={drawnFen} /> : null}
             <AmountItem title={t('wallet.company.balance')} fen={useBalanceAfter(0)} />
             {afterFen < 0 ? (
                 <AmountItem

@@ -171,6 +171,10 @@ export default {
                 title: 'An advance is not settled',
                 detail: 'It must be cancelled or rejected, or its money must arrive.',
             },
+            hold: {
+                title: 'Wages are still held for a job',
+                detail: 'They return once the job is over and settled.',
+            },
             wallet: { title: 'The wallet still holds money', detail: 'Ask Gongdao’s staff to return it.' },
         },
     },

@@ -1,6 +1,7 @@
 // Random histories through the real calls. HISTORIES sets how many, and PROPERTY_SEED draws others.
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { holdWages, paidAtCheckOut, returnHeldWages } from '../../../dev/actors/wages.js';
 import { payWorld } from './payWorld.js';
 import { entriesOn, review, tally, work } from '../../../dev/actors/attendance.js';
 import {
@@ -10,25 +11,41 @@ import {
     requestAdvance,
     retry,
     runPayroll,
-    settled,
     topUp,
 } from '../../../dev/actors/money.js';
 import { addDays, datesFrom } from '../../../functions/domain/dates.js';
 import { sumOf } from '../../../functions/domain/numbers.js';
 import { workIn } from '../../../functions/domain/pay/lines.js';
 import { earningsIn } from '../../../functions/domain/pay/trace.js';
-import { refusalOf } from '../../support/outcomes.js';
+import { eventually, refusalOf } from '../../support/outcomes.js';
 import { fc } from '../../support/property.js';
 import { storedRows } from '../../support/stored.js';
 
+const FIRST_DAY = '2027-03-29';
+const LAST_DAY = '2027-05-31';
+
+// Wages are held for the first days of these jobs, and a long history works on past them.
+const onHeldJob = (payType, wageFen, options) => ({
+    payType,
+    wageFen,
+    endDate: LAST_DAY,
+    job: {
+        payType,
+        payFen: wageFen,
+        headcount: 1,
+        flexible: true,
+        firstDate: FIRST_DAY,
+        lastDate: '2027-04-03',
+        ...options,
+    },
+});
+
 const TERMS = [
-    { payType: 'hourly', wageFen: 2350 },
-    { payType: 'daily', wageFen: 28000 },
+    onHeldJob('hourly', 2350, { payAtCheckOut: true, shiftEnd: '13:00' }),
+    onHeldJob('daily', 28000),
     { payType: 'piece', wageFen: 35 },
     { payType: 'monthly', wageFen: 500001 },
 ];
-const FIRST_DAY = '2027-03-29';
-const LAST_DAY = '2027-05-31';
 
 const step = (verb, fields = {}) => fc.record({ verb: fc.constant(verb), ...fields });
 const who = fc.nat(TERMS.length - 1);
@@ -57,11 +74,12 @@ const steps = fc.oneof(
     step('confirmDrafts'),
     { weight: 2, arbitrary: step('run', { ...order, answers }) },
     step('retry'),
+    step('returnHeld', { who: fc.nat(1) }),
     step('topUp', { fen }),
 );
 
 // `earned` keeps, in the test's own arithmetic, what each worker has earned if all their work is approved.
-const verbsFor = ({ world, employer, site, workers }, story) => {
+const verbsFor = ({ world, employer, site, workers, jobs }, story) => {
     const drafts = [];
     const drafted = ({ ago, days, chosen, addFen, deductFen }) =>
         draft(employer, {
@@ -113,6 +131,7 @@ const verbsFor = ({ world, employer, site, workers }, story) => {
             world.payouts.script(workers[asked.chosen[0]].uid, asked.answers);
             await confirm(employer, await drafted(asked));
         },
+        returnHeld: (asked) => returnHeldWages(employer, jobs[asked.who]),
         retry: () => retry(world, employer),
         topUp: (asked) => topUp(world, employer, 50 * asked.fen),
     };
@@ -125,6 +144,9 @@ const USUAL_REFUSALS = [
     'open-request',
     'deduction-too-large',
     'insufficient-balance',
+    'hold-stays',
+    // A top-up sets pay at check-out going again, which may overtake the next run.
+    'stale-draft',
 ];
 
 const play = async (t, history) => {
@@ -132,10 +154,12 @@ const play = async (t, history) => {
     const { world, employer, workers } = pay;
     const story = { today: FIRST_DAY, earned: [0, 0, 0, 3 * TERMS[3].wageFen] };
     const verbs = verbsFor(pay, story);
+    const heldJobs = pay.jobs.filter(Boolean);
+    await Promise.all(heldJobs.map((job) => holdWages(employer, job)));
     world.clock.stopAt(`${FIRST_DAY}T08:00`);
     for (const { verb, ...asked } of history) {
         expect(USUAL_REFUSALS).toContain((await refusalOf(verbs[verb](asked)))?.reason);
-        await settled(world);
+        await paidAtCheckOut(world);
     }
     await pay.expectSoundBooks();
 
@@ -147,6 +171,10 @@ const play = async (t, history) => {
     }
     world.clock.stopAt(`${LAST_DAY}T20:00`);
     await topUp(world, employer, 100_000_000);
+    await eventually(async () =>
+        expect((await pay.crewOf(workers[0])).waitReasons ?? []).not.toContain('wallet'),
+    );
+    await paidAtCheckOut(world);
     for (const period of [
         ['2027-03-01', '2027-04-30'],
         ['2027-05-01', LAST_DAY],
@@ -155,7 +183,8 @@ const play = async (t, history) => {
     }
     workers.forEach(({ uid }) => world.payouts.script(uid, []));
     await retry(world, employer);
-    expect(await pay.wallet()).toMatchObject({ heldFen: 0 });
+    await Promise.all(heldJobs.map((job) => returnHeldWages(employer, job)));
+    expect(await pay.wallet()).toMatchObject({ heldFen: 0, jobHolds: [] });
 
     const payslips = await storedRows(world, 'payslips');
     for (const [index, worker] of workers.entries()) {
@@ -175,7 +204,7 @@ const play = async (t, history) => {
     await pay.expectSoundBooks();
 };
 
-test('over any history of work, advances, runs and failures, money is conserved and work is paid once', (t) =>
+test('over any history of work, advances, held wages, runs and failures, money is conserved and work is paid once', (t) =>
     fc.assert(
         fc.asyncProperty(fc.array(steps, { minLength: 30, maxLength: 30 }), (history) => play(t, history)),
         { numRuns: Number(process.env.HISTORIES ?? 3), endOnFailure: true, unbiased: true },

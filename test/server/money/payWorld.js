@@ -2,6 +2,7 @@
 import { expect } from 'expect';
 import { newEmployer, newSeeker } from '../../../dev/actors/accounts.js';
 import { hire } from '../../../dev/actors/contracts.js';
+import { postJob } from '../../../dev/actors/hiring.js';
 import { topUp } from '../../../dev/actors/money.js';
 import { addSite } from '../../../dev/actors/sites.js';
 import { linesPathOf } from '../../../functions/domain/pay/runs.js';
@@ -15,15 +16,19 @@ export const daily = (wageFen) => ({ payType: 'daily', wageFen });
 // march(1, 7) is a period, or the dates to work.
 export const march = (...days) => days.map((day) => `2027-03-${String(day).padStart(2, '0')}`);
 
+// An entry of `terms` may have the fields of the `job` to post for it.
 export const payWorld = async (test, { terms = [], balanceFen = 1_000_000, settings } = {}) => {
     const world = await testWorld(test, { at: '2027-03-01T00:00', settings });
     const [employer, ...workers] = await Promise.all([
         newEmployer(world),
         ...terms.map(() => newSeeker(world)),
     ]);
+    const jobs = await Promise.all(terms.map(({ job }) => job && postJob(employer, job)));
     const [site] = await Promise.all([
         terms.length > 0 && addSite(employer),
-        ...workers.map((worker, index) => hire(world, employer, worker, terms[index])),
+        ...workers.map((worker, index) =>
+            hire(world, employer, worker, { ...terms[index], job: jobs[index] }),
+        ),
     ]);
     if (balanceFen > 0) {
         await topUp(world, employer, balanceFen);
@@ -32,6 +37,7 @@ export const payWorld = async (test, { terms = [], balanceFen = 1_000_000, setti
         world,
         employer,
         site,
+        jobs,
         workers,
         wallet: () => storedDoc(world, `employers/${employer.uid}`),
         received: () => workers.map(({ uid }) => world.payouts.receivedBy(uid)),

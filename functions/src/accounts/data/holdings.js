@@ -26,6 +26,8 @@ export const HOLDINGS = {
     payslips: { seeker: 'workerId', stays: true },
     advances: { ...BOTH, stays: true },
     topUps: { employer: 'employerId', stays: true },
+    wagesDue: { employer: 'employerId' },
+    holdReturns: { employer: 'employerId' },
     disputes: { ...BOTH, stays: true },
     courses: { employer: 'employerId' },
     lessons: { employer: 'employerId' },

@@ -2,6 +2,7 @@
 import { chinaDate } from '../../../domain/dates.js';
 import { sumOf } from '../../../domain/numbers.js';
 import { figuresOf } from '../../../domain/pay/figures.js';
+import { holdsOf } from '../../../domain/pay/jobHolds.js';
 import { pagesOf } from '../../core/documents.js';
 import { readUnpaidTimesheets } from '../../payroll/workRecords.js';
 
@@ -39,6 +40,7 @@ const CHECKS = {
         any(own('crew').where('lastDate', '>=', today).orderBy('lastDate', 'desc')),
     wages: owesWages,
     advance: ({ own }) => any(own('advances').where('status', 'in', ['requested', 'approved'])),
+    hold: ({ employer }) => holdsOf(employer).length > 0,
     wallet: ({ employer }) => employer && employer.walletBalanceFen + employer.heldFen > 0,
 };
 

@@ -1,6 +1,9 @@
 // Sorts the days of some marked workers into those to pay now and those that wait.
+import { chinaDate } from '../../../domain/dates.js';
 import { judgeDays } from '../../../domain/pay/checkOutPay.js';
+import { drawsFor, fundingOf, holdsOf } from '../../../domain/pay/jobHolds.js';
 import { draftLineOf } from '../../../domain/pay/lines.js';
+import { earningsIn } from '../../../domain/pay/trace.js';
 import { isVerified } from '../../../domain/verified.js';
 import { readDoc } from '../../core/documents.js';
 import { readWallet } from '../../wallet/ledger.js';
@@ -10,12 +13,17 @@ import { readUnpaidTimesheets } from '../workRecords.js';
 export const orderFor = (date) => ({ periodStart: date, periodEnd: date, automatic: true });
 
 // Gives a function that says whether the wallet bears one more line, and counts it if so.
-const purseOf = ({ walletBalanceFen }) => {
-    let balanceFen = walletBalanceFen;
-    return ({ netFen }) => {
-        const bears = netFen <= balanceFen;
-        balanceFen -= bears ? netFen : 0;
-        return bears;
+const purseOf = (wallet, today) => {
+    let left = wallet;
+    return (line, crew) => {
+        const amountFen = line.netFen;
+        const draws = drawsFor({ crew, earnings: earningsIn(line), amountFen }, holdsOf(left), today);
+        const { fromBalanceFen, jobHolds } = fundingOf(left, amountFen, draws);
+        const walletBalanceFen = left.walletBalanceFen - fromBalanceFen;
+        if (walletBalanceFen >= 0) {
+            left = { walletBalanceFen, jobHolds };
+        }
+        return walletBalanceFen >= 0;
     };
 };
 
@@ -30,7 +38,7 @@ export const sortDays = async (reader, crews, server) => {
         readWallet(reader, employerId, server),
         readDoc(server.db, server.db.doc(`profiles/${employerId}`)),
     ]);
-    const bears = purseOf(wallet);
+    const bears = purseOf(wallet, chinaDate(server.clock.now()));
     const obstacleTo = ({ date }, crew, timesheets) => {
         if (!isVerified(owner, wallet) || owner.suspended) {
             return 'account';

@@ -4,15 +4,20 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { reviewIndexOf } from '../../../domain/attendance/timesheet.js';
 import { crewIdOf } from '../../../domain/crew.js';
+import { chinaDate } from '../../../domain/dates.js';
+import { sumOf, sumsOf } from '../../../domain/numbers.js';
 import {
     crewChangesForPayslip,
     crewChangesForSelection,
     recordsPaidBy,
     withPayslipId,
 } from '../../../domain/pay/claim.js';
+import { crewChangesForDraws, drawsFor, holdsOf } from '../../../domain/pay/jobHolds.js';
 import { recheckLine } from '../../../domain/pay/lines.js';
+import { duesOf } from '../../../domain/pay/paydays.js';
 import { earningsIn, traceOf } from '../../../domain/pay/trace.js';
 import { idFrom, readDoc } from '../../core/documents.js';
+import { readWallet } from '../../wallet/ledger.js';
 import { lineRefOf, partsOf, readLines } from '../runRecords.js';
 import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
 import { inTurn } from './turns.js';
@@ -27,6 +32,7 @@ const CLAIMED_FIELDS = [
     'deductions',
     'repayments',
     'advanceDeductFen',
+    'netFen',
 ];
 
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
@@ -61,11 +67,27 @@ const claimPay = (transaction, run, worker, server) => {
     );
 };
 
+// What a line draws on held wages, and when its wages were due.
+const reckon = ({ crew, line, pay: { earnings } }, holds, today) => ({
+    draws: drawsFor({ crew, earnings, amountFen: line.netFen }, holds, today),
+    dues: duesOf(crew, earnings, line.advanceDeductFen),
+});
+
+// What the hold step needs to know of a part.
+const sumsFor = (paid) => ({
+    workFen: sumOf(paid, ({ line }) => line.workFen),
+    draws: sumsOf(paid.flatMap(({ draws }) => Object.entries(draws))),
+    paydays: sumsOf(paid.flatMap(({ dues }) => dues.map(({ payday, amountFen }) => [payday, amountFen]))),
+});
+
 // Resolves to false, with nothing claimed, if any of the part's lines is stale.
 export const claimPart = async (turn, run, { id, workerIds }, server) => {
     const ref = partsOf(run, server).doc(id);
-    // Lines cannot be edited during a turn, so they are read outside the transaction.
-    const lines = await readLines(run, workerIds, CLAIMED_FIELDS, server);
+    // During a turn no line is edited and no hold shrinks, so they are read outside the transaction.
+    const [lines, wallet] = await Promise.all([
+        readLines(run, workerIds, CLAIMED_FIELDS, server),
+        readWallet(server.db, run.employerId, server),
+    ]);
     return inTurn(turn, server, async (transaction) => {
         const [part, crews] = await Promise.all([
             readDoc(transaction, ref),
@@ -81,16 +103,20 @@ export const claimPart = async (turn, run, { id, workerIds }, server) => {
         if (workers.some(({ line, pay }) => line.payable && !pay)) {
             return false;
         }
+        const today = chinaDate(server.clock.now());
+        const paid = workers.filter(({ pay }) => pay);
+        paid.forEach((worker) => Object.assign(worker, reckon(worker, holdsOf(wallet), today)));
         const undo = workers.map((worker) => {
-            const { crew, pay } = worker;
+            const { crew, pay, draws = {} } = worker;
             const changes = {
                 ...crewChangesForSelection(crew, run),
                 ...(pay && claimPay(transaction, run, worker, server)),
+                ...crewChangesForDraws(crew, draws),
             };
             transaction.update(server.db.doc(`crew/${crew.id}`), changes);
-            return Object.fromEntries(Object.keys(changes).map((field) => [field, crew[field]]));
+            return Object.fromEntries(Object.keys(changes).map((field) => [field, crew[field] ?? null]));
         });
-        transaction.update(ref, { stage: 'claimed', undo: JSON.stringify(undo) });
+        transaction.update(ref, { stage: 'claimed', undo: JSON.stringify(undo), sums: sumsFor(paid) });
         return true;
     });
 };

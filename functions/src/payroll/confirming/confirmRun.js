@@ -3,11 +3,11 @@
 import { Refusal, refuse } from '../../../domain/refusal.js';
 import { addAlert } from '../../alerts/addAlert.js';
 import { readDoc } from '../../core/documents.js';
-import { moveMoney, readWallet } from '../../wallet/ledger.js';
-import { queuePayoutJob } from '../../wallet/payouts/queueJob.js';
 import { inLanes, resumeEach } from '../longWork.js';
+import { askForRecount } from '../record/dueRecord.js';
 import { readOwnRun, readParts, runRefOf } from '../runRecords.js';
 import { claimPart, releasePart } from './claim.js';
+import { holdTotal } from './holdTotal.js';
 import { inTurn, takeTurn, takeTurnOver, turnRefOf } from './turns.js';
 
 const checkDraft = (run, { revision }) => {
@@ -35,31 +35,11 @@ const claimAll = async (turn, run, server) => {
     }
 };
 
-const holdTotal = (turn, run, server) =>
+const endTurn = (turn, { released, alert }, server) =>
     inTurn(turn, server, async (transaction) => {
-        const { id: runId, periodStart, periodEnd, count, totalFen: amountFen } = run;
-        const wallet = await readWallet(transaction, run.employerId, server);
-        if (amountFen > 0) {
-            moveMoney(
-                transaction,
-                wallet,
-                { kind: 'hold', key: runId, amountFen, runId, periodStart, periodEnd, count },
-                server,
-            );
+        if (released) {
+            await askForRecount(transaction, turn, {}, server);
         }
-        const changes = {
-            status: 'paying',
-            confirmedAt: server.clock.now(),
-            companyName: wallet.companyName,
-        };
-        transaction.update(runRefOf(runId, server), changes);
-        queuePayoutJob(transaction, { runId }, server);
-        transaction.delete(turnRefOf(turn, server));
-        return { ...run, ...changes };
-    });
-
-const endTurn = (turn, alert, server) =>
-    inTurn(turn, server, (transaction) => {
         transaction.delete(turnRefOf(turn, server));
         if (alert) {
             addAlert(transaction, alert, server);
@@ -70,7 +50,7 @@ const confirmInTurn = async (turn, alertIfRefused, server) => {
     const run = await readDoc(server.db, runRefOf(turn.runId, server));
     // It was confirmed or discarded while this confirm waited.
     if (run?.status !== 'draft') {
-        await endTurn(turn, null, server);
+        await endTurn(turn, {}, server);
         return run ?? refuse('not-found');
     }
     try {
@@ -79,10 +59,13 @@ const confirmInTurn = async (turn, alertIfRefused, server) => {
         return await holdTotal(turn, run, server);
     } catch (error) {
         if (error instanceof Refusal) {
-            await inLanes(await readParts(run, 'claimed', server), (part) =>
-                releasePart(turn, run, part, server),
+            const claimed = await readParts(run, 'claimed', server);
+            await inLanes(claimed, (part) => releasePart(turn, run, part, server));
+            await endTurn(
+                turn,
+                { released: claimed.length > 0, alert: !run.automatic && alertIfRefused },
+                server,
             );
-            await endTurn(turn, !run.automatic && alertIfRefused, server);
         }
         throw error;
     }

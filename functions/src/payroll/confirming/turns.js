@@ -54,3 +54,14 @@ export const takeTurnOver = (lapsed, server) =>
 // A transaction for what a confirm relies on, or may have to put back: a draft, and what workers owe.
 export const betweenConfirms = (employerId, server, work) =>
     pRetry(() => inTurn({ employerId, token: undefined }, server, work), PATIENCE);
+
+// Keeps confirms out during work that reads more than one transaction can. If the function dies, the
+// sweep finds a turn with no run, and ends it.
+export const holdingTurn = async (employerId, server, work) => {
+    const turn = await takeTurn({ employerId, runId: 'none', revision: null }, server);
+    try {
+        return await work(turn);
+    } finally {
+        await inTurn(turn, server, (transaction) => transaction.delete(turnRefOf(turn, server)));
+    }
+};

@@ -1,9 +1,12 @@
 // The employer decides a request. Approval holds the money, starts the payout and makes it owed, in one commit.
+import { chinaDate } from '../../../domain/dates.js';
+import { crewChangesForDraws, drawsFor, holdsOf } from '../../../domain/pay/jobHolds.js';
 import { refuse } from '../../../domain/refusal.js';
 import { decisionInput } from '../../../domain/schemas/wallet.js';
 import { readDocs } from '../../core/documents.js';
 import { betweenConfirms } from '../../payroll/confirming/turns.js';
-import { moveMoney, readWallet } from '../ledger.js';
+import { fundPay } from '../jobHolds/fundPay.js';
+import { readWallet } from '../ledger.js';
 import { newPayout } from '../payouts/attempts.js';
 import { queuePayoutJob } from '../payouts/queueJob.js';
 import { payoutFieldsOf } from '../payouts/shown.js';
@@ -15,20 +18,17 @@ const approve = async (transaction, advance, note, server) => {
     const { id: advanceId, employerId, workerId, workerName, amountFen } = advance;
     const crewRef = crewRefOf(advance, server);
     const [crew, profile] = await readDocs(transaction, [crewRef, db.doc(`profiles/${workerId}`)]);
-    await checkCap(transaction, crew, amountFen, server);
+    const earnings = await checkCap(transaction, crew, amountFen, server);
     const wallet = await readWallet(transaction, employerId, server);
 
     const now = clock.now();
     const payout = newPayout(advance, amountFen, profile, now);
-    moveMoney(
-        transaction,
-        wallet,
-        { kind: 'hold', key: advanceId, amountFen, advanceId, workerName },
-        server,
-    );
+    const draws = drawsFor({ crew, earnings, amountFen }, holdsOf(wallet), chinaDate(now));
+    fundPay(transaction, wallet, { key: advanceId, amountFen, draws, advanceId, workerName }, server);
     transaction.create(db.doc(`payouts/${advanceId}`), payout);
     queuePayoutJob(transaction, { payoutIds: [advanceId] }, server);
     transaction.update(crewRef, {
+        ...crewChangesForDraws(crew, draws),
         owedAdvances: [...crew.owedAdvances, { advanceId, amountFen, approvedAt: now }],
     });
     const changes = { decidedAt: now, ...payoutFieldsOf(payout) };

@@ -1,6 +1,7 @@
 // Compares one wallet with its ledger, with what it is held for, and with the provider's books.
 import { AggregateField } from 'firebase-admin/firestore';
 import { sumOf } from '../../../domain/numbers.js';
+import { heldForJobs } from '../../../domain/pay/jobHolds.js';
 import { changeOf, imbalanceOf, MOVES, WALLET_FIELDS } from '../../../domain/pay/ledger.js';
 import { readWallet } from '../ledger.js';
 
@@ -50,7 +51,7 @@ export const differencesOf = async (employerId, server) => {
     const checks = [
         ['equation', imbalanceOf(wallet)],
         ...WALLET_FIELDS.map(againstLedger),
-        ['heldFor', wallet.heldFen - heldForRunsFen - heldForAdvancesFen],
+        ['heldFor', wallet.heldFen - heldForRunsFen - heldForAdvancesFen - heldForJobs(wallet)],
         ['providerPaidIn', beyond(toppedUpFen, before.paidInFen, after.paidInFen)],
         ['providerPaidOut', beyond(wallet.paidOutFen, before.paidOutFen - pendingFen, after.paidOutFen)],
     ];

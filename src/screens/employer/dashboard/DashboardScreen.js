@@ -1,6 +1,7 @@
 // The employer's home, which is also their menu.
 import VerificationPrompt from '../../../components/account/VerificationPrompt.js';
 import HomePage from '../../../components/home/HomePage.js';
+import DueWages from './DueWages.js';
 import EmployerMenu from './EmployerMenu.js';
 import FirstSteps from './FirstSteps.js';
 import TodayFigures from './TodayFigures.js';
@@ -10,6 +11,7 @@ const DashboardScreen = () => (
     <HomePage>
         <VerificationPrompt />
         <WaitingWork />
+        <DueWages />
         <FirstSteps />
         <TodayFigures />
         <EmployerMenu />

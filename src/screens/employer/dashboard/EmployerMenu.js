@@ -1,11 +1,13 @@
 // The way to each of the employer's screens.
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Section } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
 import { useUnreadConversations } from '../../../hooks/useUnreadConversations.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const EmployerMenu = () => {
     const { t } = useWords();
+    const { employer } = useAccount();
     const unread = useUnreadConversations();
     return (
         <>
@@ -27,6 +29,9 @@ const EmployerMenu = () => {
             </Section>
             <Section title={t('home.groups.pay')}>
                 <MenuItem to="PayrollRuns" icon="send" title={t('home.menu.payroll')} />
+                {employer?.verifyStatus === 'verified' ? (
+                    <MenuItem to="WagesDue" icon="calendar" title={t('wages.due.menu')} />
+                ) : null}
                 <MenuItem to="Advances" icon="fast-forward" title={t('home.menu.advances')} />
                 <MenuItem to="CompanyWallet" icon="credit-card" title={t('home.menu.wallet')} />
             </Section>

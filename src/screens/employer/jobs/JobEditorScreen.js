@@ -12,6 +12,7 @@ import { useWords } from '../../../hooks/useWords.js';
 import { newRequestId } from '../../../services/calls.service.js';
 import { jobById, saveJob } from '../../../services/jobs.service.js';
 import { announce } from '../../../utils/announce.js';
+import { useHeldJobSave } from '../wages/useHeldJobSave.js';
 import JobFields from './JobFields.js';
 
 const DraftOrPublish = ({ form, values, submitButton }) => {
@@ -40,19 +41,20 @@ const JobForm = ({ model, editing, navigation }) => {
     // Made beforehand, so that a save that was never answered and a corrected repeat are one job.
     const [jobId] = useState(() => (editing ? model.id : newRequestId(backend)));
     const [published] = useState(editing && model.status !== 'draft');
+    const { service = saveJob, label = t('common.save'), onRefused } = useHeldJobSave(editing ? model : null);
     const onDone = ({ status }) => {
         announce('good', published ? t('common.saved') : t(`jobs.editor.done.${status}`));
         navigation[editing ? 'popTo' : 'replace']('PostedJob', { jobId });
     };
     return (
         <FormPage
-            label={t('common.save')}
+            label={label}
             footer={published ? undefined : (state) => <DraftOrPublish {...state} />}
             schema={useMemo(() => jobSchemaOn(today), [today])}
-            service={saveJob}
+            service={service}
             initialValues={jobFormValues({ model, employer, today })}
             toInput={(values) => ({ ...values, jobId })}
-            options={{ verified: true, onDone }}
+            options={{ verified: true, onDone, onRefused }}
         >
             {({ values }) => <JobFields values={values} />}
         </FormPage>

@@ -19,6 +19,7 @@ import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { newApplicantCount } from '../../../services/applications.service.js';
 import { jobById, openJob } from '../../../services/jobs.service.js';
+import HeldWages from '../wages/HeldWages.js';
 import JobMenu from './JobMenu.js';
 import JobStanding from './JobStanding.js';
 
@@ -95,6 +96,7 @@ const PostedJob = ({ job, navigation }) => {
             {job.status === 'draft' ? null : (
                 <Progress job={job} open={standing === 'open'} navigation={navigation} />
             )}
+            <HeldWages job={job} today={today} open={standing === 'open'} />
             {job.takenDown ? null : <JobMenu job={job} navigation={navigation} />}
             <JobFacts job={job} />
         </Page>

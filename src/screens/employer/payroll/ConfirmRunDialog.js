@@ -26,7 +26,7 @@ const ConfirmRunDialog = ({ run, open, onClose, onStale }) => {
         confirm.clear();
         onClose();
     };
-    const shortFen = -useBalanceAfter(run.totalFen);
+    const shortFen = -useBalanceAfter(run.totalFen, run.netByJob);
     const short = shortFen > 0 && !confirm.busy;
     const warnings = flagsIn(run.flagCounts)
         .filter(needsALook)
@@ -59,7 +59,7 @@ const ConfirmRunDialog = ({ run, open, onClose, onStale }) => {
             footer={footer}
         >
             <RunTotal run={run} />
-            <WalletEffect fen={run.totalFen} />
+            <WalletEffect fen={run.totalFen} draws={run.netByJob} />
             {warnings.length > 0 ? (
                 <Callout tone="wait" title={t('payroll.confirm.flagged')} message={dotted(...warnings)} />
             ) : null}

@@ -10,6 +10,7 @@ import { useOnline } from '../../../hooks/useOnline.js';
 import { useVerifiedGate } from '../../../hooks/useVerifiedGate.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { failedRunsOf, runsOf } from '../../../services/payroll.service.js';
+import { dotted } from '../../../utils/dotted.js';
 import MonthLedger from './MonthLedger.js';
 
 const PayrollRunsScreen = ({ navigation }) => {
@@ -43,7 +44,10 @@ const PayrollRunsScreen = ({ navigation }) => {
                     <AmountItem
                         total
                         title={periodText(run, format)}
-                        detail={t('payroll.workers', { count: run.count })}
+                        detail={dotted(
+                            t('payroll.workers', { count: run.count }),
+                            run.automatic && t('wages.checkOut.run'),
+                        )}
                         fen={run.totalFen}
                         status={<MoneyStatus of="run" status={run.status} />}
                         onPress={() => navigation.navigate('PayrollRun', { runId: run.id })}

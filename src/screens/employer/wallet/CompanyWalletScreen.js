@@ -1,5 +1,6 @@
 // The company's balance, its held money and the statement.
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import { heldForJobs, holdsOf } from '@gongdao/functions/domain/pay/jobHolds.js';
 import { useState } from 'react';
 import AmountCard from '../../../components/money/AmountCard.js';
 import AmountItem from '../../../components/money/AmountItem.js';
@@ -11,10 +12,11 @@ import { useWords } from '../../../hooks/useWords.js';
 import { statementOf } from '../../../services/wallet.service.js';
 import StatementItem from './StatementItem.js';
 
-const causeOf = ({ payslipId, advanceId, runId }) =>
+const causeOf = ({ payslipId, advanceId, runId, jobId }) =>
     (payslipId && ['PayslipDetail', { payslipId }]) ||
     (advanceId && ['AdvanceDetail', { advanceId }]) ||
-    (runId && ['PayrollRun', { runId }]);
+    (runId && ['PayrollRun', { runId }]) ||
+    (jobId && ['PostedJob', { jobId }]);
 
 const CompanyWalletScreen = ({ navigation }) => {
     const { t, format } = useWords();
@@ -32,9 +34,20 @@ const CompanyWalletScreen = ({ navigation }) => {
                             <AmountItem
                                 title={t('wallet.company.held')}
                                 detail={t('wallet.company.heldNote')}
-                                fen={employer?.heldFen}
+                                fen={employer && employer.heldFen - heldForJobs(employer)}
                             />
                             <AmountItem title={t('wallet.company.paidOut')} fen={employer?.paidOutFen} />
+                        </Section>
+                        <Section title={t('wages.held.title')}>
+                            {holdsOf(employer).map((hold) => (
+                                <AmountItem
+                                    key={hold.jobId}
+                                    title={hold.jobTitle}
+                                    detail={format.period([hold.firstDate, hold.lastDate])}
+                                    fen={hold.leftFen}
+                                    onPress={() => open(hold)}
+                                />
+                            ))}
                         </Section>
                     </>
                 }

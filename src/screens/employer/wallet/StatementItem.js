@@ -21,7 +21,7 @@ const StatementItem = ({ entry, ...row }) => {
     return (
         <Item
             title={t(`wallet.${entry.advanceId ? 'advanceEntries' : 'entries'}.${kind}`)}
-            detail={workerName ?? run ?? format.time(entry.createdAt)}
+            detail={workerName ?? run ?? entry.jobTitle ?? format.time(entry.createdAt)}
             {...amount}
             status={
                 <AppText kind="caption">

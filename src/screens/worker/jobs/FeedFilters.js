@@ -5,7 +5,7 @@ import { ChoiceChip, Dropdown } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { corner, gap, hue, wash } from '../../../theme/look.js';
 
-export const NO_FILTERS = { payType: null, trade: null, flexible: false };
+export const NO_FILTERS = { payType: null, trade: null, flexible: false, wagesHeld: false };
 
 const FeedFilters = ({ filters, onChange }) => {
     const { t } = useWords();
@@ -20,6 +20,14 @@ const FeedFilters = ({ filters, onChange }) => {
             />
         </View>
     );
+    const chip = (name, label, icon) => (
+        <ChoiceChip
+            icon={icon}
+            label={label}
+            chosen={filters[name]}
+            onPress={() => onChange({ ...filters, [name]: !filters[name] })}
+        />
+    );
     return (
         <ScrollView
             horizontal
@@ -27,13 +35,10 @@ const FeedFilters = ({ filters, onChange }) => {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.filters}
         >
+            {chip('wagesHeld', t('wages.held.badge'), 'lock')}
             {picker('trade', trades)}
             {picker('payType', payTypes)}
-            <ChoiceChip
-                label={t('jobs.flexible')}
-                chosen={filters.flexible}
-                onPress={() => onChange({ ...filters, flexible: !filters.flexible })}
-            />
+            {chip('flexible', t('jobs.flexible'))}
         </ScrollView>
     );
 };

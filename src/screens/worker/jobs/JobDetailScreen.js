@@ -3,7 +3,8 @@ import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import JobFacts from '../../../components/jobs/JobFacts.js';
 import JobHeadline from '../../../components/jobs/JobHeadline.js';
-import { Initials, Item, Loaded, Page, Pill, Section } from '../../../components/ui/index.js';
+import { Callout, Initials, Item, Loaded, Page, Pill, Section } from '../../../components/ui/index.js';
+import PayRecord from '../../../components/wages/PayRecord.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { companyCardOf, jobById } from '../../../services/jobs.service.js';
@@ -25,13 +26,17 @@ const CompanySection = ({ job }) => {
     );
 };
 
+const HeldPromise = () => <Callout tone="good" icon="lock" message={useWords().t('wages.held.promise')} />;
+
 const JobDetailScreen = ({ route }) => (
     <Loaded page read={useValue(jobById(route.params.jobId))}>
         {(job) => (
             <Page footer={<ApplyBar job={job} fromTomorrow={route.params.fromTomorrow} />}>
                 <JobHeadline job={job} />
+                {job.wagesHeld ? <HeldPromise /> : null}
                 <JobFacts job={job} />
                 <CompanySection job={job} />
+                <PayRecord employerId={job.employerId} />
                 <DisputeButton subject={{ kind: 'job', id: job.id }} />
             </Page>
         )}

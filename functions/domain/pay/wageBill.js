@@ -1,0 +1,42 @@
+// A job's wage bill: every place, on every date, for a whole shift.
+import { daysBetween, earlierOf, HOUR_MS, laterOf } from '../dates.js';
+import { canPayAtCheckOut } from '../jobs/options.js';
+import { isOver } from '../jobs/places.js';
+import { shiftLengthOf } from '../jobs/shiftHours.js';
+import { shareOf } from '../money.js';
+import { MOST_OVER_MS } from './checkOutPay.js';
+
+export const hasWageBill = (job) => job.flexible && canPayAtCheckOut(job);
+
+export const canHoldWages = (job, today) =>
+    hasWageBill(job) && job.status !== 'draft' && !job.takenDown && !isOver(job, today);
+
+// What a hold covers. `mostDayFen` is what one day may draw, which allows for an hourly day that runs over.
+export const coverOf = (job) => {
+    const { payType, payFen, headcount, firstDate, lastDate } = job;
+    const payFor = (overMs) =>
+        payType === 'hourly' ? shareOf(payFen, shiftLengthOf(job) + overMs, HOUR_MS) : payFen;
+    return { dayFen: payFor(0), mostDayFen: payFor(MOST_OVER_MS), headcount, firstDate, lastDate };
+};
+
+export const daysOf = ({ firstDate, lastDate }) => daysBetween(firstDate, lastDate) + 1;
+
+export const billOf = (cover) => cover.dayFen * cover.headcount * daysOf(cover);
+
+// firestore.rules refuses these edits of a job whose wages are held, so they go through the server.
+export const outgrows = (edited, job) =>
+    !edited.flexible ||
+    edited.payType !== job.payType ||
+    edited.payFen > job.payFen ||
+    edited.headcount > job.headcount ||
+    edited.firstDate < job.firstDate ||
+    edited.lastDate > job.lastDate ||
+    (job.payType === 'hourly' && shiftLengthOf(edited) > shiftLengthOf(job));
+
+export const widened = (cover, other) => ({
+    dayFen: Math.max(cover.dayFen, other.dayFen),
+    mostDayFen: Math.max(cover.mostDayFen, other.mostDayFen),
+    headcount: Math.max(cover.headcount, other.headcount),
+    firstDate: earlierOf(cover.firstDate, other.firstDate),
+    lastDate: laterOf(cover.lastDate, other.lastDate),
+});
