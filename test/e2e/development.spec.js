@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, test } from '@playwright/test';
+import { OFFICE_STRINGS } from '../../backoffice/i18n/strings.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
 import { fingersOn } from './support/fingers.js';
 
@@ -61,6 +62,16 @@ test('the sample week opens on two phones, obeys the panel and survives a restar
         await boss.tap('刘桂芳');
         await boss.tap('common.approve');
         await boss.sees('payroll.statuses.advance.failed');
+
+        const opening = page.context().waitForEvent('page');
+        await page.getByRole('link', { name: 'Open it as the sample operator' }).click();
+        const officePage = await opening;
+        const office = fingersOn(officePage, createI18n('zh', console.error, OFFICE_STRINGS));
+        await office.tap('郑家乐');
+        await office.tap('office.pages.disputes');
+        await office.sees('attendance.punches.title');
+        await officePage.close();
+        await expect(page.getByRole('list', { name: 'Mail' })).toContainText('待处理');
 
         await page.getByRole('button', { name: '+1 day' }).click();
         await page.getByRole('button', { name: 'Approve' }).click();
