@@ -9,7 +9,7 @@ const folders = (names, message) => ({ regex: `^\\.[./]*/(src/)?(${names})/`, me
 
 const devCode = folders('dev|test|bench', 'Nothing that ships imports development code.');
 const adapters = folders('device', 'Only entry points import the adapters; take them from useDevice().');
-const serverCode = folders('functions', 'The app shares only @gongdao/functions/domain with the server.');
+const serverCode = folders('functions|backoffice', 'Of these the app takes only @gongdao/functions/domain.');
 const screens = folders('screens|navigation', 'Screens import this layer, never the reverse.');
 const components = folders('components', 'Components import this layer, never the reverse.');
 const state = folders('store|context|hooks', 'State imports services, never the reverse.');

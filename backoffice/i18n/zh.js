@@ -125,7 +125,7 @@ export default {
         failed: {
             name: '发放失败',
             none: '没有发放失败的款项',
-            advice: '钱仍在冻结中。工人更换收款账户或企业重试后，会重新发放。',
+            advice: '钱仍为工人保留。工人更换收款账户或企业重试后，会重新发放。',
         },
         pending: {
             name: '结果未知',
@@ -138,7 +138,7 @@ export default {
     },
     paidOutside: {
         button: '标记为已线下支付',
-        effect: '这笔款项将视为已付清，冻结的钱退回企业余额。此操作不能撤销。',
+        effect: '这笔款项将视为已付清，待转出的钱退回企业余额。此操作不能撤销。',
         proof: '工人已收到钱的凭证',
         proofHint: '例如银行流水号，以及工人确认收款的时间。',
         confirm: '确认已线下支付',
@@ -157,11 +157,11 @@ export default {
         checks: {
             equation: '净入账与各项之和',
             walletBalanceFen: '余额与账本',
-            heldFen: '冻结与账本',
+            heldFen: '待转出与账本',
             paidInFen: '充值与账本',
             paidOutFen: '已发放与账本',
             returnedFen: '退款与账本',
-            heldFor: '冻结与待发款项',
+            heldFor: '待转出与待发款项',
             providerPaidIn: '充值与支付机构',
             providerPaidOut: '已发放与支付机构',
         },
@@ -211,6 +211,6 @@ export default {
         'mail-failed': '邮件没有发出去，请重试。',
         unreachable: '服务器没有响应，请检查网络后重试。',
         unverified: '这家企业还没有通过认证，不能入账。',
-        'insufficient-balance': '比余额多了 {{shortFen, money}}。冻结中的钱不能退。',
+        'insufficient-balance': '比余额多了 {{shortFen, money}}。待转出的钱不能退。',
     },
 };

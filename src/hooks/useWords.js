@@ -17,7 +17,10 @@ export const useWords = () => {
                 ]),
             ),
             word: ({ reason, details }) =>
-                t([`refusals.${reason}`, 'refusals.unexpected'], { replace: details, count: details?.count }),
+                t([`refusals.${reason}`, 'refusals.unexpected'], {
+                    replace: { ...details },
+                    count: details?.count,
+                }),
         }),
         [t, language],
     );

@@ -40,11 +40,8 @@ const AccountSearchScreen = () => {
             empty={{ icon: 'users', title: t(`${guide}.title`), message: t(`${guide}.message`) }}
             renderRow={({ name, role, phone, companyName, status, suspended }, choose) => (
                 <Item
-                    title={name || t('office.unnamed')}
-                    detail={dotted(
-                        companyName || t(`account.role.${role}.name`),
-                        phone && spacedPhone(phone),
-                    )}
+                    title={dotted(name || t('office.unnamed'), phone && spacedPhone(phone))}
+                    detail={companyName || t(`account.role.${role}.name`)}
                     status={
                         suspended ? (
                             <StatusDot tone="bad" label={t('office.accounts.suspended')} />

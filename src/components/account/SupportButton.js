@@ -2,9 +2,9 @@
 import { useBackend, useDevice } from '../../context/OutsideContext.js';
 import { useWords } from '../../hooks/useWords.js';
 import { announce } from '../../utils/announce.js';
-import { Button } from '../ui/index.js';
+import { Button, Item } from '../ui/index.js';
 
-const SupportButton = () => {
+const SupportButton = ({ row }) => {
     const { t } = useWords();
     const { supportPhone: phone } = useBackend();
     const { openAddress } = useDevice();
@@ -12,7 +12,12 @@ const SupportButton = () => {
         openAddress(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
             announce('bad', t('account.support.cannotDial', { phone })),
         );
-    return <Button kind="text" icon="phone" label={t('account.support.call', { phone })} onPress={dial} />;
+    const label = t('account.support.call', { phone });
+    return row ? (
+        <Item icon="phone" title={label} onPress={dial} />
+    ) : (
+        <Button kind="text" icon="phone" label={label} onPress={dial} />
+    );
 };
 
 export default SupportButton;

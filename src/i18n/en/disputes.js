@@ -44,7 +44,7 @@ export default {
         agreed: 'Settled by agreement',
     },
     rights: 'You can still go to labour arbitration, or call the labour hotline, 12333.',
-    add: { title: 'Add a statement', label: 'Statement', send: 'Send' },
+    add: { title: 'Add more', label: 'Statement', send: 'Send' },
     withdraw: {
         label: 'Withdraw',
         title: 'Withdraw this?',

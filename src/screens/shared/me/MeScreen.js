@@ -53,6 +53,7 @@ const MeScreen = () => {
             </Section>
             <Section>
                 <MenuItem to="Disputes" icon="flag" title={t('disputes.title')} />
+                <SupportButton row />
             </Section>
             <Section title={t('account.me.settings')}>
                 {role === 'seeker' ? (
@@ -100,7 +101,6 @@ const MeScreen = () => {
                     onPress={() => setDialog('signOut')}
                 />
             </Section>
-            <SupportButton />
             <MeDialogs open={dialog} onClose={() => setDialog(null)} />
         </Page>
     );
