@@ -25,7 +25,7 @@ const stateOf = (value, online, fault) => {
 export const useValue = (given, { limit = PAGE_ROWS, refreshMs } = {}) => {
     // Screens make a source afresh as they render, and RTK Query would fetch again for each one, without end.
     // eslint-disable-next-line react-hooks/exhaustive-deps
-    const source = useMemo(() => given, [given?.key]);
+    const source = useMemo(() => given, [given?.key, given?.variant]);
     const online = useOnline();
     const inView = useInView();
     const serial = useSelector((state) => state.session.serial);

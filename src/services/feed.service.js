@@ -65,6 +65,6 @@ export const jobFeed = (seeker, { search = '', ...chosen }) => {
     return fetched(
         ['feed', filters, seeker.city, seeker.trades, seeker.prefersFlexible],
         ({ backend, limit }) => readFeed({ seeker, filters, limit }, (query) => query.readOnce({ backend })),
-        { freshFor: 30, stored: filters.term === '' },
+        { freshFor: 30, stored: filters.term === '', variant: seeker.appliedPayTypes?.join() },
     );
 };

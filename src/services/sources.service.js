@@ -2,6 +2,7 @@
 //   stored    false: never copied to the phone's storage. 'always': the last copy to be dropped for room.
 //   unchanging  true: a fetched answer that no action outdates.
 //   freshFor  seconds for which a fetched answer is reused when its screen comes back into view.
+//   variant   text for whatever else the answer depends on, where the key leaves that out.
 import {
     collection,
     doc,
