@@ -1,19 +1,20 @@
 // Reads what a worker has earned, owes and may ask for, with every employer or with one: the figures
 // of figuresOf, beside the `crew` record and its `timesheets`.
+import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { figuresOf } from '@gongdao/functions/domain/pay/figures.js';
 import { crewRecord, employersOf } from '../services/crew.service.js';
 import { unpaidTimesheetsOf } from '../services/wallet.service.js';
-import { useToday } from './useNow.js';
+import { useNow } from './useNow.js';
 import { useValue } from './useValue.js';
 
 const useFigures = (crewsRead, crews) => {
-    const today = useToday();
+    const now = useNow();
     const source = crews && unpaidTimesheetsOf(crews);
     const sheetsRead = useValue(source);
     const sheets = source ? sheetsRead.value : [];
     const withFigures = (crew) => {
         const timesheets = sheets.filter(({ employerId }) => employerId === crew.employerId);
-        return { crew, timesheets, ...figuresOf(crew, timesheets, today) };
+        return { crew, timesheets, ...figuresOf(crew, timesheets, chinaDate(now), now) };
     };
     return { ...(source ? sheetsRead : crewsRead), value: crews && sheets && crews.map(withFigures) };
 };

@@ -52,7 +52,6 @@ test('paper', async (t) => {
             '张[U+20BB7]安',
             TYPED,
             REFERENCE,
-            '22:00 – 06:00',
             '¥216.75',
             '¥204.00',
             '¥19.99',
@@ -61,7 +60,15 @@ test('paper', async (t) => {
         ];
         const read = async (who, language) =>
             readPdf(await who.download('payslipPdf', { payslipId, language }));
-        expect(missingFrom(await read(zhang, 'zh'), [...facts, '16小时30分', '实发 ¥310.74'])).toEqual([]);
+        expect(
+            missingFrom(await read(zhang, 'zh'), [
+                ...facts,
+                '16小时30分',
+                '22:00 – 次日06:00',
+                '字库里没有的字',
+                '实发 ¥310.74',
+            ]),
+        ).toEqual([]);
         expect(missingFrom(await read(employer, 'en'), [...facts, 'Total ¥440.74', 'Net ¥310.74'])).toEqual(
             [],
         );

@@ -15,7 +15,7 @@ import { netOf, owedAfter } from '../../functions/domain/pay/net.js';
 import { confirmedStatusOf } from '../../functions/domain/pay/runs.js';
 import { payMonthOf, upTo } from '../../functions/domain/pay/spans.js';
 import { earningsIn, traceOf } from '../../functions/domain/pay/trace.js';
-import { isDatePaid, mayStillEarn } from '../../functions/domain/pay/unpaid.js';
+import { canMend, isDatePaid, mayStillEarn } from '../../functions/domain/pay/unpaid.js';
 import { fc, forAll } from '../support/property.js';
 
 const day = (number) => addDays('2027-02-28', number);
@@ -122,6 +122,30 @@ test('a line takes back pay up to the last period end, and only points out what 
             flags: ['earlier', 'back-pay', 'ahead'],
         },
     );
+});
+
+test('a shift with no check-out is pointed out once it has lapsed, on the draft and in the Wallet', () => {
+    const [crew, open] = [crewOn('daily', 28000), shift(1, { outAt: null })];
+    const after = (hours) => {
+        const [timesheets, today, now] = [[sheet([open])], day(2), open.inAt + hours * HOUR_MS];
+        const line = draftLineOf(crew, timesheets, { periodStart: today, periodEnd: today, today, now });
+        return [line.flags, figuresOf(crew, timesheets, today, now).waitingShifts.length];
+    };
+    expect(after(16)).toEqual([[], 0]);
+    expect(after(17)).toEqual([['unreviewed'], 1]);
+});
+
+test('an addition mends only a paid date on which no shift still waits', () => {
+    const mends = (...shifts) => canMend(crewOn('hourly', 2500), sheet(shifts), day(1), chinaInstant(day(3)));
+    const paid = shift(1, { payslipId: 'p' });
+    expect([mends(shift(1)), mends(paid), mends(paid, shift(2, { held: true }))]).toEqual([
+        false,
+        true,
+        true,
+    ]);
+    for (const waiting of [{ held: true }, { reasons: ['missed-out'] }, { outAt: null }]) {
+        expect(mends(paid, shift(1, waiting))).toBe(false);
+    }
 });
 
 const REJECTED = { verdict: 'reject' };

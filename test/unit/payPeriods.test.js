@@ -12,9 +12,12 @@ test('the usual periods follow the week from Monday, and the pay month', () => {
     });
 });
 
-test('the pay month is that of most monthly workers, or else the calendar month', () => {
+test('the pay month is that of most workers who have one, or else the calendar month', () => {
     const paid = (payType) => (monthStartDay) => ({ terms: [{ payType, monthStartDay }] });
     const daily = [1, 1, 1].map(paid('daily'));
     expect(usualStartDayOf(daily)).toBe(1);
     expect(usualStartDayOf([...daily, ...[1, 26, 26].map(paid('monthly'))])).toBe(26);
+    expect(usualStartDayOf([{ terms: [{ payType: 'hourly', payCycle: 'month', monthStartDay: 21 }] }])).toBe(
+        21,
+    );
 });

@@ -4,7 +4,7 @@ import { upTo } from './spans.js';
 import { waitingShiftsOf } from './unpaid.js';
 
 // `timesheets` are those of the crew record's `unpaidMonths`.
-export const figuresOf = (crew, timesheets, today) => {
+export const figuresOf = (crew, timesheets, today, now) => {
     const earnings = earningsOf(crew, timesheets, [upTo(today)]);
     const earnedFen = totalOf(earnings);
     const owedFen = totalOf(crew.owedAdvances);
@@ -13,7 +13,7 @@ export const figuresOf = (crew, timesheets, today) => {
         earnedFen,
         owedFen,
         capFen: Math.max(0, Math.floor(earnedFen / 2) - owedFen),
-        waitingShifts: waitingShiftsOf(crew, timesheets),
+        waitingShifts: waitingShiftsOf(crew, timesheets, now),
     };
 };
 

@@ -40,7 +40,12 @@ export const totalled = (line, crew) => {
 export const CARRIED_FIELDS = ['additions', 'deductions', 'netFen', 'payslipCount', 'paidSince'];
 
 // `previous` has those fields of the line that this one refreshes.
-export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today, automatic }, previous) => {
+export const draftLineOf = (
+    crew,
+    timesheets,
+    { periodStart, periodEnd, today, now, automatic },
+    previous,
+) => {
     const eve = addDays(periodStart, -1);
     // Pay at check-out must not sweep up the earlier days that wait for the employer.
     const backPay = crew.lastPeriodEnd && !automatic ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];
@@ -58,7 +63,7 @@ export const draftLineOf = (crew, timesheets, { periodStart, periodEnd, today, a
         additions: previous?.additions ?? [],
         deductions: previous?.deductions ?? [],
         suspectDates: datesOf(work.filter(({ suspect }) => suspect)),
-        waitingDates: datesOf(waitingShiftsOf(crew, timesheets).filter(({ date }) => date <= periodEnd)),
+        waitingDates: datesOf(waitingShiftsOf(crew, timesheets, now).filter(({ date }) => date <= periodEnd)),
         backPayFen: totalOf(earningsOf(crew, timesheets, backPay)),
         earlierFen: totalOf(earlier),
         earlierFrom: datesOf(workIn(earlier))[0] ?? null,

@@ -1,12 +1,13 @@
 // The periods that an employer usually pays.
+import { hasPayMonth } from '../contracts/kinds.js';
 import { addDays, weekdayOf } from '../dates.js';
 import { payMonthOf } from './spans.js';
 
-// The day on which the pay month of most of the monthly-paid workers among these starts.
+// The day on which the pay month starts for most of those whose contract has one.
 export const usualStartDayOf = (crews) => {
     const days = crews
         .map(({ terms }) => terms[terms.length - 1])
-        .filter(({ payType }) => payType === 'monthly')
+        .filter(hasPayMonth)
         .map(({ monthStartDay }) => monthStartDay);
     const countOf = (day) => days.filter((other) => other === day).length;
     return days.reduce((usual, day) => (countOf(day) > countOf(usual) ? day : usual), 1);

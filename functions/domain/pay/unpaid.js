@@ -1,5 +1,6 @@
 // What is paid and what may still earn. Shifts and tallies carry their payslip's id; days of monthly
 // pay need no shift, so the crew record keeps them as `paidSpans`.
+import { standingAt } from '../attendance/shifts.js';
 import { standingOf } from '../attendance/standing.js';
 import { termsOn } from '../crew.js';
 import { covers } from './spans.js';
@@ -8,7 +9,7 @@ const valuesIn = (timesheet, kind) => Object.values(timesheet?.[kind] ?? {});
 
 const payTypeOn = (crew, date) => termsOn(crew, date)?.payType;
 
-export const hasPaidWorkOn = (crew, timesheet, date) =>
+const hasPaidWorkOn = (crew, timesheet, date) =>
     covers(crew.paidSpans, date) ||
     ['shifts', 'tallies'].some((kind) =>
         valuesIn(timesheet, kind).some((record) => record.date === date && record.payslipId),
@@ -18,19 +19,25 @@ export const hasPaidWorkOn = (crew, timesheet, date) =>
 export const isDatePaid = (crew, timesheet, date) =>
     ['daily', 'monthly'].includes(payTypeOn(crew, date)) && hasPaidWorkOn(crew, timesheet, date);
 
-const WAITING = { hourly: ['held', 'missed'], daily: ['suspect', 'held', 'missed'] };
+const WAITING = { hourly: ['held', 'missed', 'lapsed'], daily: ['suspect', 'held', 'missed', 'lapsed'] };
 
 const hasOkShiftOn = (timesheet, date) =>
     valuesIn(timesheet, 'shifts').some((shift) => shift.date === date && standingOf(shift) === 'ok');
 
-// Shifts that earn nothing now, and would if the employer approved or corrected them.
-export const waitingShiftsOf = (crew, timesheets) =>
+// Shifts that earn nothing now, and would if the employer approved or corrected them. Given `now`, also
+// one whose check-out never came: on a worker's last day, no later check-in closes it.
+export const waitingShiftsOf = (crew, timesheets, now) =>
     timesheets.flatMap((timesheet) =>
         Object.entries(timesheet?.shifts ?? {})
-            .filter(([, shift]) => WAITING[payTypeOn(crew, shift.date)]?.includes(standingOf(shift)))
+            .filter(([, shift]) => WAITING[payTypeOn(crew, shift.date)]?.includes(standingAt(shift, now)))
             .filter(([, { date }]) => payTypeOn(crew, date) === 'hourly' || !hasOkShiftOn(timesheet, date))
             .map(([id, shift]) => ({ ...shift, id })),
     );
+
+// A shift that still waits would come again as back pay, even if the rest of its date is paid.
+export const canMend = (crew, timesheet, date, now) =>
+    hasPaidWorkOn(crew, timesheet, date) &&
+    !waitingShiftsOf(crew, [timesheet], now).some((shift) => shift.date === date);
 
 // A rejected shift does not keep its month open: a later approval opens the month again.
 export const mayStillEarn = (crew, timesheet) =>

@@ -10,9 +10,10 @@ import { accountInWords, itemInWords, momentOf, payoutInWords, periodOf, WORDS }
 
 export const amountLine = (label, fen, strong) => ({ label, value: formatYuan(fen), strong });
 
-const whenOf = ({ date, lastDate, inAt, outAt }) => {
+const whenOf = ({ date, lastDate, inAt, outAt }, words) => {
+    const timeOf = (at) => (chinaDate(at) === date ? chinaTime(at) : words.nextDay(chinaTime(at)));
     if (inAt) {
-        return `${date} ${chinaTime(inAt)} – ${chinaTime(outAt)}`;
+        return `${date} ${timeOf(inAt)} – ${timeOf(outAt)}`;
     }
     return lastDate ? `${date} – ${lastDate}` : date;
 };
@@ -20,7 +21,10 @@ const whenOf = ({ date, lastDate, inAt, outAt }) => {
 export const workLines = (earnings, words) =>
     earnings.flatMap(({ payType, work }) =>
         work.map((item) =>
-            amountLine(`${whenOf(item)} · ${quantityInWords(payType, item.quantity, words)}`, item.amountFen),
+            amountLine(
+                `${whenOf(item, words)} · ${quantityInWords(payType, item.quantity, words)}`,
+                item.amountFen,
+            ),
         ),
     );
 
@@ -44,7 +48,7 @@ export const payslipBlocks = (payslip, words) => {
         amountLine(words.net, payslip.netFen, true),
         { heading: words.payment },
         fact(words.status, payoutInWords(payslip, words)),
-        fact(words.paidAt, momentOf(payslip.paidAt)),
+        payslip.netFen > 0 && fact(words.paidAt, momentOf(payslip.paidAt)),
         fact(words.account, accountInWords(payslip, words)),
         fact(words.reference, payslip.payoutRef),
         earnings.length > 0 && { heading: words.workDone },

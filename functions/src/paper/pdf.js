@@ -2,17 +2,19 @@
 //   { chapter }   { heading }   { text }   { note }   { image }   { attachment, name }   { label, value, strong }, a ruled line of a table
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { WORDS } from './words/index.js';
 
-const FONT = '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
+const fontFileOf = (weight) => `@expo-google-fonts/noto-sans-sc/${weight}/NotoSansSC_${weight}.ttf`;
 const [MARGIN, VALUE_WIDTH, IMAGE_BOX, ROOM_FOR_HEADING] = [56, 130, [200, 80], 70];
 const [INK, GREY, RULE] = ['#101828', '#5D6679', '#D0D5DD'];
-const SIZES = { title: 20, chapter: 15, strong: 13, heading: 12.5, text: 10.5, note: 8.5 };
+const SIZES = { title: 20, chapter: 15, strong: 13, heading: 12, text: 10.5, note: 8.5 };
 
 // Loaded on first use, so that the functions that print nothing start without them.
 let tools;
 const loadTools = async () => {
     const [{ default: PdfDocument }, { openSync }] = await Promise.all([import('pdfkit'), import('fontkit')]);
-    return { PdfDocument, font: openSync(createRequire(import.meta.url).resolve(FONT)) };
+    const open = (weight) => openSync(createRequire(import.meta.url).resolve(fontFileOf(weight)));
+    return { PdfDocument, font: open('400Regular'), bold: open('600SemiBold') };
 };
 
 // A rare character in a name would otherwise print as an empty box.
@@ -27,19 +29,28 @@ const printable = (text, font) =>
             : `[U+${codePoint.toString(16).toUpperCase()}]`;
     });
 
-const penOn = (pdf, font) => {
+const penOn = (pdf, { font, bold }) => {
+    pdf.registerFont('plain', font).registerFont('bold', bold);
     const width = pdf.page.width - 2 * MARGIN;
-    const styled = (style) => pdf.fontSize(SIZES[style]).fillColor(style === 'note' ? GREY : INK);
-    const write = (text, style, { x = MARGIN, y = pdf.y, ...options } = {}) =>
-        styled(style).text(printable(text, font), x, y, { width, lineGap: 2, ...options });
+    const styled = (style) =>
+        pdf
+            .font(['text', 'note'].includes(style) ? 'plain' : 'bold')
+            .fontSize(SIZES[style])
+            .fillColor(style === 'note' ? GREY : INK);
+    let usedCodePoints = false;
+    const write = (text, style, { x = MARGIN, y = pdf.y, ...options } = {}) => {
+        const printed = printable(text, font);
+        usedCodePoints ||= printed.includes('[U+');
+        return styled(style).text(printed, x, y, { width, lineGap: 2, ...options });
+    };
     const makeRoom = (height) => pdf.y + height > pdf.page.maxY() && pdf.addPage();
 
     const row = ({ label, value, strong }) => {
         const style = strong ? 'strong' : 'text';
         const labelBox = { width: width - VALUE_WIDTH, lineGap: 2 };
-        const height = styled(style).heightOfString(printable(label, font), labelBox) + 6;
+        const height = styled(style).heightOfString(printable(label, font), labelBox) + 14;
         makeRoom(height);
-        const y = pdf.y + 4;
+        const y = pdf.y + (strong ? 12 : 4);
         const { y: below } = write(label, style, { y, ...labelBox });
         write(value, style, { x: MARGIN + labelBox.width, y, width: VALUE_WIDTH, align: 'right' });
         pdf.y = below + 2;
@@ -50,7 +61,8 @@ const penOn = (pdf, font) => {
     };
 
     return {
-        title: ({ title }) => write(title, 'title', { align: 'center' }).moveDown(0.3),
+        usedCodePoints: () => usedCodePoints,
+        title: ({ title }) => write(title, 'title', { align: 'center' }).moveDown(0.5),
         chapter: ({ chapter }) => {
             makeRoom(2 * ROOM_FOR_HEADING);
             write(chapter, 'chapter', { y: pdf.y + 20 });
@@ -79,7 +91,7 @@ const penOn = (pdf, font) => {
 };
 
 export const pdfOf = async ({ title, language, blocks }) => {
-    const { PdfDocument, font } = await (tools ??= loadTools());
+    const { PdfDocument, ...fonts } = await (tools ??= loadTools());
     const pdf = new PdfDocument({
         size: 'A4',
         margin: MARGIN,
@@ -87,8 +99,11 @@ export const pdfOf = async ({ title, language, blocks }) => {
         lang: language,
         info: { Title: title },
     });
-    const pen = penOn(pdf.font(font), font);
+    const pen = penOn(pdf, fonts);
     [{ title }, ...blocks].filter(Boolean).forEach((block) => pen[Object.keys(block)[0]](block));
+    if (pen.usedCodePoints()) {
+        pen.note({ note: `\n${WORDS[language].codePoints}` });
+    }
     const { count } = pdf.bufferedPageRange();
     for (let page = 0; page < count; page += 1) {
         pdf.switchToPage(page);

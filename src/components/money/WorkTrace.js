@@ -2,16 +2,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/useWords.js';
 import { dotted } from '../../utils/dotted.js';
+import { spanOf } from '../attendance/shiftWords.js';
 import { Pill, Section } from '../ui/index.js';
 import AmountItem from './AmountItem.js';
 import { quantityText } from './wording.js';
 
 const WorkTrace = ({ earnings, crewId, unlinked }) => {
-    const { t, format } = useWords();
+    const words = useWords();
+    const { t, format } = words;
     const navigation = useNavigation();
-    const detailOf = ({ quantity, inAt, outAt, monthDays }, payType) =>
+    const detailOf = ({ quantity, monthDays, ...work }, payType) =>
         dotted(
-            inAt && `${format.time(inAt)} – ${format.time(outAt)}`,
+            work.inAt && spanOf(work, words),
             payType !== 'daily' && quantityText(payType, quantity, t),
             monthDays && t('payroll.monthDays', { monthDays }),
         );

@@ -165,7 +165,7 @@ export default {
         'run-too-large': 'A run pays at most {{max}} workers. Pay one site at a time.',
         'run-confirmed': 'This run is confirmed and cannot be changed.',
         'deduction-too-large': 'Deductions cannot be more than gross pay.',
-        'mend-unpaid': '{{date, day}} is not paid yet. Approve or correct its shift instead.',
+        'mend-unpaid': '{{date, day}} is not fully paid yet. Approve or correct its shift instead.',
         'nothing-to-pay': 'There is nothing to pay for these days.',
         'stale-draft': 'The records changed, so nothing was paid. Recalculate the draft.',
         'payroll-busy': 'Another run is being confirmed. Try again in a moment.',

@@ -140,7 +140,7 @@ export default {
         'run-too-large': '一次最多发{{max}}人，请按地点分开发。',
         'run-confirmed': '这份工资单已经发放，不能再改。',
         'deduction-too-large': '扣款不能超过应发工资。',
-        'mend-unpaid': '{{date, day}}的工资还没发，请直接通过或更正那天的班次。',
+        'mend-unpaid': '{{date, day}}的工资还没发完，请直接通过或更正那天的班次。',
         'nothing-to-pay': '这几天没有要发的工资。',
         'stale-draft': '记录有变化，工资还没有发出。请重新计算。',
         'payroll-busy': '另一份工资单正在确认，请稍后再试。',

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { PAY_TYPES } from '../../../functions/domain/crew.js';
 import { chinaInstant, isDate } from '../../../functions/domain/dates.js';
 
-const MOST_AT_ONCE = 50;
+const MOST_AT_ONCE = 500;
 const TIME = /^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,3})?)?$/;
 
 const textLike = (example, fits) => z.string(`must be ${example}`).refine(fits, `must be ${example}`);
@@ -30,7 +30,12 @@ const terms = { payType: z.enum(PAY_TYPES), wageFen: sent };
 const drafting = {
     name: word.optional(),
     period: z.tuple([sent, sent], 'must be [first, last]'),
-    workers: z.array(word).optional(),
+    workers: z
+        .union(
+            [z.array(word), z.literal('all').transform(() => undefined)],
+            'must be a list of names, or all',
+        )
+        .optional(),
     deduct: z.record(z.string(), sent).default({}),
     add: z.record(z.string(), sent).default({}),
 };
@@ -40,7 +45,7 @@ const KEYS = {
         worker: word,
         type: sent,
         metres: z.number().default(0),
-        accuracyM: z.number().default(10),
+        accuracyM: sent.default(10),
         mocked: z.boolean().default(false),
         forgot: z.boolean().default(false),
         queuedAt: moment.optional(),
@@ -58,7 +63,11 @@ const KEYS = {
         to: time,
     },
     review: { worker: word, date, verdict },
-    correct: { worker: word, date, out: moment },
+    correct: {
+        worker: word,
+        date,
+        out: z.union([moment, time], 'must be a time such as 17:00 or 2027-03-01T17:00'),
+    },
     pieces: { worker: word, date: sent, count: sent },
     recontract: { worker: word, ...terms, startDate: sent },
     end: { worker: word, lastDate: sent },

@@ -31,7 +31,7 @@ const playStep = async (stage, step) => {
     }
     const [readResult] = await Promise.all(requests.map((request) => send(stage, request)));
     await settled(stage.world);
-    const raced = step.steps || requests.length > 1;
+    const raced = step.steps || step.times;
     return raced ? [] : differences(step.expect, await readResult?.());
 };
 

@@ -81,7 +81,16 @@ test('a run selects everyone, a site or chosen workers, and lets former workers 
     const { world, employer, site, workers } = pay;
     const [a, b] = workers;
     const yard = await addSite(employer, { name: '堆场', ...metresNorthOf(site, 9000) });
+    const early = await draft(employer, { period: march(1), siteId: yard.id });
+    const onlyA = await draft(employer, { period: march(1), workers: [a] });
     await work(world, b, yard, { dates: march(1) });
+    const refreshed = ({ id }) => employer.call('payroll.refresh', { runId: id });
+    expect(await refreshed(early)).toMatchObject({
+        lineCount: 1,
+        totalFen: 30000,
+        flagCounts: { changed: 1 },
+    });
+    expect(await refreshed(onlyA)).toMatchObject({ lineCount: 1, totalFen: 0 });
     await endEmployment(employer, `${employer.uid}_${b.uid}`, '2027-03-01');
     await work(world, a, site, { dates: march(2), to: '09:00', mocked: true });
 

@@ -3,6 +3,8 @@ import proof from '../proof/words/en.js';
 
 export default {
     fact: (label, value) => `${label}: ${value}`,
+    codePoints: '[U+…] stands for a character that the font lacks, and gives its Unicode code point.',
+    nextDay: (time) => `${time} next day`,
     worker: 'Name',
     employer: 'Employer',
     signing: {
@@ -32,7 +34,7 @@ export default {
     total: 'Total',
     workDone: 'The work in this payslip',
     perUnit: { hourly: '/hour', daily: '/day', monthly: '/month', piece: '/piece' },
-    duration: (hours, minutes) => `${hours} h ${minutes} min`,
+    duration: (hours, minutes) => `${hours} h${minutes > 0 ? ` ${minutes} min` : ''}`,
     days: (count) => `${count} ${count === 1 ? 'day' : 'days'}`,
     pieces: (count) => `${count} ${count === 1 ? 'piece' : 'pieces'}`,
     itemKinds: ITEM_NAMES.en,
@@ -40,6 +42,7 @@ export default {
         pending: 'On its way',
         paid: 'Paid',
         failed: 'Not paid',
+        settled: 'Settled by deductions',
         outside: 'Paid another way',
     },
     channels: { alipay: 'Alipay', wechat: 'WeChat' },

@@ -9,8 +9,8 @@ export const momentOf = (instant) => instant && `${chinaDate(instant)} ${chinaTi
 
 export const periodOf = ({ periodStart, periodEnd }) => `${periodStart} – ${periodEnd}`;
 
-export const payoutInWords = ({ payoutStatus, paidOutside }, words) =>
-    words.payouts[paidOutside ? 'outside' : payoutStatus];
+export const payoutInWords = ({ payoutStatus, paidOutside, netFen }, words) =>
+    words.payouts[(netFen === 0 && 'settled') || (paidOutside && 'outside') || payoutStatus];
 
 export const accountInWords = ({ paidTo }, words) =>
     paidTo && `${words.channels[paidTo.channel]} ****${paidTo.ending}`;

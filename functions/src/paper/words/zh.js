@@ -3,6 +3,8 @@ import proof from '../proof/words/zh.js';
 
 export default {
     fact: (label, value) => `${label}：${value}`,
+    codePoints: '[U+…] 代表字库里没有的字，括号内是这个字的 Unicode 编码。',
+    nextDay: (time) => `次日${time}`,
     worker: '姓名',
     employer: '企业',
     signing: {
@@ -32,7 +34,7 @@ export default {
     total: '合计',
     workDone: '出工明细',
     perUnit: { hourly: '/小时', daily: '/天', monthly: '/月', piece: '/件' },
-    duration: (hours, minutes) => `${hours}小时${minutes}分`,
+    duration: (hours, minutes) => `${hours}小时${minutes > 0 ? `${minutes}分` : ''}`,
     days: (count) => `${count}天`,
     pieces: (count) => `${count}件`,
     itemKinds: ITEM_NAMES.zh,
@@ -40,6 +42,7 @@ export default {
         pending: '转账中',
         paid: '已到账',
         failed: '未到账',
+        settled: '已抵扣结清',
         outside: '已通过其他方式支付',
     },
     channels: { alipay: '支付宝', wechat: '微信' },

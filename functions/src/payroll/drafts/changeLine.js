@@ -3,7 +3,7 @@ import { monthOf } from '../../../domain/dates.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { draftLineOf, totalled } from '../../../domain/pay/lines.js';
 import { totalsWith } from '../../../domain/pay/runs.js';
-import { hasPaidWorkOn } from '../../../domain/pay/unpaid.js';
+import { canMend } from '../../../domain/pay/unpaid.js';
 import { refuse } from '../../../domain/refusal.js';
 import { readDoc } from '../../core/documents.js';
 import { betweenConfirms } from '../confirming/turns.js';
@@ -41,7 +41,7 @@ const changeLine = (target, server, change) =>
 const checkMendedDates = async (crew, additions, server) => {
     for (const { date } of additions.filter(({ kind }) => kind === 'mend')) {
         const timesheet = await readDoc(server.db, timesheetRefOf(crew, monthOf(date), server));
-        if (!hasPaidWorkOn(crew, timesheet, date)) {
+        if (!canMend(crew, timesheet, date, server.clock.now())) {
             refuse('mend-unpaid', { date, field: 'date' });
         }
     }

@@ -1,12 +1,10 @@
 // Making, refreshing and discarding a draft run.
-import { CARRIED_FIELDS } from '../../../domain/pay/lines.js';
 import { refuse } from '../../../domain/refusal.js';
 import { readDoc } from '../../core/documents.js';
 import { withoutLocks } from '../../core/withoutLocks.js';
 import { betweenConfirms } from '../confirming/turns.js';
-import { readLines, readOwnDraft, readParts, runRefOf } from '../runRecords.js';
-import { readCrews } from '../workRecords.js';
-import { selectionOf } from './selection.js';
+import { readOwnDraft, runRefOf } from '../runRecords.js';
+import { reselectionOf, selectionOf } from './selection.js';
 import { keepDraft, periodOf, scrapDraft, writeDraft } from './writeDraft.js';
 
 const newRun = (
@@ -32,7 +30,7 @@ const newRun = (
 export const draftRun = async (order, server) => {
     const { db } = server;
     if (order.periodStart > periodOf(order, server).today) {
-        refuse('period-ahead', { field: 'periodStart' });
+        refuse('invalid', { fields: { periodStart: { reason: 'period-ahead' } } });
     }
     const ref = runRefOf(order.runId, server);
     const repeated = await readDoc(db, ref);
@@ -53,17 +51,10 @@ export const draftRun = async (order, server) => {
     });
 };
 
-// Works the same workers' lines out afresh, and keeps the edits.
+// Works the lines out afresh, and keeps the edits.
 export const refreshRun = async (target, server) => {
     const run = await readOwnDraft(server.db, target, server);
-    const load = async ({ workerIds }) => {
-        const [crews, previousLines] = await Promise.all([
-            readCrews(server.db, run.employerId, workerIds, server),
-            readLines(run, workerIds, CARRIED_FIELDS, server),
-        ]);
-        return { crews, previousLines };
-    };
-    const fresh = await writeDraft(run, { chunks: await readParts(run, 'drafted', server), load }, server);
+    const fresh = await writeDraft(run, await reselectionOf(run, server), server);
 
     const refreshed = await betweenConfirms(run.employerId, server, async (transaction) => {
         const current = await readOwnDraft(transaction, target, server);

@@ -1,8 +1,10 @@
-// Which workers a new draft selects.
+// Which workers a draft selects.
 import { LIMITS } from '../../../domain/limits.js';
+import { CARRIED_FIELDS } from '../../../domain/pay/lines.js';
 import { refuse } from '../../../domain/refusal.js';
 import { chunksOf, pagesOf } from '../../core/documents.js';
 import { CHUNK_SIZE } from '../longWork.js';
+import { readLines, readParts } from '../runRecords.js';
 import { readCrews } from '../workRecords.js';
 
 const CREW_PAGE = 2000;
@@ -54,5 +56,32 @@ export const selectionOf = (order, server) => {
         chunks: wholeCrew(order, server),
         load: (crews) => ({ crews }),
         selects: (worker) => !isClosedAccount(worker, order) && (!siteId || isAtSite(worker, order)),
+    };
+};
+
+// For a refresh: everyone who has a line, and whoever has joined the crew or the site since.
+export const reselectionOf = async (run, server) => {
+    const lined = new Set((await readParts(run, 'drafted', server)).flatMap(({ workerIds }) => workerIds));
+    const { chunks, load, selects } = selectionOf(
+        { ...run, workerIds: run.selection === 'chosen' && [...lined] },
+        server,
+    );
+    const withLines = async (chunk) => {
+        const { crews } = await load(chunk);
+        const lines = await readLines(
+            run,
+            crews.map(({ workerId }) => workerId),
+            CARRIED_FIELDS,
+            server,
+        );
+        const previousLines = crews.map(
+            ({ payslipCount }, index) => lines[index] ?? { netFen: 0, payslipCount },
+        );
+        return { crews, previousLines };
+    };
+    return {
+        chunks,
+        load: withLines,
+        selects: (worker) => lined.has(worker.crew.workerId) || selects(worker),
     };
 };

@@ -15,6 +15,7 @@ export const periodOf = ({ periodStart, periodEnd, automatic }, { clock }) => ({
     periodEnd,
     automatic,
     today: chinaDate(clock.now()),
+    now: clock.now(),
 });
 
 // `load` turns each of `chunks` into { crews, previousLines }. Resolves to the `draftId` and the run's totals.

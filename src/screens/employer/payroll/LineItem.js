@@ -9,8 +9,11 @@ import { FlagPills } from './Flags.js';
 
 const LineItem = ({ line, onPress }) => {
     const { t, format } = useWords();
+    const earnings = earningsIn(line);
+    // A large crew has namesakes, and the job helps to tell them apart.
     const detail = dotted(
-        ...earningsIn(line).map(({ payType, quantity }) => quantityText(payType, quantity, t)),
+        ...new Set(earnings.map(({ jobTitle }) => jobTitle)),
+        ...earnings.map(({ payType, quantity }) => quantityText(payType, quantity, t)),
         line.grossFen !== line.netFen && `${t('payroll.gross')} ${format.money(line.grossFen)}`,
     );
     return (

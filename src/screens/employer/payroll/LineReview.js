@@ -1,5 +1,7 @@
 // The shifts behind a line's flags, decided right here. The line is worked out again after each decision.
+import { standingAt } from '@gongdao/functions/domain/attendance/shifts.js';
 import { awaitsReview } from '@gongdao/functions/domain/attendance/standing.js';
+import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { recordsIn } from '@gongdao/functions/domain/pay/earnings.js';
 import { draftLineOf } from '@gongdao/functions/domain/pay/lines.js';
 import { useState } from 'react';
@@ -8,20 +10,21 @@ import ShiftItem from '../../../components/attendance/ShiftItem.js';
 import { Callout, Section } from '../../../components/ui/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useEarnedIn } from '../../../hooks/useEarned.js';
-import { useToday } from '../../../hooks/useNow.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { useSettled } from '../../../hooks/useSettled.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { refreshLine } from '../../../services/payroll.service.js';
 
 const LineReview = ({ run, line, crewId }) => {
     const { t } = useWords();
-    const today = useToday();
+    const now = useNow();
     const [entry, setEntry] = useState(null);
     const { value: records } = useEarnedIn(crewId);
     const { run: send, busy, disabled } = useAction(refreshLine);
     const refresh = () => send({ runId: run.id, workerId: line.workerId });
 
-    const latest = records && draftLineOf(records.crew, records.timesheets, { ...run, today }, line);
+    const period = { ...run, today: chinaDate(now), now };
+    const latest = records && draftLineOf(records.crew, records.timesheets, period, line);
     // The line and the timesheet arrive one after the other, so only a lasting difference counts.
     const outdated = useSettled(
         Boolean(latest) && !busy && (latest.netFen !== line.netFen || latest.grossFen !== line.grossFen),
@@ -31,7 +34,9 @@ const LineReview = ({ run, line, crewId }) => {
     }
     const dates = [...latest.waitingDates, ...latest.suspectDates];
     const days = dates.map((date) => ({ first: date, last: date }));
-    const shifts = recordsIn(records.timesheets, 'shifts', days).filter(awaitsReview);
+    const shifts = recordsIn(records.timesheets, 'shifts', days).filter(
+        (shift) => awaitsReview(shift) || standingAt(shift, now) === 'lapsed',
+    );
     return (
         <>
             {outdated ? (

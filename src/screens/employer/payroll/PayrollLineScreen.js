@@ -56,6 +56,12 @@ const DraftLine = ({ run, line }) => {
                     icon="calendar"
                     title={t('payroll.line.calendar')}
                 />
+                <MenuItem
+                    to="CrewMember"
+                    params={{ crewId }}
+                    icon="user"
+                    title={t('attendance.member.title')}
+                />
             </Section>
             {editing ? (
                 <PayItemDialog

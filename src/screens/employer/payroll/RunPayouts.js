@@ -46,6 +46,14 @@ const RunPayouts = ({ run }) => {
     );
     const retry = useAction(retryRun, { verified: true, success: t('payroll.progress.retried') });
 
+    const ledger =
+        run.status === 'paying' ? null : (
+            <PaperButton
+                paper="wageLedger"
+                input={{ runId: run.id }}
+                about={[run.periodStart, run.periodEnd]}
+            />
+        );
     const header = (
         <>
             <RunTotal run={run}>
@@ -71,6 +79,7 @@ const RunPayouts = ({ run }) => {
                             { value: 'all', label: t('common.all'), count: run.count },
                         ]}
                     />
+                    {view === 'all' ? ledger : null}
                 </>
             ) : null}
             {view === 'all' ? (
@@ -90,12 +99,7 @@ const RunPayouts = ({ run }) => {
                 label={t('payroll.progress.retry', { count: failedCount })}
             />
         ) : (
-            <PaperButton
-                paper="wageLedger"
-                input={{ runId: run.id }}
-                about={[run.periodStart, run.periodEnd]}
-                disabled={run.status === 'paying'}
-            />
+            ledger
         );
     return (
         <Page fixed footer={footer}>

@@ -1,15 +1,17 @@
 // The unpaid work behind "earned so far" with one employer, and the shifts that do not count yet.
-import { standingOf } from '@gongdao/functions/domain/attendance/standing.js';
+import { standingAt } from '@gongdao/functions/domain/attendance/shifts.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import AmountCard from '../../../components/money/AmountCard.js';
 import WorkTrace from '../../../components/money/WorkTrace.js';
 import { Figures, Guidance, Loaded, Page, Section, StatusDot } from '../../../components/ui/index.js';
 import { useEarnedIn } from '../../../hooks/useEarned.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const EarnedSoFarScreen = ({ route }) => {
     const { crewId } = route.params;
     const { t, format } = useWords();
+    const now = useNow();
     return (
         <Loaded page read={useEarnedIn(crewId)}>
             {({ crew, earnedFen, owedFen, capFen, earnings, waitingShifts }) => (
@@ -35,7 +37,7 @@ const EarnedSoFarScreen = ({ route }) => {
                                 status={
                                     <StatusDot
                                         tone="wait"
-                                        label={t(`attendance.standings.${standingOf(shift)}`)}
+                                        label={t(`attendance.standings.${standingAt(shift, now)}`)}
                                     />
                                 }
                             />

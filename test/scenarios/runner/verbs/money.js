@@ -1,5 +1,6 @@
 // The verbs of the wallet, advances and payroll.
 import * as money from '../../../../dev/actors/money.js';
+import { refuse } from '../../../../functions/domain/refusal.js';
 import { advanceById } from '../../../../src/services/advances.service.js';
 import { readAdvances, readBooks, readRun } from '../readBack.js';
 
@@ -51,8 +52,9 @@ export const MONEY_VERBS = {
 
     async decide(stage, { worker, verdict }) {
         const advance = (await readAdvances(stage, stage.workers[worker])).at(-1);
+        // A refusal, since inside `together` a decision may come before its request.
         if (!advance) {
-            throw new Error(`"${worker}" has asked for no advance`);
+            refuse('not-found', { cause: `${worker} has asked for no advance` });
         }
         await money.decideAdvance(stage.employer, advance, verdict);
         return statusOf(stage.employer, advance);

@@ -30,7 +30,8 @@ export const WORK_VERBS = {
     },
 
     async correct({ employer, workers }, { worker, date, out }) {
-        await correct(employer, workers[worker], { date, outAt: out });
+        const outAt = typeof out === 'string' ? chinaInstant(date, out) : out;
+        await correct(employer, workers[worker], { date, outAt });
     },
 
     async pieces({ employer, workers }, { worker, date, count }) {
