@@ -27,7 +27,7 @@ export const TopUpButton = ({ amountFen, ...button }) => {
     );
 };
 
-const WalletEffect = ({ fen, draws }) => {
+const WalletEffect = ({ fen, draws, afterTitle }) => {
     const { t } = useWords();
     const afterFen = useBalanceAfter(fen, draws);
     const drawnFen = afterFen - useBalanceAfter(fen);
@@ -44,7 +44,7 @@ const WalletEffect = ({ fen, draws }) => {
                     fen={-afterFen}
                 />
             ) : (
-                <AmountItem total title={t('wallet.company.after')} fen={afterFen} />
+                <AmountItem total title={afterTitle ?? t('wallet.company.after')} fen={afterFen} />
             )}
         </Section>
     );

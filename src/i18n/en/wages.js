@@ -56,6 +56,7 @@ export default {
             'The wages for this job are already held by Gongdao. The employer cannot take them back until the work is paid.',
         offer: 'Hold the wages',
         offerWhy: 'Set the pay aside now, and the job gets a badge that workers can filter by.',
+        after: 'Balance afterwards',
         bill: 'The whole wage bill',
         terms: 'This job’s wages and advances come out of it first. You get the rest back once the job is over and none of its work is unpaid, unreviewed or disputed.',
         overtime: 'Hours beyond the shift are not in the bill, so keep some balance for them.',

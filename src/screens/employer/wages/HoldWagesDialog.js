@@ -46,7 +46,7 @@ const HoldWagesDialog = ({ job, open, onClose }) => {
             footer={footer}
         >
             <AmountCard label={t('wages.held.bill')} fen={fen} caption={factors.join(' × ')} />
-            <WalletEffect fen={job.wagesHeld ? 0 : fen} />
+            <WalletEffect fen={job.wagesHeld ? 0 : fen} afterTitle={t('wages.held.after')} />
             <AppText tone="secondary">{t('wages.held.terms')}</AppText>
             {job.payType === 'hourly' ? <AppText tone="secondary">{t('wages.held.overtime')}</AppText> : null}
         </BottomDialog>

@@ -1,4 +1,4 @@
-// The feed's filters: pay type, trade and flexible work.
+// The feed's filters: flexible work, wages held, trade and pay type.
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useJobOptions } from '../../../components/jobs/useJobOptions.js';
 import { ChoiceChip, Dropdown } from '../../../components/ui/index.js';
@@ -35,10 +35,10 @@ const FeedFilters = ({ filters, onChange }) => {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.filters}
         >
+            {chip('flexible', t('jobs.flexible'))}
             {chip('wagesHeld', t('wages.held.badge'), 'lock')}
             {picker('trade', trades)}
             {picker('payType', payTypes)}
-            {chip('flexible', t('jobs.flexible'))}
         </ScrollView>
     );
 };
