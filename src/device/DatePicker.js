@@ -1,14 +1,17 @@
-// The system's date or time picker, open while mounted: a dialog on Android, in place on iOS.
+// The system's date or time picker, open while mounted: a dialog on Android, in place on iOS,
+// where it reports each change and never closes itself.
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+const IN_PLACE = { date: 'inline', time: 'spinner' };
+
 const DatePicker = ({ mode, language, value, min, max, onPick, onClose }) => {
-    const wheel = Platform.OS === 'ios' && mode === 'time';
+    const inPlace = Platform.OS === 'ios';
     const picker = (
         <DateTimePicker
             mode={mode}
-            display={wheel ? 'spinner' : Platform.select({ ios: 'inline', default: 'default' })}
+            display={inPlace ? IN_PLACE[mode] : 'default'}
             locale={language === 'zh' ? 'zh-CN' : 'en-GB'}
             is24Hour
             value={value}
@@ -17,7 +20,7 @@ const DatePicker = ({ mode, language, value, min, max, onPick, onClose }) => {
             onDismiss={onClose}
             onValueChange={(event, picked) => {
                 onPick(picked);
-                if (!wheel) {
+                if (!inPlace) {
                     onClose();
                 }
             }}
@@ -25,7 +28,7 @@ const DatePicker = ({ mode, language, value, min, max, onPick, onClose }) => {
     );
     // Android's dialog jumps back to `value` whenever it gets new props, so it keeps its first ones.
     const [dialog] = useState(picker);
-    return Platform.OS === 'android' ? dialog : picker;
+    return inPlace ? picker : dialog;
 };
 
 export default DatePicker;

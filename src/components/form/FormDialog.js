@@ -1,10 +1,12 @@
 // A short form (see ActionForm) in a bottom dialog. It starts afresh each time it opens, locks while
-// sending, stays open on a refusal and closes when done.
+// sending, stays open on a refusal and closes when done. Android's back button, which is also pressed
+// to put the keyboard away, asks before typed text is lost.
 import { useState } from 'react';
 import { closingWhenDone } from '../ui/ConfirmDialog.js';
 import { BottomDialog, Button, Callout } from '../ui/index.js';
 import ActionForm from './ActionForm.js';
 import { filledIn } from './filledIn.js';
+import UnsavedDialog from './UnsavedDialog.js';
 
 const useTimesOpened = (open) => {
     const [seen, setSeen] = useState({ open, times: Number(open) });
@@ -16,12 +18,18 @@ const useTimesOpened = (open) => {
 
 const FormDialog = ({ open, onClose, title, label, tone, options, children, ...form }) => {
     const times = useTimesOpened(Boolean(open));
+    const [leaving, setLeaving] = useState(false);
+    const leave = () => {
+        setLeaving(false);
+        onClose();
+    };
     return times === 0 ? null : (
         <ActionForm key={times} {...form} options={closingWhenDone(options, onClose)}>
             {(state) => (
                 <BottomDialog
                     open={open}
                     onClose={onClose}
+                    onBack={() => (state.dirty ? setLeaving(true) : onClose())}
                     locked={state.action.busy}
                     sticky={state.dirty}
                     title={title}
@@ -33,6 +41,7 @@ const FormDialog = ({ open, onClose, title, label, tone, options, children, ...f
                     }
                 >
                     {open ? filledIn(children, state) : null}
+                    <UnsavedDialog open={leaving} onStay={() => setLeaving(false)} onLeave={leave} />
                 </BottomDialog>
             )}
         </ActionForm>

@@ -1,5 +1,5 @@
 // A dialog that rises from the bottom. While `locked` it cannot be dismissed; while `sticky`, not by a
-// stray tap beside it.
+// stray tap beside it. `onBack` is for Android's back button, where that should do more than close it.
 import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -8,26 +8,29 @@ import { useInView } from '../../hooks/useInView.js';
 import { useWords } from '../../hooks/useWords.js';
 import { corner, gap, hue } from '../../theme/look.js';
 import AppText from './AppText.js';
+import { OnTurn, useDialogTurn } from './dialogTurns.js';
 import IconButton from './IconButton.js';
 
-const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
+const BottomDialog = ({ open, onClose, onBack = onClose, locked, sticky, ...content }) => {
     const { t } = useWords();
     const insets = useSafeAreaInsets();
     const frame = useSafeAreaFrame();
     const inView = useInView();
+    const turn = useDialogTurn(Boolean(open) && inView);
     // What it showed stays while it slides away, though the screen has let go of it.
     const shown = useRef(content);
     if (open) {
         shown.current = content;
     }
     const { title, footer, children } = shown.current;
-    const dismiss = () => locked || onClose();
+    const held = locked || !turn.active;
+    const dismiss = () => held || onClose();
     return (
         <Modal
-            isVisible={Boolean(open) && inView}
+            isVisible={turn.visible}
             aria-label={title}
             onBackdropPress={() => sticky || dismiss()}
-            onBackButtonPress={dismiss}
+            onBackButtonPress={() => held || onBack()}
             backdropColor={hue.scrim}
             backdropOpacity={0.45}
             animationInTiming={200}
@@ -37,27 +40,34 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
             statusBarTranslucent
             style={styles.modal}
         >
-            <KeyboardAvoidingView
-                behavior="padding"
-                style={[styles.lift, { marginTop: insets.top + gap.xl }]}
-            >
-                <View style={[styles.dialog, { paddingBottom: insets.bottom + gap.md }]}>
-                    <View style={styles.heading}>
-                        <AppText kind="title" role="heading">
-                            {title}
-                        </AppText>
-                        <IconButton icon="x" label={t('common.close')} disabled={locked} onPress={dismiss} />
+            <OnTurn turn={turn}>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    style={[styles.lift, { marginTop: insets.top + gap.xl }, !turn.active && styles.going]}
+                >
+                    <View style={[styles.dialog, { paddingBottom: insets.bottom + gap.md }]}>
+                        <View style={styles.heading}>
+                            <AppText kind="title" role="heading">
+                                {title}
+                            </AppText>
+                            <IconButton
+                                icon="x"
+                                label={t('common.close')}
+                                disabled={locked}
+                                onPress={dismiss}
+                            />
+                        </View>
+                        <ScrollView
+                            overScrollMode="never"
+                            contentContainerStyle={styles.content}
+                            keyboardShouldPersistTaps="handled"
+                        >
+                            {children}
+                        </ScrollView>
+                        {footer ? <View style={styles.footer}>{footer}</View> : null}
                     </View>
-                    <ScrollView
-                        overScrollMode="never"
-                        contentContainerStyle={styles.content}
-                        keyboardShouldPersistTaps="handled"
-                    >
-                        {children}
-                    </ScrollView>
-                    {footer ? <View style={styles.footer}>{footer}</View> : null}
-                </View>
-            </KeyboardAvoidingView>
+                </KeyboardAvoidingView>
+            </OnTurn>
         </Modal>
     );
 };
@@ -65,6 +75,7 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
 const styles = StyleSheet.create({
     modal: { justifyContent: 'flex-end', margin: 0 },
     lift: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 560 },
+    going: { pointerEvents: 'none' },
     dialog: {
         flexShrink: 1,
         borderTopLeftRadius: corner.xl,

@@ -1,12 +1,13 @@
 // A date ("2027-03-01") or, with mode="time", a time of day ("08:00"), chosen with the system's picker.
-import { chinaDate } from '@gongdao/functions/domain/dates.js';
+import { chinaDate, earlierOf, laterOf } from '@gongdao/functions/domain/dates.js';
 import { format as writeLocal } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useDevice } from '../../context/OutsideContext.js';
 import { useWords } from '../../hooks/useWords.js';
 import ChoiceBox from './ChoiceBox.js';
+import PickerDialog from './PickerDialog.js';
 
 // The picker works in the phone's zone, so the figures on its face go in and out in that zone too.
 const MODES = {
@@ -19,7 +20,18 @@ const DateBox = ({ mode = 'date', value, min, max, onChange, ...box }) => {
     const { format, language } = useWords();
     const [open, setOpen] = useState(false);
     const { icon, pattern, toPicker } = MODES[mode];
-    const start = value || (mode === 'date' ? chinaDate(clock.now()) : '08:00');
+    const soonest = laterOf(chinaDate(clock.now()), min || '');
+    const nearestDate = earlierOf(soonest, max || soonest);
+    const picker = {
+        mode,
+        language,
+        label: box.label,
+        value: toPicker(value || (mode === 'date' ? nearestDate : '08:00')),
+        min: min ? parseISO(min) : undefined,
+        max: max ? parseISO(`${max}T23:59`) : undefined,
+        onPick: (picked) => onChange(writeLocal(picked, pattern)),
+        onClose: () => setOpen(false),
+    };
     return (
         <View>
             <ChoiceBox
@@ -28,18 +40,11 @@ const DateBox = ({ mode = 'date', value, min, max, onChange, ...box }) => {
                 text={value && mode === 'date' ? format.date(value) : value}
                 onPress={() => setOpen(!open)}
             />
-            {open ? (
-                <DatePicker
-                    mode={mode}
-                    label={box.label}
-                    language={language}
-                    value={toPicker(start)}
-                    min={min ? parseISO(min) : undefined}
-                    max={max ? parseISO(`${max}T23:59`) : undefined}
-                    onPick={(picked) => onChange(writeLocal(picked, pattern))}
-                    onClose={() => setOpen(false)}
-                />
-            ) : null}
+            {Platform.OS === 'ios' ? (
+                <PickerDialog open={open} {...picker} />
+            ) : (
+                open && <DatePicker {...picker} />
+            )}
         </View>
     );
 };

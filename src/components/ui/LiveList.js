@@ -78,6 +78,9 @@ const LiveList = ({
             refreshing={false}
             initialNumToRender={SCREENFUL}
             windowSize={7}
+            // On Android, clipping takes the keyboard from a field, and the stretch crashes with a map.
+            removeClippedSubviews={false}
+            overScrollMode="never"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         />

@@ -7,7 +7,6 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { removeLesson, renameLesson } from '../../../services/training.service.js';
 
-// The question is asked in place, because iOS cannot open one dialog while another closes.
 const Removal = ({ lesson, onDone }) => {
     const { t } = useWords();
     const [asked, setAsked] = useState(false);
