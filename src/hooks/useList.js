@@ -6,7 +6,7 @@ const NO_ROWS = [];
 
 export const useList = (source, { pageRows = PAGE_ROWS } = {}) => {
     const [grown, setGrown] = useState(null);
-    const limit = source && grown?.key === source.key ? grown.limit : pageRows;
+    const limit = source && grown?.key === source.key ? Math.max(grown.limit, pageRows) : pageRows;
     const { value: rows = NO_ROWS, ...read } = useValue(source, { limit });
     const hasMore = read.fresh && rows.length >= limit;
 

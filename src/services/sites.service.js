@@ -3,6 +3,7 @@
 import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { MOST_AT_ONCE } from '@gongdao/functions/domain/schemas/attendance.js';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { commitWrites } from './calls.service.js';
 import { liveDoc, liveQuery } from './sources.service.js';
 import { assignWorkers } from './timesheets.service.js';
@@ -10,10 +11,12 @@ import { assignWorkers } from './timesheets.service.js';
 // Its value goes through sitesIn().
 export const siteListOf = (employerId) => liveDoc(`siteLists/${employerId}`, { stored: 'always' });
 
-export const sitesIn = (siteList) =>
+// Sorted once for each list: Check-in asks at every step the worker takes, and Hermes collates slowly.
+export const sitesIn = weakMapMemoize((siteList) =>
     Object.entries(siteList?.sites ?? {})
         .map(([id, site]) => ({ ...site, id }))
-        .sort((one, other) => one.name.localeCompare(other.name));
+        .sort((one, other) => one.name.localeCompare(other.name)),
+);
 
 export const archivedSitesOf = (employerId) =>
     liveQuery('sites', {

@@ -1,7 +1,9 @@
 // Timesheets, punches, and the calls that change them.
 import { markOf } from '@gongdao/functions/domain/attendance/timesheet.js';
+import { chunksOf } from '@gongdao/functions/domain/chunks.js';
 import { timesheetIdOf } from '@gongdao/functions/domain/crew.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
+import { MOST_AT_ONCE } from '@gongdao/functions/domain/schemas/attendance.js';
 import { serverCall } from './calls.service.js';
 import { countOf, liveDoc, liveQuery } from './sources.service.js';
 
@@ -62,7 +64,9 @@ export const assignWorkers = serverCall('attendance.assignWorkers');
 // A form would take a key of digits alone for a place in a list.
 export const tallyKeyOf = (workerId) => `w${workerId}`;
 
-export const addTallies = ({ date, counts }, context) => {
+export const addTallies = async ({ formId, date, counts }, context) => {
     const tallies = Object.entries(counts).map(([key, count]) => ({ workerId: key.slice(1), count }));
-    return serverCall('attendance.addTallies')({ date, tallies }, context);
+    for (const some of chunksOf(tallies, MOST_AT_ONCE)) {
+        await serverCall('attendance.addTallies')({ formId, date, tallies: some }, context);
+    }
 };

@@ -1,6 +1,8 @@
+import { addCrew } from '../../bench/support/bulk.js';
 import { punch, work } from '../../dev/actors/attendance.js';
 import { runPayroll, topUp } from '../../dev/actors/money.js';
 import { addSite } from '../../dev/actors/sites.js';
+import { seededRandom } from '../../dev/seededRandom.js';
 import { refusalOf } from '../support/outcomes.js';
 import { unpaidFenOf, workplace } from '../support/workplace.js';
 import { expect, test } from './support/fixtures.js';
@@ -138,7 +140,9 @@ test('an employer reads the table, clears what waits, enters work and manages a 
     await phone.look('calendar-for-employer');
     await phone.tap('attendance.member.title');
     await phone.tap('attendance.member.end');
-    await closeDialog(phone);
+    await phone.tap('contracts.end.confirm');
+    await dialogsOn(phone, 0);
+    await phone.sees('contracts.end.lastDate');
 });
 
 test('a worker reads their calendar, asks for a correction and sees the decision', async ({
@@ -196,4 +200,14 @@ test('a worker reads their calendar, asks for a correction and sees the decision
     await phone.tap('attendance.previous.month');
     await phone.sees('attendance.calendar.emptyDay');
     await phone.look('calendar-empty');
+
+    // More workers wait than the list's first page holds.
+    const outAt = world.clock.now();
+    const shiftsOf = () => [{ date: '2027-03-08', inAt: outAt - 3_600_000, outAt, reasons: ['late'] }];
+    await addCrew(world, employer, { count: 25, random: seededRandom(1), shiftsOf });
+    await closeDialog(office);
+    await office.tap('attendance.review.several');
+    await office.tap('attendance.review.all', { number: 25 });
+    await office.tap('attendance.review.approve', { number: 25 });
+    await office.sees('attendance.review.emptyTitle');
 });

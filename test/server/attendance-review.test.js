@@ -14,7 +14,13 @@ import {
 import { runPayroll, topUp } from '../../dev/actors/money.js';
 import { seededRandom } from '../../dev/seededRandom.js';
 import { standingOf } from '../../functions/domain/attendance/standing.js';
-import { reviewCount, timesheetsIn, workerCountIn } from '../../src/services/timesheets.service.js';
+import {
+    addTallies,
+    tallyKeyOf,
+    reviewCount,
+    timesheetsIn,
+    workerCountIn,
+} from '../../src/services/timesheets.service.js';
 import { refusalOf } from '../support/outcomes.js';
 import { alertKindsOf, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
@@ -61,6 +67,17 @@ test('time that the employer entered is paid once, whenever the queued punches c
     expect(await unpaidFenOf(world, worker)).toBe(25000);
     expect(await storedRows(world, 'attendance')).toHaveLength(4);
     expect(await newsFor(world, worker)).toEqual(['shift-added', 'shift-corrected', 'shift-corrected']);
+    expect(await toReview(world, employer)).toBe(0);
+
+    // Nor is overtime, when the employer has ended the shift before its check-out arrives.
+    world.clock.stopAt('2027-03-02T08:00');
+    await punch(worker, site, 'in');
+    world.clock.stopAt('2027-03-03T07:00');
+    await correct(employer, worker, { date: '2027-03-02', outAt: '2027-03-02T16:00' });
+    await punch(worker, site, 'out', { queuedAt: '2027-03-02T21:00' });
+    expect([await unpaidFenOf(world, worker), await toReview(world, employer)]).toEqual([45000, 1]);
+    await correct(employer, worker, { date: '2027-03-02', outAt: '2027-03-02T20:00' });
+    expect([await unpaidFenOf(world, worker), await toReview(world, employer)]).toEqual([55000, 0]);
 });
 
 test('the employer finds what waits or lapses, and decides many shifts or none', async (t) => {
@@ -208,6 +225,26 @@ test('a request for a correction waits until times or words answer it', async (t
     for (const refusal of [null, null, null, { reason: 'day-full', max: 5 }]) {
         expect(await refusalOf(ask({}))).toEqual(refusal);
     }
+});
+
+test('a large crew’s tallies, saved again with one changed and one left out, count once each', async (t) => {
+    const world = await testWorld(t, { triggers: false });
+    const { employer } = await workplace(world);
+    const termsOf = () => ({ payType: 'piece', wageFen: 100 });
+    const crew = await addCrew(world, employer, { count: 201, random: seededRandom(1), termsOf });
+    const save = (workers, countOf) => {
+        const counts = Object.fromEntries(workers.map((worker) => [tallyKeyOf(worker.uid), countOf(worker)]));
+        return employer.act(addTallies, { formId: 'form', date, counts });
+    };
+    await save(crew, () => 50);
+    await save(crew.slice(1), ({ index }) => (index === 1 ? 60 : 50));
+    expect(await Promise.all([0, 1, 2, 200].map((index) => unpaidFenOf(world, crew[index])))).toEqual([
+        5000, 6000, 5000, 5000,
+    ]);
+    expect(await newsFor(world, crew[1])).toEqual(['tally-entered', 'tally-mended']);
+    expect(await refusalOf(tally(employer, [crew[0], crew[0]], { date, count: 5 }))).toMatchObject({
+        reason: 'invalid',
+    });
 });
 
 test('one call approves two hundred shifts, and refuses more', async (t) => {

@@ -241,6 +241,11 @@ test('a picked shift may start in the minute in which another ended, and end nex
     });
 });
 
+test('a refused check-out with no check-in beside it keeps its morning', () => {
+    const outAt = march(2, '06:00:20');
+    expect(instantsOf({ outAt: '06:00' }, { date: '2027-03-01', shift: { outAt } })).toEqual({ outAt });
+});
+
 test('a calendar day is paid, unpaid, in review, under way or without pay', () => {
     const cases = [
         [shift('08:00', '16:00'), 'unpaid', 20000],

@@ -14,7 +14,8 @@ const exactly = (minute, punches) => punches.find((at) => at >= minute && at < m
 // An end before the start is next morning. `shift` is the one being changed, if any.
 export const instantsOf = ({ inAt: start, outAt: end }, { date, shift, others = [] }) => {
     const startDate = shift?.inAt && start < NIGHT_ENDS ? chinaDate(shift.inAt) : date;
-    const endDate = end < start ? addDays(startDate, 1) : startDate;
+    const nextMorning = start ? end < start : shift?.outAt && chinaDate(shift.outAt) > date;
+    const endDate = nextMorning ? addDays(startDate, 1) : startDate;
     return {
         inAt:
             start &&

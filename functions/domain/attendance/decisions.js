@@ -19,6 +19,9 @@ export const withDecision = ({ decisions = [], ...entry }, decision) =>
         ? { ...entry, decisions: [...decisions, decision] }
         : refuse('too-many-decisions', { max: MOST_DECISIONS });
 
+const APPROVED = { verdict: 'approve', evidence: false, beyondEntered: false };
+const REJECTED = { verdict: 'reject', beyondEntered: false };
+
 // Why a shift cannot be approved as it is, or null.
 const obstacleToApproving = (shift, others) => {
     if (shift.outAt === null || (shift.reasons.includes('missed-out') && shift.outAt === shift.inAt)) {
@@ -28,19 +31,20 @@ const obstacleToApproving = (shift, others) => {
 };
 
 export const canApprove = (sheet, shift) =>
-    standingOf(shift) !== 'ok' && !obstacleToApproving(shift, entriesOf(sheet, 'shifts'));
+    (standingOf(shift) !== 'ok' || shift.beyondEntered === true) &&
+    !obstacleToApproving(shift, entriesOf(sheet, 'shifts'));
 
 export const approved = (shift, decision, { others }) => {
     const obstacle = obstacleToApproving(shift, others);
     return obstacle
         ? refuseField('shifts', obstacle)
-        : withDecision({ ...shift, verdict: 'approve', evidence: false }, { ...decision, kind: 'approve' });
+        : withDecision({ ...shift, ...APPROVED }, { ...decision, kind: 'approve' });
 };
 
 // Rejecting an open shift ends it where it began.
 export const rejected = (shift, decision) => {
     const ending = shift.outAt === null && { outAt: shift.inAt, reasons: [...shift.reasons, 'missed-out'] };
-    return withDecision({ ...shift, ...ending, verdict: 'reject' }, { ...decision, kind: 'reject' });
+    return withDecision({ ...shift, ...ending, ...REJECTED }, { ...decision, kind: 'reject' });
 };
 
 const TIME_CHECKS = {
@@ -53,7 +57,7 @@ const TIME_CHECKS = {
 };
 
 const entered = (shift, { inAt, outAt }, decision, others) => {
-    const next = { ...shift, inAt, outAt, verdict: 'approve', evidence: false };
+    const next = { ...shift, inAt, outAt, ...APPROVED };
     Object.values(TIME_CHECKS).forEach((check) => check(next, { others, now: decision.at }));
     return withDecision(next, { ...decision, inAt, outAt });
 };

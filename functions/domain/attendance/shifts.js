@@ -51,14 +51,17 @@ export const closedBy = (shift, out, { others, sharedDevice }) => {
         : { ...closed, evidence: true, beyondEntered: lengthOf(closed) - enteredMs >= SHORT_SHIFT_MS };
 };
 
+// Whether a queued check-out shows that its worker stayed well past the end that the employer entered.
+export const outlasts = (out, shift) =>
+    shift.verdict === 'approve' && !shift.payslipId && out.at - shift.outAt >= SHORT_SHIFT_MS;
+
 // `standingOf`, for people: an open shift becomes 'lapsed' by time alone.
 export const standingAt = (shift, now) =>
     shift.outAt === null && hasLapsed(shift, now) ? 'lapsed' : standingOf(shift);
 
-// Evidence waits too when it shows more time than the employer entered.
+// A shift waits too, until the next decision, when its punches show more time than the employer entered.
 export const awaitsDecision = (shift) =>
-    awaitsReview(shift) ||
-    Boolean(shift.evidence && shift.beyondEntered && !shift.verdict && !shift.payslipId);
+    awaitsReview(shift) || Boolean(shift.beyondEntered && !shift.payslipId);
 
 export const needsEmployer = (shift, now) => awaitsDecision(shift) || standingAt(shift, now) === 'lapsed';
 
@@ -67,7 +70,7 @@ const NOTES = {
     short: (shift) =>
         ['ok', 'suspect', 'held'].includes(standingOf(shift)) && lengthOf(shift) < SHORT_SHIFT_MS,
     'shared-device': (shift) => shift.sharedDevice,
-    'beyond-entered': (shift) => shift.evidence && shift.beyondEntered,
+    'beyond-entered': (shift) => shift.beyondEntered,
 };
 
 export const anomaliesOf = (shift) => [

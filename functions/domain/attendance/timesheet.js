@@ -23,6 +23,9 @@ export const entriesOf = (sheet, kind, date) =>
         .map(([id, entry]) => ({ ...entry, id }))
         .sort((one, other) => startOf(one) - startOf(other));
 
+// A form gives a worker one tally for a date, however often it is saved.
+export const tallyIdOf = (formId, date) => `${formId}-${date}`;
+
 export const isUnanswered = (request) => request.answer === null;
 
 // A query can ask an array for one value only, so each mix of day, site and flag has a mark of its own.

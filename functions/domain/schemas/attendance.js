@@ -77,9 +77,12 @@ export const tallyCountsSchema = z.object({
     counts: z.optional(z.record(z.string(), z.optional(pieces))),
 });
 
+const oneEach = (tallies) => new Set(tallies.map(({ workerId }) => workerId)).size === tallies.length;
+
 export const talliesSchema = z.object({
+    formId: z.optional(documentId),
     date,
-    tallies: several(z.object({ workerId: documentId, count: pieces })),
+    tallies: several(z.object({ workerId: documentId, count: pieces })).check(z.refine(oneEach)),
 });
 
 export const mendTallySchema = z.object({

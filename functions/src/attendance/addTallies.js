@@ -1,18 +1,22 @@
-// The employer enters one day's piece counts for a crew.
+// The employer enters one day's piece counts for a crew. Saving the same form again adds nothing, and
+// mends a count that differs.
 import { checkRoomFor } from '../../domain/attendance/room.js';
+import { tallyIdOf } from '../../domain/attendance/timesheet.js';
 import { termsOn } from '../../domain/crew.js';
 import { chinaDate } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
 import { talliesSchema } from '../../domain/schemas/attendance.js';
 import { decidingCall } from './deciding.js';
+import { recount } from './recount.js';
 
 export default decidingCall({
     input: talliesSchema,
-    partsOf: ({ date, tallies }) => tallies.map((tally, index) => ({ ...tally, index, dates: [date] })),
-    decide({ book, part: { count, index }, input: { date }, decision }) {
-        const id = `${decision.id}-${index}`;
-        if (book.find('tallies', date, id)) {
-            return null;
+    partsOf: ({ date, tallies }) => tallies.map((tally) => ({ ...tally, dates: [date] })),
+    decide({ book, part: { count }, input: { date, formId }, decision }) {
+        const id = tallyIdOf(formId ?? decision.id, date);
+        const first = book.find('tallies', date, id);
+        if (first) {
+            return first.count !== count && recount(book, first, count, decision);
         }
         if (date > chinaDate(decision.at)) {
             refuse('day-not-come', { field: 'date' });

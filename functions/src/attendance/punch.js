@@ -1,7 +1,7 @@
 // A worker checks in or out. Only that worker's documents are written: the record, the crew record and
 // the timesheet.
 import { crewChangesOf, judgePunch, missedOutOf } from '../../domain/attendance/punch.js';
-import { closedBy, newShift } from '../../domain/attendance/shifts.js';
+import { closedBy, newShift, outlasts } from '../../domain/attendance/shifts.js';
 import { crewIdOf, termsOn } from '../../domain/crew.js';
 import { addDays, chinaDate, monthOf } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
@@ -50,7 +50,7 @@ const ENTER = {
         return [...missed, punch];
     },
 
-    // With no shift open, the employer has ended it already, and the punch is only recorded.
+    // With no shift open, the employer has ended it already, and the punch changes no times.
     async out(book, punch, db) {
         if (book.crew.openShift) {
             const [sharedDevice] = await Promise.all([
@@ -58,6 +58,12 @@ const ENTER = {
                 book.turnTo([addDays(punch.date, -1), punch.date, chinaDate(punch.at)]),
             ]);
             closeShift(book, punch, sharedDevice);
+        } else {
+            await book.turnTo([punch.date]);
+            const shift = book.get('shifts', punch.date, punch.shiftId);
+            if (outlasts(punch, shift)) {
+                book.put('shifts', { ...shift, beyondEntered: true });
+            }
         }
         return [punch];
     },

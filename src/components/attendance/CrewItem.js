@@ -3,8 +3,8 @@ import { nextPunchType } from '@gongdao/functions/domain/attendance/punch.js';
 import { isActive } from '@gongdao/functions/domain/contracts/terms.js';
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { useWords } from '../../hooks/useWords.js';
+import { dotted } from '../../utils/dotted.js';
 import { Initials, Item, StatusDot } from '../ui/index.js';
-import { dotted } from './shiftWords.js';
 
 const TONES = { working: 'info', employed: 'good', coming: 'wait', left: 'quiet' };
 
@@ -18,7 +18,7 @@ const stateOf = (crew, current, now) => {
     return current.startDate > chinaDate(now) ? 'coming' : 'employed';
 };
 
-const CrewItem = ({ crew, now, onPress }) => {
+const CrewItem = ({ crew, now, ...row }) => {
     const { t, format } = useWords();
     const current = crew.terms.find((one) => isActive(one, chinaDate(now)));
     const terms = current ?? crew.terms.at(-1);
@@ -29,7 +29,7 @@ const CrewItem = ({ crew, now, onPress }) => {
             title={crew.workerName}
             detail={dotted(terms.jobTitle, format.pay(terms))}
             tags={<StatusDot tone={TONES[state]} label={t(`attendance.crew.${state}`)} />}
-            onPress={onPress}
+            {...row}
         />
     );
 };

@@ -1,4 +1,5 @@
-// The employer's workers with their job and pay, searchable. With a `date`, those employed on it.
+// The employer's workers with their job and pay, searchable. With a `date`, only those employed on it
+// can be picked. Later hires stay in the list, since skipping them could take reading the whole crew.
 import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { useState } from 'react';
 import { useCrewSearch } from '../../hooks/useCrewSearch.js';
@@ -11,17 +12,23 @@ const CrewList = ({ date, onPick }) => {
     const { t } = useWords();
     const now = useNow();
     const [typed, setTyped] = useState('');
-    const { rows, ...found } = useCrewSearch(typed, { since: date });
+    const found = useCrewSearch(typed, { since: date });
     const [search, title, message] = ['search', 'emptyTitle', 'emptyMessage'].map((key) =>
         t(`common.crewPicker.${key}`),
     );
     return (
         <LiveList
             {...found}
-            rows={rows.filter((crew) => !date || termsOn(crew, date))}
             header={<SearchBox label={search} value={typed} onChange={setTyped} />}
             empty={{ icon: 'users', title, message }}
-            renderRow={(crew) => <CrewItem crew={crew} now={now} onPress={() => onPick(crew)} />}
+            renderRow={(crew) => (
+                <CrewItem
+                    crew={crew}
+                    now={now}
+                    disabled={Boolean(date) && !termsOn(crew, date)}
+                    onPress={() => onPick(crew)}
+                />
+            )}
         />
     );
 };

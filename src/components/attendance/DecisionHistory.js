@@ -1,7 +1,8 @@
 // Each of the employer's decisions on a shift or a tally, the latest first.
 import { useWords } from '../../hooks/useWords.js';
+import { dotted } from '../../utils/dotted.js';
 import { Item, Section } from '../ui/index.js';
-import { dotted, spanOf } from './shiftWords.js';
+import { spanOf } from './shiftWords.js';
 
 const DecisionHistory = ({ entry: { date, decisions = [] } }) => {
     const words = useWords();

@@ -11,10 +11,10 @@ import { useValue } from '../../hooks/useValue.js';
 import { useWords } from '../../hooks/useWords.js';
 import { crewRecord } from '../../services/crew.service.js';
 import { timesheetOf } from '../../services/timesheets.service.js';
+import { dotted } from '../../utils/dotted.js';
 import { BottomDialog, ReadState } from '../ui/index.js';
 import requests from './RequestDetail.js';
 import shifts from './ShiftDetail.js';
-import { dotted } from './shiftWords.js';
 import tallies from './TallyDetail.js';
 
 const DETAILS = { shifts, tallies, requests };

@@ -1,8 +1,8 @@
 // The row for any entry of a timesheet, by its `kind`.
 import { useWords } from '../../hooks/useWords.js';
+import { dotted } from '../../utils/dotted.js';
 import EntryRow from './EntryRow.js';
 import ShiftItem from './ShiftItem.js';
-import { dotted } from './shiftWords.js';
 
 const answerOf = ({ answer }) => (answer ? (answer.changed ? 'changed' : 'replied') : 'waiting');
 const ANSWER_TONES = { waiting: 'wait', changed: 'good', replied: 'quiet' };

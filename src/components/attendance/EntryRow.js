@@ -1,6 +1,6 @@
 // The row of a shift, tally or request. With a `name` it stands in a list of many workers.
+import { dotted } from '../../utils/dotted.js';
 import { Initials, Item, Pill, StatusDot } from '../ui/index.js';
-import { dotted } from './shiftWords.js';
 
 const EntryRow = ({ name, title, detail, status, pills = [], ...row }) => (
     <Item

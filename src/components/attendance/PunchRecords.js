@@ -2,8 +2,9 @@
 import { useValue } from '../../hooks/useValue.js';
 import { useWords } from '../../hooks/useWords.js';
 import { punchesOn } from '../../services/timesheets.service.js';
+import { dotted } from '../../utils/dotted.js';
 import { Item, Section } from '../ui/index.js';
-import { dotted, timeFrom } from './shiftWords.js';
+import { timeFrom } from './shiftWords.js';
 
 // `punches` are those of the shift's date.
 export const PunchRows = ({ shift, punches = [] }) => {

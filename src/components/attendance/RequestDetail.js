@@ -7,11 +7,12 @@ import { answerRequestSchema } from '@gongdao/functions/domain/schemas/attendanc
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords.js';
 import { replyToRequest } from '../../services/timesheets.service.js';
+import { dotted } from '../../utils/dotted.js';
 import { Button, ButtonBar, Callout, Item, Section } from '../ui/index.js';
 import EntryItem from './EntryItem.js';
 import ReasonDialog from './ReasonDialog.js';
 import ShiftTimesDialog from './ShiftTimesDialog.js';
-import { dotted, spanOf } from './shiftWords.js';
+import { spanOf } from './shiftWords.js';
 
 const Facts = ({ sheet, entry: request, onOpen }) => {
     const words = useWords();

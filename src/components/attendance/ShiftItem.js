@@ -2,8 +2,9 @@
 import { anomaliesOf, lengthOf, standingAt } from '@gongdao/functions/domain/attendance/shifts.js';
 import { useDevice } from '../../context/OutsideContext.js';
 import { useWords } from '../../hooks/useWords.js';
+import { dotted } from '../../utils/dotted.js';
 import EntryRow from './EntryRow.js';
-import { dotted, spanOf, STANDING_TONES } from './shiftWords.js';
+import { spanOf, STANDING_TONES } from './shiftWords.js';
 
 const ShiftItem = ({ shift, dated, ...row }) => {
     const words = useWords();

@@ -7,9 +7,9 @@ import { useValue } from '../../hooks/useValue.js';
 import { useWords } from '../../hooks/useWords.js';
 import { siteListOf, sitesIn } from '../../services/sites.service.js';
 import { addShift, correctShift, timesheetOf } from '../../services/timesheets.service.js';
+import { dotted } from '../../utils/dotted.js';
 import { FormDialog, FormDropdown, FormText } from '../form/index.js';
 import { Section } from '../ui/index.js';
-import { dotted } from './shiftWords.js';
 import TimeFields from './TimeFields.js';
 
 const ADDING = { name: 'add', schema: addShiftSchema, service: addShift };

@@ -1,8 +1,9 @@
 // A shift's start and end in a form, with the length that they come to. `span` is those as instants.
 import { useWords } from '../../hooks/useWords.js';
+import { dotted } from '../../utils/dotted.js';
 import { FieldPair, FormTime } from '../form/index.js';
 import { Callout } from '../ui/index.js';
-import { dotted, spanOf } from './shiftWords.js';
+import { spanOf } from './shiftWords.js';
 
 const TimeFields = ({ date, span, optional }) => {
     const words = useWords();

@@ -1,5 +1,6 @@
 // Shifts and days in words and tones.
 import { chinaDate, chinaTime, daysBetween, HOUR_MS } from '@gongdao/functions/domain/dates.js';
+import { dotted } from '../../utils/dotted.js';
 
 export const STANDING_TONES = {
     ok: 'good',
@@ -15,8 +16,6 @@ export const STANDING_TONES = {
 export const DAY_TONES = { paid: 'good', unpaid: 'info', review: 'wait', open: 'info', nothing: 'quiet' };
 
 export const hoursIn = (ms) => Math.round((10 * ms) / HOUR_MS) / 10;
-
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 // A time as seen from a work date: "17:00", "06:00 next day", or in full.
 export const timeFrom = (date, at, { t, format }) =>

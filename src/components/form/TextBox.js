@@ -4,8 +4,20 @@ import { TextInput } from 'react-native-paper';
 import { corner, gap, lettering, TOUCH } from '../../theme/look.js';
 import Labelled from './Labelled.js';
 
-const TextBox = ({ label, optional, hint, error, value, onChange, prefix, suffix, multiline, ...input }) => (
-    <Labelled label={label} optional={optional} hint={hint} error={error}>
+const TextBox = ({
+    label,
+    optional,
+    hint,
+    error,
+    beside,
+    value,
+    onChange,
+    prefix,
+    suffix,
+    multiline,
+    ...input
+}) => (
+    <Labelled label={label} optional={optional} hint={hint} error={error} beside={beside}>
         <TextInput
             mode="outlined"
             aria-label={label}

@@ -107,6 +107,7 @@ export default {
     review: {
         title: '待审核的考勤',
         workers: '考勤待审核的工人',
+        first: '选择前{{number}}个班次',
         several: '批量通过',
         all: '全选这{{number}}个班次',
         approve: '通过{{number}}个',
@@ -123,7 +124,6 @@ export default {
         already: '已录{{pieces}}件，再填会累加',
         fillIn: '填上各人的件数，没做的留空。',
         sum: '{{count}}人，共{{pieces}}件',
-        tooMany: '一次最多保存{{max}}人，请分批录入。',
         saved: '件数已录入',
         emptyTitle: '这天没有计件工人',
         emptyMessage: '签了计件合同的工人会显示在这里。',

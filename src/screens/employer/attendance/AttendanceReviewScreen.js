@@ -28,9 +28,13 @@ const asInput = ({ sheet, entry }) => ({ workerId: sheet.workerId, date: entry.d
 const AttendanceReviewScreen = () => {
     const { t } = useWords();
     const now = useNow();
-    const list = useList(timesheetsToReview(useAccount().uid, now));
     const [opened, setOpened] = useState(null);
     const [ticking, setTicking] = useState(false);
+    // "Select all" must reach beyond the rows that have been scrolled to.
+    const list = useList(
+        timesheetsToReview(useAccount().uid, now),
+        ticking ? { pageRows: MOST_AT_ONCE } : {},
+    );
     const selection = useSelection();
 
     const rows = entryRows(list.rows, (sheet) => waitingOn(sheet, now));
@@ -51,7 +55,13 @@ const AttendanceReviewScreen = () => {
     const tickAll = (
         <Section>
             <Item
-                title={t('attendance.review.all', { number: approvable.length })}
+                title={t(
+                    list.hasMore || approvable.length === MOST_AT_ONCE
+                        ? 'attendance.review.first'
+                        : 'attendance.review.all',
+                    { number: approvable.length },
+                )}
+                disabled={!list.fresh}
                 checked={allTicked}
                 onPress={() => selection.set(allTicked ? [] : approvable.map(({ id }) => id))}
             />

@@ -3,12 +3,13 @@ import { datesOfMonth, waitingOn, workIn } from '@gongdao/functions/domain/atten
 import { crewIdOf } from '@gongdao/functions/domain/crew.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
 import { StyleSheet, View } from 'react-native';
-import { dotted, workWords } from '../../../components/attendance/shiftWords.js';
+import { workWords } from '../../../components/attendance/shiftWords.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Initials, LiveList, Pill } from '../../../components/ui/index.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { gap, hue } from '../../../theme/look.js';
+import { dotted } from '../../../utils/dotted.js';
 import { useTable } from './useTable.js';
 
 const MonthRow = ({ sheet, dates, siteId, date, now }) => {

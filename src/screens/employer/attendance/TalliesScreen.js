@@ -1,33 +1,31 @@
 // The employer enters one day's piece counts for a whole crew.
 import { sumOf } from '@gongdao/functions/domain/numbers.js';
-import { MOST_AT_ONCE, tallyCountsSchema } from '@gongdao/functions/domain/schemas/attendance.js';
-import { useRef } from 'react';
-import { ActionForm, FormDate } from '../../../components/form/index.js';
+import { tallyCountsSchema } from '@gongdao/functions/domain/schemas/attendance.js';
+import { useRef, useState } from 'react';
+import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
+import { ActionForm } from '../../../components/form/index.js';
 import LeaveGuard from '../../../components/form/LeaveGuard.js';
 import { AppText, Button, Callout, Page } from '../../../components/ui/index.js';
-import { useToday } from '../../../hooks/useNow.js';
+import { useBackend } from '../../../context/OutsideContext.js';
 import { useWords } from '../../../hooks/useWords.js';
+import { newRequestId } from '../../../services/calls.service.js';
 import { addTallies } from '../../../services/timesheets.service.js';
 import TallyList from './TallyList.js';
 
 const SaveBar = ({ values, error, submitButton }) => {
     const { t } = useWords();
     const counts = Object.values(values.counts ?? {});
-    const tooMany = counts.length > MOST_AT_ONCE;
     const sum = { count: counts.length, pieces: sumOf(counts, (count) => count || 0) };
     return (
         <>
-            <Callout
-                tone="bad"
-                message={tooMany ? t('attendance.tally.tooMany', { max: MOST_AT_ONCE }) : error}
-            />
+            <Callout tone="bad" message={error} />
             <AppText kind="detail" centred>
                 {counts.length > 0 ? t('attendance.tally.sum', sum) : t('attendance.tally.fillIn')}
             </AppText>
             <Button
                 {...submitButton}
                 label={t('common.save')}
-                disabled={submitButton.disabled || counts.length === 0 || tooMany}
+                disabled={submitButton.disabled || counts.length === 0}
             />
         </>
     );
@@ -35,7 +33,9 @@ const SaveBar = ({ values, error, submitButton }) => {
 
 const TalliesScreen = ({ route, navigation }) => {
     const { t } = useWords();
-    const today = useToday();
+    const backend = useBackend();
+    // One id for every try, so that counts whose answer was lost are not added again beside a changed one.
+    const [formId] = useState(() => newRequestId(backend));
     const sent = useRef(false);
     const onDone = () => {
         sent.current = true;
@@ -44,17 +44,23 @@ const TalliesScreen = ({ route, navigation }) => {
     return (
         <ActionForm
             schema={tallyCountsSchema}
-            service={addTallies}
+            service={(input, context) => addTallies({ ...input, formId }, context)}
             initialValues={{ date: route.params.date }}
             options={{ verified: true, success: t('attendance.tally.saved'), onDone }}
         >
             {(form) => (
                 <Page
                     fixed
-                    header={<FormDate name="date" label={t('attendance.date')} max={today} />}
+                    header={
+                        <PeriodStepper
+                            by="day"
+                            date={form.values.date}
+                            onChange={(date) => form.form.change('date', date)}
+                        />
+                    }
                     footer={<SaveBar {...form} />}
                 >
-                    <TallyList date={form.values.date} />
+                    <TallyList formId={formId} date={form.values.date} />
                     <LeaveGuard dirty={Boolean(form.values.counts)} sent={sent} />
                 </Page>
             )}

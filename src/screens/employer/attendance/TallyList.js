@@ -1,10 +1,10 @@
 // The piece workers of a date, each with what is entered already and a field for more.
-import { workIn } from '@gongdao/functions/domain/attendance/days.js';
+import { entriesOf, tallyIdOf } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
+import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dotted } from '../../../components/attendance/shiftWords.js';
 import { FormCount } from '../../../components/form/index.js';
 import { LiveList, SearchBox } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -14,16 +14,18 @@ import { useWords } from '../../../hooks/useWords.js';
 import { pieceWorkersOf } from '../../../services/crew.service.js';
 import { tallyKeyOf, timesheetOf } from '../../../services/timesheets.service.js';
 import { gap } from '../../../theme/look.js';
+import { dotted } from '../../../utils/dotted.js';
 
-const TallyField = ({ crew, date }) => {
+const TallyField = ({ crew, date, formId }) => {
     const { t, format } = useWords();
-    const { pieces } = workIn(useValue({ ...timesheetOf(crew.id, monthOf(date)), stored: false }).value, {
-        date,
-    });
+    const { value: sheet } = useValue({ ...timesheetOf(crew.id, monthOf(date)), stored: false });
+    const earlier = entriesOf(sheet, 'tallies', date).filter(({ id }) => id !== tallyIdOf(formId, date));
+    const pieces = sumOf(earlier, ({ count }) => count);
     const terms = termsOn(crew, date);
     return (
         <View style={styles.field}>
             <FormCount
+                beside
                 name={`counts.${tallyKeyOf(crew.workerId)}`}
                 label={crew.workerName}
                 suffix={t('attendance.tally.unit')}
@@ -37,7 +39,7 @@ const TallyField = ({ crew, date }) => {
     );
 };
 
-const TallyList = ({ date }) => {
+const TallyList = ({ date, formId }) => {
     const { t } = useWords();
     const { uid } = useAccount();
     const [typed, setTyped] = useState('');
@@ -52,7 +54,7 @@ const TallyList = ({ date }) => {
                 title: t('attendance.tally.emptyTitle'),
                 message: t('attendance.tally.emptyMessage'),
             }}
-            renderRow={(crew) => <TallyField crew={crew} date={date} />}
+            renderRow={(crew) => <TallyField crew={crew} date={date} formId={formId} />}
         />
     );
 };

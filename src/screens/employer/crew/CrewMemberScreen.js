@@ -4,7 +4,6 @@ import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
 import { useState } from 'react';
 import CrewItem from '../../../components/attendance/CrewItem.js';
 import MonthFigures from '../../../components/attendance/MonthFigures.js';
-import { dotted } from '../../../components/attendance/shiftWords.js';
 import EndEmploymentDialog from '../../../components/contracts/EndEmploymentDialog.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Item, Loaded, Page, Section } from '../../../components/ui/index.js';
@@ -13,6 +12,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { crewRecord } from '../../../services/crew.service.js';
+import { dotted } from '../../../utils/dotted.js';
 import MemberSites from './MemberSites.js';
 
 const MemberPage = ({ crew }) => {
@@ -84,14 +84,16 @@ const MemberPage = ({ crew }) => {
                 />
             </Section>
             <Section>
-                {crew.terms.some((terms) => isActive(terms, today)) ? (
+                {crew.lastDate > today && crew.terms.some((terms) => isActive(terms, today)) ? (
                     <Item
                         icon="user-x"
                         tone="bad"
                         title={t('attendance.member.end')}
                         onPress={() => setEnding(true)}
                     />
-                ) : null}
+                ) : (
+                    <Item title={t('contracts.end.lastDate')} value={format.date(crew.lastDate)} />
+                )}
             </Section>
             <EndEmploymentDialog open={ending} onClose={() => setEnding(false)} crew={crew} />
         </Page>
