@@ -22,6 +22,27 @@ const forbid = (files, ...patterns) => ({
     rules: { 'no-restricted-imports': ['error', { patterns: [devCode, wholeDateFns, ...patterns] }] },
 });
 
+// Of what browsers and Node have in common, a phone has only these.
+const PHONE_GLOBALS =
+    `AbortController AbortSignal atob Blob btoa clearInterval clearTimeout console fetch FormData Headers
+    performance queueMicrotask Request Response setInterval setTimeout TextEncoder`.split(/\s+/);
+
+// Built-ins too new to count on in Hermes, or missing from React Native's own AbortSignal.
+const NEWER_METHODS =
+    `toSorted isWellFormed toWellFormed symmetricDifference isSubsetOf isSupersetOf isDisjointFrom
+    throwIfAborted`.split(/\s+/);
+const NEWER_STATICS = {
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Array: ['fromAsync'],
+    Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+    RegExp: ['escape'],
+};
+
+const notOnPhones = (what) => ({ ...what, message: 'The browser tests have this, and a phone may not.' });
+
 export default [
     { ignores: ['android/', 'ios/', 'map/assets/', '**/dist/', 'test-results/', '.dev-data/'] },
     js.configs.recommended,
@@ -57,6 +78,24 @@ export default [
     { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
     { files: ['backoffice/**'], languageOptions: { globals: globals.browser } },
     { files: ['functions/index.js', 'functions/src/**'], languageOptions: { globals: globals.nodeBuiltin } },
+    {
+        files: ['index.js', 'src/**', 'functions/domain/**'],
+        rules: {
+            'no-restricted-globals': [
+                'error',
+                ...[...Object.keys(globals['shared-node-browser']), 'FinalizationRegistry', 'Iterator']
+                    .filter((name) => !PHONE_GLOBALS.includes(name))
+                    .map((name) => notOnPhones({ name })),
+            ],
+            'no-restricted-properties': [
+                'error',
+                ...NEWER_METHODS.map((property) => notOnPhones({ property })),
+                ...Object.entries(NEWER_STATICS).flatMap(([object, properties]) =>
+                    properties.map((property) => notOnPhones({ object, property })),
+                ),
+            ],
+        },
+    },
     forbid(['index.js', 'functions/**', 'backoffice/**']),
     forbid(['src/**'], serverCode, adapters, firebase),
     forbid(['src/components/**'], serverCode, adapters, firebase, screens),

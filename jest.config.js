@@ -11,15 +11,23 @@ const UNCOMPILED = [
     '@firebase',
 ];
 
-export default {
+const project = (platform, folder) => ({
+    displayName: platform,
     preset: '@react-native/jest-preset',
-    roots: ['<rootDir>/test/screens'],
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: [`<rootDir>/${folder}`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/setUp.js'],
     transform: {
+        '^(?!.*/test/).+\\.(js|tsx?)$': '<rootDir>/test/screens/support/compileLazily.cjs',
         '\\.mjs$': 'babel-jest',
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+});
+
+export default {
+    // Each platform compiles everything afresh, so only the tests that tell them apart run on both.
+    projects: [project('ios', 'test/screens'), project('android', 'test/screens/platforms')],
     // react-native-modal warns of a deprecation, with a long trace, each time it opens.
     silent: true,
     testTimeout: 120_000,

@@ -6,9 +6,17 @@ const required = (settings, name) => {
     return settings[name];
 };
 
+// A release allows no cleartext, so every call to such an address would fail as if there were no signal.
+const secureAddress = (settings, name) => {
+    if (!required(settings, name).startsWith('https://')) {
+        throw new Error(`${name} in .env must start with https://.`);
+    }
+    return settings[name].replace(/\/$/, '');
+};
+
 export const backendSettings = (settings) => ({
     projectId: required(settings, 'FIREBASE_PROJECT_ID'),
     apiKey: required(settings, 'FIREBASE_API_KEY'),
     supportPhone: required(settings, 'SUPPORT_PHONE'),
-    functionsUrl: required(settings, 'FUNCTIONS_URL').replace(/\/$/, ''),
+    functionsUrl: secureAddress(settings, 'FUNCTIONS_URL'),
 });

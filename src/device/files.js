@@ -8,9 +8,26 @@ const DOWNLOADS = `${fs.dirs.CacheDir}/downloads`;
 
 export const pathOf = ({ uri }) => (uri.startsWith('file://') ? decodeURI(uri.slice('file://'.length)) : uri);
 
-const following = (task, event, { onProgress, signal }) => {
-    signal?.addEventListener('abort', () => task.cancel());
-    return task[event]({ interval: 200 }, (done, total) => total > 0 && onProgress?.(done / total));
+// The server may think this long before a large spreadsheet's first byte.
+const SILENCE_MS = 120_000;
+
+// On Android the library would wait for ever for a download whose signal has gone.
+const following = async (task, event, { onProgress, signal }) => {
+    const cancel = () => task.cancel();
+    let timer = setTimeout(cancel, signal?.aborted ? 0 : SILENCE_MS);
+    signal?.addEventListener('abort', cancel);
+    try {
+        return await task[event]({ interval: 200 }, (done, total) => {
+            clearTimeout(timer);
+            timer = setTimeout(cancel, SILENCE_MS);
+            if (total > 0) {
+                onProgress?.(done / total);
+            }
+        });
+    } finally {
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', cancel);
+    }
 };
 
 export const files = {
@@ -28,7 +45,7 @@ export const files = {
     async download({ url, headers, name, ...watchers }) {
         const path = `${DOWNLOADS}/${name}`;
         const response = await following(
-            BlobUtil.config({ path }).fetch('GET', url, headers),
+            BlobUtil.config({ path, timeout: SILENCE_MS }).fetch('GET', url, headers),
             'progress',
             watchers,
         );

@@ -2,19 +2,18 @@
 import { Refusal } from '@gongdao/functions/domain/refusal.js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, useEffect } from 'react';
-import { shallowEqual, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { OpenAlertContext } from '../context/OpenAlertContext.js';
 import { OutsideContext } from '../context/OutsideContext.js';
 import { useAccount } from '../hooks/useAccount.js';
 import { markAlertsRead } from '../services/alerts.service.js';
 import { alertTapped, wasTapped } from '../store/seenAlerts.js';
-import { routesFor } from './routes/index.js';
+import { isOnTop, targetOf } from './alertTargets.js';
 
 // The screen goes on top, so that a half-filled form under it loses nothing.
-const goTo = (navigation, [name, params]) => {
-    const current = navigation.getCurrentRoute();
-    if (current?.name !== name || !shallowEqual(current.params, params)) {
-        navigation.dispatch(StackActions[name === 'Tabs' ? 'popTo' : 'push'](name, params));
+const goTo = (container, [name, params]) => {
+    if (!isOnTop(container, [name, params])) {
+        container.dispatch(StackActions[name === 'Tabs' ? 'popTo' : 'push'](name, params));
     }
 };
 
@@ -26,7 +25,7 @@ const AlertOpener = ({ children }) => {
 
     const openAlert = useCallback(
         (alert) => {
-            goTo(navigation, routesFor('alerts')[alert.kind]?.(alert.params, role) ?? ['Inbox']);
+            goTo(navigation, targetOf(alert, role));
             if (!alert.read) {
                 // With no signal it stays unread, and the screen opens all the same.
                 markAlertsRead([alert], { backend, uid }).catch(

@@ -1,5 +1,6 @@
 // Picks one stack by sign-in and role.
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import SuspensionDialog from '../components/account/SuspensionDialog.js';
 import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
@@ -13,6 +14,7 @@ import { useSessionHealth } from '../hooks/useSessionHealth.js';
 import OpeningScreen from '../screens/auth/OpeningScreen.js';
 import { navigationTheme } from '../theme/libraryThemes.js';
 import AlertOpener from './AlertOpener.js';
+import { isOnTop, targetOf } from './alertTargets.js';
 import EmployerNavigator from './EmployerNavigator.js';
 import RouteStack from './RouteStack.js';
 import { routesFor } from './routes/index.js';
@@ -28,12 +30,17 @@ const navigatorFor = ({ uid, role }) => {
 const RootNavigator = () => {
     const known = useSelector((state) => state.session.known);
     const { account, profileRead } = useAccountRead();
+    const container = useNavigationContainerRef();
+    const isShowing = useCallback(
+        (alert) => isOnTop(container, targetOf(alert, account.role)),
+        [container, account.role],
+    );
     useSessionHealth(profileRead);
     useConsentDelivery(account);
     usePunchSender(account.uid);
     useMessageSender();
     useLanguageOnProfile(profileRead);
-    useAlertRaiser(account);
+    useAlertRaiser(account, isShowing);
     useNotificationQuestion(account.profile);
 
     const { uid, role, profile, employer } = account;
@@ -44,6 +51,7 @@ const RootNavigator = () => {
         <AccountContext value={account}>
             <NavigationContainer
                 key={`${uid} ${role}`}
+                ref={container}
                 theme={navigationTheme}
                 documentTitle={{ enabled: false }}
             >

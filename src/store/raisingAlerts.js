@@ -36,7 +36,7 @@ export const clearOthersAlerts =
 
 // `unread` is the server's answer, newest first. What waits at sign-in is left to the bell.
 export const raiseAlerts =
-    (uid, unread) =>
+    (uid, unread, isShowing = () => false) =>
     async (dispatch, getState, { device }) => {
         const allowed = (await device.permissions.check('notifications')) === 'granted';
         const state = getState();
@@ -50,9 +50,10 @@ export const raiseAlerts =
         if (news.length + gone.length > 0) {
             dispatch(fetchedOutdated());
         }
+        const untold = allowed ? news.filter((alert) => !isShowing(alert)) : [];
         await Promise.all([
             ...gone.map((id) => device.notifications.withdraw(id)),
-            allowed && news.length > 0 && show(news, state, device),
+            untold.length > 0 && show(untold, state, device),
         ]);
     };
 

@@ -91,7 +91,7 @@ test('a seeker who can be found reaches the employer, whose Dashboard follows al
     newPhone,
 }) => {
     const [employer, seeker] = [await newEmployer(world), await newSeeker(world)];
-    await postJob(employer);
+    const job = await postJob(employer);
     const [office, phone] = [await newPhone({ as: employer }), await newPhone({ as: seeker })];
     await expect(bell(office, 2)).toBeVisible();
 
@@ -109,6 +109,16 @@ test('a seeker who can be found reaches the employer, whose Dashboard follows al
     await expect.poll(office.tray).toEqual([office.t('alertKinds.application-received.title')]);
     await office.look('dashboard-bell');
 
+    // The list in view tells of the next applicant by itself.
+    const next = await newSeeker(world, { name: '赵小龙' });
+    await office.tapNotification(office.t('alertKinds.application-received.title'));
+    await office.sees(seeker.name);
+    await next.call('hiring.apply', { jobId: job.id });
+    await office.sees(next.name);
+    await prefer(next, { findable: true });
+    await expect.poll(office.tray).toEqual([suits]);
+
+    await office.back();
     await office.tap('home.menu.me');
     await signOut(office);
     await expect.poll(office.tray).toEqual([]);

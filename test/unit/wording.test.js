@@ -12,16 +12,6 @@ const flat = (strings, prefix = '') =>
 
 const [zh, en] = [OFFICE_STRINGS.zh, OFFICE_STRINGS.en].map((strings) => new Set(flat(strings)));
 
-const foundIn = (folders, pattern) =>
-    folders.flatMap((folder) =>
-        fs
-            .readdirSync(folder, { recursive: true })
-            .filter((name) => name.endsWith('.js'))
-            .flatMap((name) =>
-                [...fs.readFileSync(`${folder}/${name}`, 'utf8').matchAll(pattern)].map((match) => match[1]),
-            ),
-    );
-
 const unworded = (keys, language) => [...new Set(keys)].filter((key) => !language.has(key));
 
 test('both languages have the same strings', () => {
