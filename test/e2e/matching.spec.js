@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { newEmployer, newSeeker } from '../../dev/actors/accounts.js';
 import { offer } from '../../dev/actors/contracts.js';
 import { postJob, prefer } from '../../dev/actors/hiring.js';
@@ -76,6 +77,10 @@ test('a posted job reaches a matching seeker as a notification that opens it, th
         await phone.sees('alerts.yesterday');
         await phone.seesNo('理货员');
         await phone.look('inbox');
+        const rows = new AxeBuilder({ page: phone.page })
+            .include('[data-testid="list-row"]')
+            .withTags(['wcag2a', 'wcag2aa']);
+        expect((await rows.analyze()).violations).toEqual([]);
         await phone.tap('alertKinds.contract-sent.title');
         await phone.sees('contracts.title');
         await expect.poll(phone.tray).toEqual([newsOf('打包员')]);

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { OFFICE_STRINGS } from '../../backoffice/i18n/strings.js';
+import { foundIn } from '../support/sourceText.js';
 
 const flat = (strings, prefix = '') =>
     Object.entries(strings).flatMap(([key, value]) =>
