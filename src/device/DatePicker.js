@@ -3,6 +3,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { hue } from '../theme/look.js';
 
 const IN_PLACE = { date: 'inline', time: 'spinner' };
 
@@ -13,6 +14,7 @@ const DatePicker = ({ mode, language, value, min, max, onPick, onClose }) => {
             mode={mode}
             display={inPlace ? IN_PLACE[mode] : 'default'}
             locale={language === 'zh' ? 'zh-CN' : 'en-GB'}
+            accentColor={hue.accent}
             is24Hour
             value={value}
             minimumDate={min}
