@@ -1,9 +1,8 @@
 // A job's wage bill: every place, on every date, for a whole shift.
-import { daysBetween, earlierOf, HOUR_MS, laterOf } from '../dates.js';
+import { daysBetween, earlierOf, laterOf, MINUTE_MS } from '../dates.js';
 import { canPayAtCheckOut } from '../jobs/options.js';
 import { isOver } from '../jobs/places.js';
 import { shiftLengthOf } from '../jobs/shiftHours.js';
-import { shareOf } from '../money.js';
 import { MOST_OVER_MS } from './checkOutPay.js';
 
 export const hasWageBill = (job) => job.flexible && canPayAtCheckOut(job);
@@ -11,11 +10,14 @@ export const hasWageBill = (job) => job.flexible && canPayAtCheckOut(job);
 export const canHoldWages = (job, today) =>
     hasWageBill(job) && job.status !== 'draft' && !job.takenDown && !isOver(job, today);
 
+// Rounded up, so that several days rounded together never come to more than is held.
+const hourlyPayFor = (payFen, ms) => Math.ceil((payFen * (ms / MINUTE_MS)) / 60);
+
 // What a hold covers. `mostDayFen` is what one day may draw, which allows for an hourly day that runs over.
 export const coverOf = (job) => {
     const { payType, payFen, headcount, firstDate, lastDate } = job;
     const payFor = (overMs) =>
-        payType === 'hourly' ? shareOf(payFen, shiftLengthOf(job) + overMs, HOUR_MS) : payFen;
+        payType === 'hourly' ? hourlyPayFor(payFen, shiftLengthOf(job) + overMs) : payFen;
     return { dayFen: payFor(0), mostDayFen: payFor(MOST_OVER_MS), headcount, firstDate, lastDate };
 };
 
