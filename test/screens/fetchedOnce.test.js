@@ -5,6 +5,8 @@ import { fetched } from '../../src/services/sources.service.js';
 import { fetchedOutdated } from '../../src/store/reads.js';
 import { renderInApp } from './support/renderInApp.js';
 
+jest.useFakeTimers();
+
 test('a source made during a render is fetched once, and once more after an action', async () => {
     const load = jest
         .fn(() => new Promise(() => {}))
