@@ -1,3 +1,5 @@
+import { ANOMALY_NAMES } from '@gongdao/functions/domain/attendance/anomalyNames.js';
+
 export default {
     date: 'Date',
     site: 'Site',
@@ -18,17 +20,7 @@ export default {
         rejected: 'Rejected',
         evidence: 'Record only',
     },
-    anomalies: {
-        accuracy: 'Weak location',
-        mocked: 'Mock location',
-        late: 'Sent late',
-        clock: 'Phone clock wrong',
-        'too-long': 'Over 16 hours',
-        'missed-out': 'No check-out',
-        short: 'Under 30 minutes',
-        'shared-device': 'Shared phone',
-        'beyond-entered': 'Longer than entered',
-    },
+    anomalies: ANOMALY_NAMES.en,
     decided: {
         approve: 'Approved',
         reject: 'Rejected',

@@ -1,3 +1,5 @@
+import { ANOMALY_NAMES } from '@gongdao/functions/domain/attendance/anomalyNames.js';
+
 export default {
     date: '日期',
     site: '打卡地点',
@@ -17,17 +19,7 @@ export default {
         rejected: '已驳回',
         evidence: '仅作记录',
     },
-    anomalies: {
-        accuracy: '定位不准',
-        mocked: '虚拟定位',
-        late: '延迟上传',
-        clock: '手机时间不准',
-        'too-long': '超过16小时',
-        'missed-out': '缺下班卡',
-        short: '不到30分钟',
-        'shared-device': '与他人共用手机',
-        'beyond-entered': '比已录入的时间长',
-    },
+    anomalies: ANOMALY_NAMES.zh,
     decided: { approve: '已通过', reject: '已驳回', correct: '已更正', add: '企业补录', recount: '已改件数' },
     actions: { approve: '通过', reject: '驳回', correct: '更正时间', add: '补录班次' },
     done: {

@@ -1,3 +1,5 @@
+import { ANOMALY_NAMES } from '../../../../domain/attendance/anomalyNames.js';
+
 export default {
     title: 'Proof of work',
     term: 'Agreed term',
@@ -45,17 +47,7 @@ export default {
         unchanged: 'Answered with no change',
         none: 'Not answered',
     },
-    anomalies: {
-        accuracy: 'Weak location',
-        mocked: 'Mock location',
-        late: 'Sent late',
-        clock: 'Phone clock wrong',
-        'too-long': 'Over 16 hours',
-        'missed-out': 'No check-out',
-        short: 'Under 30 minutes',
-        'shared-device': 'Shared phone',
-        'beyond-entered': 'Longer than entered',
-    },
+    anomalies: ANOMALY_NAMES.en,
     punchTypes: { in: 'Checked in', out: 'Checked out' },
     position: (distanceM, accuracyM) => `${distanceM} m from the site, accurate to ${accuracyM} m`,
     received: (moment) => `received ${moment}`,

@@ -1,3 +1,5 @@
+import { ANOMALY_NAMES } from '../../../../domain/attendance/anomalyNames.js';
+
 export default {
     title: '务工证明',
     term: '合同期限',
@@ -35,17 +37,7 @@ export default {
         recount: '企业改件数',
     },
     answers: { changed: '企业已答复并更正', unchanged: '企业已答复，未更正', none: '企业未答复' },
-    anomalies: {
-        accuracy: '定位不准',
-        mocked: '虚拟定位',
-        late: '延迟上传',
-        clock: '手机时间不准',
-        'too-long': '超过16小时',
-        'missed-out': '缺下班卡',
-        short: '不到30分钟',
-        'shared-device': '与他人共用手机',
-        'beyond-entered': '比已录入的时间长',
-    },
+    anomalies: ANOMALY_NAMES.zh,
     punchTypes: { in: '上班打卡', out: '下班打卡' },
     position: (distanceM, accuracyM) => `距打卡地点${distanceM}米，定位误差${accuracyM}米`,
     received: (moment) => `${moment} 收到`,
