@@ -91,12 +91,12 @@ export const sign = {
     input: signInput,
     async run({ input: { contractId, docHash, signature }, caller }, server) {
         const { db, files } = server;
+        const { jobId } = await readOwnDoc(db, db.doc(`contracts/${contractId}`), caller.uid, 'workerId');
         // The file comes first, under a name of its own, so that no signed contract lacks one or has it replaced.
         const workerSignatureUrl = `signatures/${caller.uid}/${randomUUID()}.png`;
         await files.write(workerSignatureUrl, readSignature(signature));
         const signing = { contractId, docHash, workerId: caller.uid, workerSignatureUrl };
         try {
-            const { jobId } = await readOwnDoc(db, db.doc(`contracts/${contractId}`), caller.uid, 'workerId');
             const standing = await inTurnOnJob(jobId, server, (transaction) =>
                 signOnce(transaction, signing, server),
             );
