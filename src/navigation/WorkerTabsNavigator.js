@@ -31,6 +31,7 @@ const WorkerTabsNavigator = () => {
                 tabBarAllowFontScaling: false,
                 tabBarInactiveTintColor: hue.caption,
                 tabBarLabelStyle: styles.label,
+                tabBarBadgeStyle: styles.badge,
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
             }}
         >
@@ -54,6 +55,7 @@ const WorkerTabsNavigator = () => {
 const styles = StyleSheet.create({
     // It may use its tab's padding, which "Messages" needs on a small phone.
     label: { maxWidth: 96, marginHorizontal: -5, fontSize: 11, lineHeight: 16, fontWeight: '600' },
+    badge: { marginEnd: -7, fontSize: 12, fontWeight: '600' },
 });
 
 export default WorkerTabsNavigator;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { foundIn } from '../support/sourceText.js';
 
-const PACKAGE = String.raw`'(?:module:)?((?:@[\w-]+/)?\w[\w.-]*)[/']`;
+const PACKAGE = /['`](?:module:)?((?:@[\w-]+\/)?\w[\w.-]*)[/']/.source;
 const IMPORTED = new RegExp(String.raw`(?:\bfrom |\bimport[ (]|\brequire\(|\.resolve\(\s*)${PACKAGE}`, 'g');
 const NAMED = new RegExp(PACKAGE, 'g');
 

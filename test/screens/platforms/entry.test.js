@@ -1,6 +1,7 @@
 import { disk, native, SETTINGS } from '../support/nativeModules.js';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import { stopReading } from '../support/stopReading.js';
 
 // Jest compiles each screen as it opens.
 const PATIENCE = { timeout: 300_000 };
@@ -43,11 +44,8 @@ const press = async (words) => fireEvent.press((await screen.findAllByText(words
 
 let outside;
 
-// Listeners outlive their screens for a while, and would outlive the test.
 afterAll(async () => {
-    const { store: state, persistor } = require('../../../src/store/storeFor.js').storeFor(outside);
-    state.dispatch(require('../../../src/store/reads.js').reads.util.resetApiState());
-    await persistor.flush();
+    await stopReading(require('../../../src/store/storeFor.js').storeFor(outside));
     await require('firebase/app').deleteApp(outside.backend.auth.app);
 });
 
@@ -55,7 +53,7 @@ test('the production entry starts offline from a notification, draws each tab, a
     // The phone's build of Firestore has no way out but these two.
     expect(require.resolve('@firebase/firestore')).toMatch(/\.rn\.js$/);
     expect(global.XMLHttpRequest).toBeUndefined();
-    global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+    global.fetch = jest.fn(async () => new Response('', { status: 502 }));
     takeAwayWhatHermesLacks();
     leaveSignedIn();
     const payload = JSON.stringify({

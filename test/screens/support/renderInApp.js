@@ -4,6 +4,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { createEmulatorBackend } from '../../../dev/emulatorBackend.js';
 import Providers from '../../../src/components/shell/Providers.js';
 import { storeFor } from '../../../src/store/storeFor.js';
+import { stopReading } from './stopReading.js';
 
 // Nothing listens here: these tests hand in their own sources and services.
 const NOWHERE = {
@@ -15,6 +16,9 @@ const NOWHERE = {
 };
 
 let backends = 0;
+const stores = [];
+
+afterAll(() => Promise.all(stores.map(stopReading)));
 
 export const renderInApp = async (element, { disk = new Map(), ...abilities } = {}) => {
     let reportSignal;
@@ -36,6 +40,7 @@ export const renderInApp = async (element, { disk = new Map(), ...abilities } = 
         persistence: inMemoryPersistence,
     });
     const { store, persistor, restored } = storeFor({ device, backend });
+    stores.push({ store, persistor });
     await restored;
     await backend.auth.authStateReady();
     render(
