@@ -171,6 +171,12 @@ service cloud.firestore {
                         && (job.payType == 'daily' || shiftMinutes(job) <= shiftMinutes(was));
             }
 
+            // A job's age in the feed counts from when it is published.
+            function changesOnlyEdits(job, was) {
+                return changesOnly(editedFields().concat(
+                    was.status == 'draft' && job.status == 'open' && job.createdAt == request.time ? ['createdAt'] : []));
+            }
+
             function isPublished(job) {
                 return job.status in ['open', 'closed'] && job.takenDown == false;
             }
@@ -186,7 +192,7 @@ service cloud.firestore {
                 && jobId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
                 && startsUntouched(request.resource.data) && isJob(request.resource.data);
             allow update: if writesAsVerifiedEmployer(resource.data.employerId) && !resource.data.takenDown
-                && changesOnly(editedFields())
+                && changesOnlyEdits(request.resource.data, resource.data)
                 && request.resource.data.status in ['open', resource.data.status == 'draft' ? 'draft' : 'closed']
                 && keepsWithinHeldWages(request.resource.data, resource.data)
                 && keepsItsPlaces(request.resource.data) && isJob(request.resource.data);

@@ -12,18 +12,14 @@ export const rejectApplications = serverCall('hiring.reject');
 
 export const applicationById = (applicationId) => liveDoc(`applications/${applicationId}`);
 
-const madeBy = (seekerId, statuses) => ({
-    where: [
-        ['seekerId', '==', seekerId],
-        ['status', 'in', statuses],
-    ],
-});
-
 export const ownApplications = (seekerId, statuses) =>
-    liveQuery('applications', { ...madeBy(seekerId, statuses), ...LATEST_FIRST });
-
-export const ownApplicationCount = (seekerId, statuses) =>
-    countOf('applications', madeBy(seekerId, statuses));
+    liveQuery('applications', {
+        where: [
+            ['seekerId', '==', seekerId],
+            ['status', 'in', statuses],
+        ],
+        ...LATEST_FIRST,
+    });
 
 // A list of one or none, since the rules do not say whether a document is missing.
 export const ownApplicationFor = (seekerId, jobId) =>

@@ -32,7 +32,7 @@ const bestJobs = async ({ seeker, filters, limit }, read) => {
     return jobs;
 };
 
-const appliedAmong = async (jobs, seeker, read) => {
+const applicationsFor = async (jobs, seeker, read) => {
     const ownFor = (ids) =>
         liveQuery('applications', {
             where: [
@@ -43,16 +43,17 @@ const appliedAmong = async (jobs, seeker, read) => {
         });
     const jobIds = jobs.map(({ id }) => id);
     const pages = await Promise.all(chunksOf(jobIds, IDS_PER_QUERY).map((ids) => read(ownFor(ids))));
-    return new Set(pages.flat().flatMap(({ status, jobId }) => (status === 'withdrawn' ? [] : jobId)));
+    const standing = pages.flat().filter(({ status }) => status !== 'withdrawn');
+    return new Map(standing.map(({ jobId, status, vacancy }) => [jobId, { status, vacancy }]));
 };
 
 // `read` gives the rows of one query.
 export const asFeedRows = async (jobs, seeker, read) => {
-    const applied = await appliedAmong(jobs, seeker, read);
+    const applications = await applicationsFor(jobs, seeker, read);
     return jobs.map(({ description, titleTerms, ...job }) => ({
         ...job,
         reasons: reasonsFor(job, seeker),
-        applied: applied.has(job.id),
+        application: applications.get(job.id) ?? null,
     }));
 };
 

@@ -40,6 +40,12 @@ const statusAfterEdit = (job, { status, headcount }) => {
     return isFull({ ...job, headcount }) ? 'closed' : job.status;
 };
 
+// However long it was a draft, a job enters the feed as a new one.
+const dated = (job, changes) =>
+    job.status === 'draft' && changes.status === 'open'
+        ? { ...changes, createdAt: serverTimestamp() }
+        : changes;
+
 export const saveJob = ({ jobId, ...fields }, { backend, uid, requestId }) =>
     commitWrites(backend, async (transaction, at) => {
         const ref = at(`jobs/${jobId ?? requestId}`);
@@ -49,7 +55,7 @@ export const saveJob = ({ jobId, ...fields }, { backend, uid, requestId }) =>
         const status = job ? statusAfterEdit(editable(job), fields) : fields.status;
         const edited = { ...fields, companyName, status };
         if (job) {
-            transaction.update(ref, edited);
+            transaction.update(ref, dated(job, edited));
         } else {
             transaction.set(ref, { ...edited, ...UNTOUCHED, employerId: uid, createdAt: serverTimestamp() });
         }
@@ -61,7 +67,8 @@ const changeJob =
     ({ jobId }, { backend }) =>
         commitWrites(backend, async (transaction, at) => {
             const ref = at(`jobs/${jobId}`);
-            transaction.update(ref, change(editable(rowOf(await transaction.get(ref)))));
+            const job = editable(rowOf(await transaction.get(ref)));
+            transaction.update(ref, dated(job, change(job)));
         });
 
 export const closeJob = changeJob(() => ({ status: 'closed' }));

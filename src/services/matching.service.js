@@ -7,10 +7,10 @@ import { fetched } from './sources.service.js';
 export const saveJobPreferences = (preferences, { backend, uid }) =>
     commitWrites(backend, (transaction, at) => void transaction.update(at(`profiles/${uid}`), preferences));
 
-export const suggestedPeople = (jobId) =>
-    fetched(['suggestedPeople', jobId], ({ backend, limit }) =>
+export const suggestedPeople = (jobId, firstId) =>
+    fetched(['suggestedPeople', jobId, firstId], ({ backend, limit }) =>
         serverCall('hiring.suggestPeople')(
-            { jobId, limit: Math.min(limit, LIMITS.suggestedPeople) },
+            { jobId, firstId, limit: Math.min(limit, LIMITS.suggestedPeople) },
             { backend },
         ),
     );

@@ -1,3 +1,4 @@
+import { say } from '../../dev/actors/talk.js';
 import { withApplicant } from '../support/applicant.js';
 import { storedRows } from '../support/stored.js';
 import { expect, test } from './support/fixtures.js';
@@ -10,7 +11,7 @@ test('both join an interview: video connects, and it is live, then done after th
     world,
     newPhone,
 }) => {
-    const { employer, seeker, job } = await withApplicant(world);
+    const { employer, seeker, job, applicationId } = await withApplicant(world);
     const phones = await Promise.all([employer, seeker].map((person) => cameraPhone(newPhone, person)));
     const [boss, worker] = phones;
     const statuses = async () => (await storedRows(world, 'interviews')).map(({ status }) => status);
@@ -34,7 +35,18 @@ test('both join an interview: video connects, and it is live, then done after th
     await worker.look('call-waiting');
     expect(await statuses()).toEqual(['scheduled']);
 
+    await test.step('a message opened over the call leads back to that same call', async () => {
+        const title = worker.t('alertKinds.message-received.title', { name: job.companyName });
+        await say(employer, applicationId, '等我一分钟');
+        await expect.poll(worker.tray).toContain(title);
+        await worker.tapNotification(title);
+        await worker.tap('talk.interview.join');
+        await worker.sees('talk.call.states.waiting');
+    });
+
     await boss.sees('talk.standings.waiting');
+    // All of it happened in the open thread.
+    expect(await boss.tray()).toEqual([]);
     await boss.tap('talk.interview.join');
     await boss.sees('talk.call.join');
     await boss.look('call-preview');

@@ -77,7 +77,7 @@ test('a seeker finds a job, applies, withdraws, and still has the feed offline',
     await phone.tap('夜班装卸工');
     await phone.tap('jobs.mine.renew');
     await phone.tap('jobs.mine.findJobs');
-    await expect(rowsOn(phone).first()).toContainText(phone.t('jobs.feed.applied'));
+    await expect(rowsOn(phone).first()).toContainText(phone.t('jobs.applicationStatus.seeker.applied'));
 
     await phone.tap('jobs.feed.toPreferences');
     await phone.tap('jobs.trades.welder');
@@ -201,8 +201,15 @@ test('an employer invites a suggested person, hires them, and rejects the rest a
     await issueContract(phone);
     await expect(rowsOn(phone)).toHaveCount(2);
     await phone.look('applicants');
+    const { id, ...waiting } = await storedDoc(world, `applications/${job.id}_${others[1].uid}`);
+    await writeAll(
+        world.db,
+        Array.from({ length: 25 }, (_, index) => [`applications/${id}${index}`, waiting]),
+    );
+    await rowsOn(phone).nth(2).waitFor();
     await phone.tap('jobs.applicants.select');
     await phone.tap('jobs.applicants.selectAll');
+    await phone.sees('jobs.applicants.selected', { people: 27 });
     await phone.look('applicants-selected');
     await phone.tap('jobs.reject.button');
     await phone.type('common.reason', '需要会开叉车');
@@ -211,6 +218,8 @@ test('an employer invites a suggested person, hires them, and rejects the rest a
     await phone.sees('jobs.applicants.empty.fresh.title');
 
     await phone.signIn(others[0]);
+    await phone.sees('jobs.feed.empty.message');
+    await phone.type('jobs.feed.search', '分拣');
     await phone.tap(job.title);
     await phone.sees('jobs.mine.theirReason', { reason: '需要会开叉车' });
     await phone.look('job-detail-rejected');

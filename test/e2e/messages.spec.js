@@ -80,6 +80,12 @@ test('a conversation: unread counts, a lost signal, a moved invitation, a report
         await boss.sees('talk.standings.declined');
     });
 
+    await test.step('the thread leads to the applicant’s card', async () => {
+        await boss.tap(job.title);
+        await expect(boss.control('jobs.applicants.hire')).toBeVisible();
+        await boss.tap('talk.write');
+    });
+
     await test.step('report, block and unblock', async () => {
         await worker.tap('talk.menu.open');
         await worker.look('thread-menu');

@@ -84,9 +84,17 @@ test('its owner edits a job, but never the server’s fields or its age', async 
     }
 });
 
+test('a draft takes the time at which it is published, and no other', async () => {
+    await given({ 'jobs/a': job({ status: 'draft' }) });
+    await denied(edit({ createdAt: serverTimestamp() }));
+    await denied(edit({ status: 'open', createdAt: new Date('2099-01-01') }));
+    await allowed(edit({ status: 'open', createdAt: serverTimestamp() }));
+});
+
 test('a closed job reopens, unless it is full or was taken down', async () => {
     await given({ 'jobs/a': job({ status: 'closed', headcount: 2, hiredCount: 2 }) });
     await denied(edit({ status: 'open' }));
+    await denied(edit({ status: 'open', headcount: 3, createdAt: serverTimestamp() }));
     await allowed(edit({ status: 'open', headcount: 3 }));
     await given({ 'jobs/a': job({ status: 'closed', takenDown: true }) });
     await denied(edit({ status: 'open' }));

@@ -160,6 +160,7 @@ test('those who wait are told when a job fills or is taken down, and count again
     await postJob(employer, { jobId: job.id, headcount: 2 });
     await employer.act(openJob, { jobId: job.id });
     await becomes('open');
+    expect(await timesTold(waiting, 'job-filled')).toBe(0);
     expect(await employer.read(newApplicantCount(employer.uid))).toBe(1);
 
     await world.db.doc(`jobs/${job.id}`).update({ takenDown: true });
@@ -167,4 +168,23 @@ test('those who wait are told when a job fills or is taken down, and count again
     expect(await timesTold(waiting, 'job-removed')).toBe(1);
     expect((await storedDoc(world, `jobs/${job.id}`)).status).toBe('closed');
     await refused(employer.act(openJob, { jobId: job.id }), 'job-removed');
+});
+
+test('nobody is left waiting for a job whose dates have passed, or announced after withdrawing', async (t) => {
+    const dates = { flexible: true, firstDate: '2027-03-01', lastDate: '2027-03-01' };
+    const { world, employer, seekers, job, applicationOf, timesTold } = await setUp(t, 3, dates);
+    const [waiting, offered, gone] = seekers;
+    await apply(waiting, job);
+    await offer(world, employer, offered, { job, endDate: '2027-03-05' });
+    await gone.call('hiring.withdraw', { applicationId: await apply(gone, job) });
+    expect(await timesTold(employer, 'application-received')).toBe(2);
+
+    world.clock.stopAt('2027-03-02T00:01');
+    await world.upkeep();
+    await eventually(async () => expect((await applicationOf(waiting)).vacancy).toBe('over'));
+    expect(await Promise.all(seekers.map((seeker) => timesTold(seeker, 'job-over')))).toEqual([1, 0, 0]);
+    expect(await employer.read(newApplicantCount(employer.uid))).toBe(0);
+
+    await postJob(employer, { ...dates, jobId: job.id, lastDate: '2027-03-09' });
+    await eventually(async () => expect((await applicationOf(waiting)).vacancy).toBe('open'));
 });

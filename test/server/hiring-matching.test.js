@@ -9,6 +9,7 @@ import { jobWritten } from '../../functions/src/hiring/jobWritten.js';
 import { DIRECTIONS } from '../../functions/src/hiring/matchDirections.js';
 import { MATCH_PAGE } from '../../functions/src/hiring/matchRuns.js';
 import { jobFeed } from '../../src/services/feed.service.js';
+import { openJob } from '../../src/services/jobs.service.js';
 import { suggestedPeople } from '../../src/services/matching.service.js';
 import { eventually, refusalOf } from '../support/outcomes.js';
 import { storedDoc, storedRows } from '../support/stored.js';
@@ -83,7 +84,9 @@ test('a job alerts the seekers it matches once it is published: 3 a day, whateve
     expect(await counts(told)).toEqual([3, 3, 3]);
 
     world.clock.stopAt('2027-03-02T00:00');
-    await published(await postJob(employer));
+    const unlisted = await postJob(employer, { unlisted: true });
+    await published(unlisted);
+    await published(await postJob(employer, { jobId: unlisted.id }), unlisted);
     expect([await counts(told), await counts(untold)]).toEqual([
         [4, 4, 4],
         [0, 0, 0, 0],
@@ -160,7 +163,17 @@ test('findable, verified people are suggested by score, show only their card, an
     expect(await employer.read(suggestedPeople(jobId), { limit: 3 })).toEqual(people.slice(0, 3));
     expect(await alertsOf(world, 'six', 'job-invitation')).toMatchObject([{ jobId }]);
 
-    for (const id of ['hidden', 'unverified', 'suspended', 'away', 'nobody']) {
+    const ledBy = async (id) =>
+        (await employer.read(suggestedPeople(jobId, id), { limit: 2 })).map(({ name }) => name);
+    expect(await Promise.all(['three', 'five', 'hidden', 'away'].map(ledBy))).toEqual([
+        ['three', 'six'],
+        ['five', 'six'],
+        ['six', 'five'],
+        ['six', 'five'],
+    ]);
+
+    await world.db.doc(`blocks/${employer.uid}_trade`).set({ by: ['trade'] });
+    for (const id of ['hidden', 'unverified', 'suspended', 'away', 'nobody', 'trade']) {
         expect(await refusalOf(invite(id))).toEqual({ reason: 'seeker-not-findable' });
     }
     const rival = await newEmployer(world);
@@ -179,8 +192,8 @@ test('the feed is ranked by score and then age, filtered, searched and marked', 
     const jobs = [];
     for (const fields of [
         { title: '日结焊工', trade: 'welder', ...dates },
+        { title: '新的日薪', status: 'draft' },
         { title: '旧的日薪' },
-        { title: '新的日薪' },
         { title: '小时零工', payType: 'hourly', ...dates },
         { title: '月薪电焊工', payType: 'monthly', trade: 'welder' },
         { title: '东莞焊工', city: CITY.dongguan },
@@ -189,15 +202,16 @@ test('the feed is ranked by score and then age, filtered, searched and marked', 
         jobs.push(await postJob(employer, fields));
     }
     await prefer(seeker, { prefersFlexible: true, findable: true });
-    await apply(seeker, jobs[1]);
+    await employer.act(openJob, { jobId: jobs[1].id });
+    await apply(seeker, jobs[2]);
     const profile = await storedDoc(world, `profiles/${seeker.uid}`);
     const feed = (filters, page) => seeker.read(jobFeed(profile, { city: CITY.shenzhen, ...filters }), page);
     const titles = async (...asked) => (await feed(...asked)).map(({ title }) => title);
 
     expect(await feed()).toMatchObject([
-        { title: '日结焊工', reasons: ['payType', 'flexible', 'city'], applied: false },
+        { title: '日结焊工', reasons: ['payType', 'flexible', 'city'], application: null },
         { title: '新的日薪' },
-        { title: '旧的日薪', applied: true },
+        { title: '旧的日薪', application: { status: 'applied' } },
         { title: '小时零工' },
         { title: '月薪电焊工', reasons: ['city'] },
     ]);
@@ -209,7 +223,7 @@ test('the feed is ranked by score and then age, filtered, searched and marked', 
         expect(await titles({ search: '焊工' })).toEqual(['日结焊工', '月薪电焊工']),
     );
     expect(await titles({ search: '电焊工' })).toEqual(['月薪电焊工']);
-    await postJob(employer, { jobId: jobs[2].id, title: 'CNC 学徒' });
+    await postJob(employer, { jobId: jobs[1].id, title: 'CNC 学徒' });
     await eventually(async () => expect(await titles({ search: 'ｃｎｃ' })).toEqual(['CNC 学徒']));
     await eventually(async () => expect(await alertsOf(world, employer.uid, 'seeker-match')).toHaveLength(1));
 });

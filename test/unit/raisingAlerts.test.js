@@ -34,9 +34,9 @@ const signedInPhone = () => {
     dispatch(userChanged('wang'));
     return Object.assign(phone, {
         // Resolves to the ids that this answer of the server raised.
-        async hears(unread) {
+        async hears(unread, isLookingAt) {
             const newestFirst = [...unread].sort((one, other) => other.createdAt - one.createdAt);
-            await dispatch(raiseAlerts('wang', newestFirst.slice(0, WATCHED_ALERTS)));
+            await dispatch(raiseAlerts('wang', newestFirst.slice(0, WATCHED_ALERTS), isLookingAt));
             return raised.splice(0);
         },
         signInAs: (uid) => dispatch(userChanged(uid)) && dispatch(clearOthersAlerts()),
@@ -61,6 +61,14 @@ test('an old alert that comes into view as later ones are read is not raised, an
     expect(await hears([...backlog, alert('new', 100)])).toEqual(['new']);
     expect(await hears(backlog.slice(0, 5))).toEqual([]);
     expect(tray.size).toBe(0);
+});
+
+test('what came while its own screen was showing is not raised, then or later', async () => {
+    const { hears } = signedInPhone();
+    const both = [alert('chat', 1), alert('wages', 2)];
+    await hears([]);
+    expect(await hears(both, ({ id }) => id === 'chat')).toEqual(['wages']);
+    expect(await hears(both)).toEqual([]);
 });
 
 test('sign-out clears the tray, and a late answer raises nothing for the next person', async () => {

@@ -1,5 +1,5 @@
 // Applications: one for each seeker and job.
-import { isFull } from './places.js';
+import { jobStandingOf } from './places.js';
 
 export const applicationIdOf = (jobId, seekerId) => `${jobId}_${seekerId}`;
 
@@ -11,14 +11,12 @@ export const UNDECIDED = [...WAITING, 'offered'];
 
 export const ENDED = ['rejected', 'withdrawn'];
 
-export const VACANCIES = ['open', 'filled', 'removed'];
+export const VACANCIES = ['open', 'filled', 'over', 'removed'];
 
 // Whether those who wait can still be hired. They can when the employer has only stopped taking more.
-export const vacancyOf = (job) => {
-    if (job.takenDown) {
-        return 'removed';
-    }
-    return isFull(job) ? 'filled' : 'open';
+export const vacancyOf = (job, today) => {
+    const standing = jobStandingOf(job, today);
+    return VACANCIES.includes(standing) ? standing : 'open';
 };
 
 // All that an employer learns of a seeker, beside the name. Never the phone number.
@@ -28,11 +26,11 @@ export const personCardOf = ({ city = null, trades = [], workRecord }) => ({
     ...(workRecord && { workRecord }),
 });
 
-// Its status, unless it waits on a job that is 'filled' or 'removed'.
+// Its status, unless it waits on a job that is 'filled', 'over' or 'removed'. An offer has dates of its own.
 export const applicationStandingOf = ({ status, vacancy }) =>
-    UNDECIDED.includes(status) && vacancy !== 'open' ? vacancy : status;
+    (vacancy === 'over' ? WAITING : UNDECIDED).includes(status) && vacancy !== 'open' ? vacancy : status;
 
-// Why one contract cannot be sent to all of these: 'nobody', 'jobs', 'offered', 'filled' or 'removed'.
+// Why one contract cannot be sent to all of these: 'nobody', 'jobs', 'offered', or their job's vacancy.
 export const hiringObstacleOf = (applications) => {
     if (applications.length === 0) {
         return 'nobody';

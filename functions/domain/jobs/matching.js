@@ -27,3 +27,5 @@ export const wantsJobAlerts = (profile) => profile.jobAlerts !== false && !profi
 
 export const isFindable = (profile) =>
     Boolean(profile?.findable && profile.city) && isVerified(profile) && !profile.suspended;
+
+export const isFindableFor = (job, profile) => isFindable(profile) && profile.city === job.city;

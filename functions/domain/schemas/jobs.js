@@ -78,6 +78,10 @@ export const rejectSchema = z.object({
     reason: z._default(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
 });
 
-export const suggestSchema = z.object({ jobId: documentId, limit: wholeNumber(1, LIMITS.suggestedPeople) });
+export const suggestSchema = z.object({
+    jobId: documentId,
+    firstId: z.optional(documentId),
+    limit: wholeNumber(1, LIMITS.suggestedPeople),
+});
 
 export const inviteToApplySchema = z.object({ jobId: documentId, seekerId: documentId });

@@ -1,7 +1,7 @@
 // Either party cancels the days of one booking that are still to come. Its place goes back to the job,
 // and the pair's other contracts stay.
 import { termsAfterCancelling } from '../../domain/contracts/terms.js';
-import { addDays, laterOf } from '../../domain/dates.js';
+import { addDays, chinaDate, laterOf } from '../../domain/dates.js';
 import { canCancel, firstDayToCancel } from '../../domain/dayWork/cancelling.js';
 import { vacancyOf } from '../../domain/jobs/applications.js';
 import { refuse } from '../../domain/refusal.js';
@@ -32,7 +32,9 @@ const givePlaceBack = async (transaction, { contract, role, reason }, server) =>
     const [job, application] = await readDocs(transaction, refs);
     if (job) {
         const reopens =
-            role === 'seeker' && vacancyOf(job) === 'filled' && (await isEmployerActive(job, server));
+            role === 'seeker' &&
+            vacancyOf(job, chinaDate(server.clock.now())) === 'filled' &&
+            (await isEmployerActive(job, server));
         transaction.update(refs[0], { hiredCount: job.hiredCount - 1, ...(reopens && { status: 'open' }) });
     }
     if (application) {

@@ -18,7 +18,7 @@ const fileApplication = (transaction, { earlier, job, seeker }, server) => {
             to: job.employerId,
             kind: 'application-received',
             key: earlier.id,
-            params: { jobId, jobTitle, seekerName },
+            params: { applicationId: earlier.id, jobId, jobTitle, seekerName },
         },
         server,
     );

@@ -1,12 +1,13 @@
-// Invites a suggested seeker to apply, once for each job.
+// Invites a suggested seeker to apply, once for each job, and never across a block.
 import { chinaDate } from '../../domain/dates.js';
 import { applicationIdOf } from '../../domain/jobs/applications.js';
-import { isFindable } from '../../domain/jobs/matching.js';
+import { isFindableFor } from '../../domain/jobs/matching.js';
 import { LIMITS } from '../../domain/limits.js';
 import { refuse } from '../../domain/refusal.js';
 import { inviteToApplySchema } from '../../domain/schemas/jobs.js';
+import { blockIdOf } from '../../domain/talk/parties.js';
 import { addAlert } from '../alerts/addAlert.js';
-import { readDoc } from '../core/documents.js';
+import { readDocs } from '../core/documents.js';
 import { untilUnopposed } from './conflicts.js';
 import { countOneMore, countToday, dailyCounterOf } from './dailyCounters.js';
 import { jobInAlerts } from './jobInAlerts.js';
@@ -43,8 +44,12 @@ export const inviteToApply = {
     input: inviteToApplySchema,
     async run({ input: { jobId, seekerId }, caller }, server) {
         const job = await readOwnOpenJob(jobId, caller.uid, server);
-        const seeker = await readDoc(server.db, server.db.doc(`profiles/${seekerId}`));
-        if (!isFindable(seeker) || seeker.city !== job.city) {
+        const { db } = server;
+        const [seeker, block] = await readDocs(db, [
+            db.doc(`profiles/${seekerId}`),
+            db.doc(`blocks/${blockIdOf({ employerId: caller.uid, seekerId })}`),
+        ]);
+        if (!isFindableFor(job, seeker) || block) {
             refuse('seeker-not-findable');
         }
         await untilUnopposed(() => invite(job, seekerId, server));

@@ -39,7 +39,12 @@ export const DIRECTIONS = {
                 to: job.employerId,
                 kind: 'seeker-match',
                 key: seeker.id,
-                params: { jobId: job.id, jobTitle: job.title, seekerName: seeker.legalName },
+                params: {
+                    jobId: job.id,
+                    jobTitle: job.title,
+                    seekerId: seeker.id,
+                    seekerName: seeker.legalName,
+                },
             },
     },
 };

@@ -1,9 +1,11 @@
 // The findable, verified seekers of a job's city, best score first. Among equals the newest come
 // first, except that of those with only the city in common, people of the job's trade lead.
+// Before them all stands `firstId`, whom an alert named.
 import { chunksOf, IDS_PER_QUERY } from '../../domain/chunks.js';
 import { personCardOf } from '../../domain/jobs/applications.js';
+import { isFindableFor } from '../../domain/jobs/matching.js';
 import { suggestSchema } from '../../domain/schemas/jobs.js';
-import { rowsOf } from '../core/documents.js';
+import { readDoc, rowsOf } from '../core/documents.js';
 import { readOwnOpenJob } from './ownOpenJob.js';
 
 // A later class also holds people of the earlier ones, who are all found by the time it is reached.
@@ -14,14 +16,15 @@ const classesOf = (job) => {
     return [...scoring, [['trades', 'array-contains', job.trade]], []];
 };
 
-const bestSeekers = async (db, job, limit) => {
+const bestSeekers = async (db, job, { firstId, limit }) => {
     const findable = db
         .collection('profiles')
         .where('city', '==', job.city)
         .where('findable', '==', true)
         .where('suspended', '==', false)
         .where('verifyStatus', '==', 'verified');
-    const found = new Map();
+    const first = firstId && (await readDoc(db, db.doc(`profiles/${firstId}`)));
+    const found = new Map(isFindableFor(job, first) ? [[firstId, first]] : []);
     for (const filters of classesOf(job)) {
         if (found.size < limit) {
             const query = filters.reduce((narrowed, filter) => narrowed.where(...filter), findable);
@@ -49,10 +52,10 @@ export const suggestPeople = {
     who: 'employer',
     verified: true,
     input: suggestSchema,
-    async run({ input: { jobId, limit }, caller }, server) {
+    async run({ input: { jobId, ...page }, caller }, server) {
         const { db } = server;
         const job = await readOwnOpenJob(jobId, caller.uid, server);
-        const seekers = await bestSeekers(db, job, limit);
+        const seekers = await bestSeekers(db, job, page);
         const [applied, invited] = await Promise.all(
             ['applications', 'jobInvitations'].map((name) => seekersIn(db.collection(name), job, seekers)),
         );

@@ -1,6 +1,8 @@
-// Tells those who wait that a job has filled or was taken down. Their applications stay, in case a place opens again.
-import { UNDECIDED, VACANCIES, vacancyOf } from '../../domain/jobs/applications.js';
-import { addAlert } from '../alerts/addAlert.js';
+// Tells those who wait that a job has filled, is over or was taken down. Their applications stay, in case a
+// place opens again.
+import { chinaDate } from '../../domain/dates.js';
+import { applicationStandingOf, UNDECIDED, VACANCIES, vacancyOf } from '../../domain/jobs/applications.js';
+import { addAlert, dropAlert } from '../alerts/addAlert.js';
 import { readDoc } from '../core/documents.js';
 import { jobInAlerts } from './jobInAlerts.js';
 
@@ -13,7 +15,7 @@ const tellPage = (jobId, server) =>
         if (!job) {
             return 0;
         }
-        const vacancy = vacancyOf(job);
+        const vacancy = vacancyOf(job, chinaDate(server.clock.now()));
         const untold = await transaction.get(
             server.db
                 .collection('applications')
@@ -28,13 +30,14 @@ const tellPage = (jobId, server) =>
         );
         const params = jobInAlerts(job);
         for (const application of untold.docs) {
+            const { seekerId, status, vacancy: told } = application.data();
+            const alertOf = (news) => ({ to: seekerId, kind: `job-${news}`, key: jobId, params });
             transaction.update(application.ref, { vacancy });
-            if (vacancy !== 'open') {
-                addAlert(
-                    transaction,
-                    { to: application.get('seekerId'), kind: `job-${vacancy}`, key: jobId, params },
-                    server,
-                );
+            if (told !== 'open') {
+                dropAlert(transaction, alertOf(told), server);
+            }
+            if (applicationStandingOf({ status, vacancy }) === vacancy) {
+                addAlert(transaction, alertOf(vacancy), server);
             }
         }
         return untold.size;

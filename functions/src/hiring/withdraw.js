@@ -23,7 +23,7 @@ export const withdraw = {
             endApplication(transaction, application, { status: 'withdrawn' }, server);
             // An employer who has not answered yet was not counting on this person.
             if (status !== 'applied') {
-                const params = { jobId, jobTitle, seekerName };
+                const params = { applicationId, jobId, jobTitle, seekerName };
                 addAlert(
                     transaction,
                     { to: employerId, kind: 'application-withdrawn', key: applicationId, params },

@@ -1,6 +1,5 @@
 // What the reader can do about an open interview: answer it, move it, call it off, or join.
 import { canJoin } from '@gongdao/functions/domain/talk/interviews.js';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -8,6 +7,7 @@ import { useWords } from '../../hooks/useWords.js';
 import { acceptInterview, cancelInterview, declineInterview } from '../../services/interviews.service.js';
 import { ActionButton, Button, ButtonBar, Callout, ConfirmDialog } from '../ui/index.js';
 import InviteButton from './InviteButton.js';
+import { useOpenCall } from './useOpenCall.js';
 
 const CALL_OFF = { seeker: declineInterview, employer: cancelInterview };
 
@@ -42,7 +42,7 @@ const CallOffButton = ({ input, style }) => {
 const InterviewActions = ({ application, interview }) => {
     const { t } = useWords();
     const { role } = useAccount();
-    const navigation = useNavigation();
+    const openCall = useOpenCall(interview.id);
     const accept = useAction(acceptInterview, { inline: true });
     const input = { interviewId: interview.id };
     const joinable = canJoin(interview, role);
@@ -60,13 +60,7 @@ const InterviewActions = ({ application, interview }) => {
                     )}
                 </ButtonBar>
             ) : null}
-            {joinable ? (
-                <Button
-                    icon="video"
-                    label={t('talk.interview.join')}
-                    onPress={() => navigation.navigate('VideoCall', input)}
-                />
-            ) : null}
+            {joinable ? <Button icon="video" label={t('talk.interview.join')} onPress={openCall} /> : null}
         </>
     );
 };

@@ -54,7 +54,6 @@ export default {
         toApplications: 'Applied',
         search: 'Search jobs',
         any: { trade: 'Any trade', payType: 'Any pay' },
-        applied: 'Applied',
         elsewhere: 'You are looking at {{city}}. Job alerts still follow your own city.',
         makeMyCity: 'Make this my city',
         otherCity: 'Try another city',
@@ -108,7 +107,7 @@ export default {
         },
     },
     applicationStatus: {
-        seeker: { applied: 'Sent', rejected: 'Not chosen' },
+        seeker: { applied: 'Applied', rejected: 'Not chosen' },
         applied: 'New',
         interviewing: 'Interview',
         offered: 'To be signed',
@@ -116,6 +115,7 @@ export default {
         rejected: 'Rejected',
         withdrawn: 'Withdrawn',
         filled: 'Job filled',
+        over: 'Dates passed',
         removed: 'Job removed',
     },
     mine: {
@@ -129,6 +129,7 @@ export default {
             rejected: 'Try another job.',
             withdrawn: 'You can apply again while the job is open.',
             filled: 'All places are taken. Try another job.',
+            over: 'The dates have passed. Try another job.',
             removed: 'This job was taken down. Try another.',
         },
         theirReason: 'The employer says: {{reason}}',
@@ -236,6 +237,7 @@ export default {
             jobs: 'To hire several people, choose them from one job.',
             offered: 'A contract was already sent and waits to be signed.',
             filled: 'The job is full. Raise its number of people to hire more.',
+            over: 'The dates have passed. Give the job new dates to hire.',
             removed: 'The job was taken down, so nobody can be hired.',
         },
         empty: {
@@ -268,6 +270,7 @@ export default {
         about: 'Verified workers in the city of “{{jobTitle}}”, best match first.',
         invite: 'Invite',
         invited: 'Invited',
+        applied: 'Applied',
         sent: 'Invitation sent',
         onlyOpen: 'People are suggested only for open jobs.',
         empty: {
@@ -296,6 +299,10 @@ export default {
         'job-filled': {
             title: 'A job you applied for is full',
             body: '{{jobTitle}} at {{companyName}} has no places left. Try another job.',
+        },
+        'job-over': {
+            title: 'A job you applied for is over',
+            body: 'The dates of {{jobTitle}} at {{companyName}} have passed. Try another job.',
         },
         'job-removed': {
             title: 'A job you applied for was taken down',

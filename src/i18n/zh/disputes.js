@@ -47,7 +47,7 @@ export default {
     },
     alertKinds: {
         'dispute-opened': {
-            title: '对方对$t(disputes.kinds.{{subjectKind}})提出了申诉',
+            title: '有人对$t(disputes.kinds.{{subjectKind}})提出了申诉',
             body: '请看看对方的说法，并说明你的情况。',
         },
         'dispute-added-to': {

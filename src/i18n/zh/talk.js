@@ -17,7 +17,7 @@ export default {
     thread: {
         empty: '打个招呼吧',
         advice: {
-            seeker: '找工作不用交钱。有人要押金或验证码，请举报。',
+            seeker: '找工作不用交钱。如果有人问你要押金或验证码，请举报。',
             employer: '工钱、工时和地点先说清楚，招人更快。',
         },
         field: '输入消息',
@@ -48,7 +48,7 @@ export default {
     block: {
         button: '拉黑',
         title: '拉黑对方？',
-        message: '你们将不能互发消息，约好的面试也会取消。合同和工资不受影响。',
+        message: '拉黑后，你们都不能再给对方发消息，约好的面试也会取消。合同和工资不受影响。',
         confirm: '确定拉黑',
     },
     unblock: {
@@ -83,21 +83,21 @@ export default {
         join: '进入面试',
     },
     standings: {
-        invited: '等待答复',
+        invited: '等回复',
         accepted: '已约好',
         waiting: '对方在等你',
         live: '正在进行',
         done: '已结束',
         missed: '已错过',
-        declined: '已谢绝',
+        declined: '不参加了',
         cancelled: '已取消',
         moved: '已改时间',
     },
     next: {
-        invited: '邀请你 {{at, moment}} 视频面试，请答复。',
+        invited: '企业约你 {{at, moment}} 视频面试，请回复。',
         accepted: '{{at, moment}} 视频面试，请准时进入。',
         live: '面试正在进行，请马上进入。',
-        done: '面试结束了，等企业答复。',
+        done: '面试结束了，请等企业回复。',
     },
     callOff: {
         seeker: {
@@ -119,7 +119,7 @@ export default {
         early: '还没到时间。可以先试试摄像头，开始前我们会提醒你。',
         microphone: '麦克风',
         camera: '摄像头',
-        flip: '翻转',
+        flip: '换镜头',
         loudspeaker: '免提',
         hangUp: '挂断',
         hangUpFirst: '要结束面试，请点“挂断”。',
@@ -150,7 +150,7 @@ export default {
         employer: '可以现在决定，也可以稍后再处理。',
     },
     refusals: {
-        'talk-blocked': '你们之间有人拉黑了对方，不能邀请。',
+        'talk-blocked': '有一方拉黑了另一方，不能邀请面试。',
         'interview-past': '这个时间已经过了，请重选。',
         'interview-too-far': '请选 {{days}} 天以内的时间。',
         'interview-over': '这次面试已经结束或取消，请发消息另约。',
@@ -168,11 +168,11 @@ export default {
         },
         'interview-invited': {
             title: '收到面试邀请',
-            body: '{{name}}邀请你 {{scheduledAt, moment}} 视频面试“{{jobTitle}}”，请答复。',
+            body: '{{name}}约你 {{scheduledAt, moment}} 视频面试，岗位是“{{jobTitle}}”。请回复能不能参加。',
         },
         'interview-moved': {
             title: '面试改时间了',
-            body: '{{name}}把面试改到 {{scheduledAt, moment}}，请重新答复。',
+            body: '{{name}}把面试改到 {{scheduledAt, moment}}。请回复能不能参加。',
         },
         'interview-accepted': {
             title: '面试已约好',
@@ -184,7 +184,7 @@ export default {
         },
         'interview-cancelled': {
             title: '面试已取消',
-            body: '你和{{name}} {{scheduledAt, moment}} 的面试取消了。',
+            body: '和{{name}}的面试取消了，原来约的是 {{scheduledAt, moment}}。',
         },
         'interview-reminder': {
             title: '面试快开始了',
@@ -196,7 +196,7 @@ export default {
         },
         'interview-missed': {
             title: '面试错过了',
-            body: '你和{{name}} {{scheduledAt, moment}} 的面试没有进行，可以发消息另约。',
+            body: '{{scheduledAt, moment}} 没能和{{name}}面试，可以发消息另约时间。',
         },
     },
 };

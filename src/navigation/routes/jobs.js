@@ -11,9 +11,9 @@ import MyApplicationsScreen from '../../screens/worker/jobs/MyApplicationsScreen
 
 const theJob = ({ jobId }) => ['JobDetail', { jobId }];
 const ownApplications = (status) => () => ['MyApplications', { status }];
-const itsApplicants =
+const theApplicant =
     (status) =>
-    ({ jobId }) => ['Applicants', { jobId, status }];
+    ({ jobId, applicationId }) => ['Applicants', { jobId, status, applicationId }];
 
 export default {
     tabs: {
@@ -35,10 +35,11 @@ export default {
         'job-match': theJob,
         'job-invitation': theJob,
         'job-filled': ownApplications('applied'),
+        'job-over': ownApplications('applied'),
         'job-removed': ownApplications('applied'),
         'application-rejected': ownApplications('rejected'),
-        'application-received': itsApplicants('applied'),
-        'application-withdrawn': itsApplicants('withdrawn'),
-        'seeker-match': ({ jobId }) => ['SuggestedPeople', { jobId }],
+        'application-received': theApplicant('applied'),
+        'application-withdrawn': theApplicant('withdrawn'),
+        'seeker-match': ({ jobId, seekerId }) => ['SuggestedPeople', { jobId, firstId: seekerId }],
     },
 };

@@ -2,24 +2,27 @@
 import { UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DecisionBar from '../../../components/jobs/DecisionBar.js';
 import { AppText, Button, Callout, LiveList, Page } from '../../../components/ui/index.js';
 import { useSelection } from '../../../hooks/useSelection.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
+import { applicationById } from '../../../services/applications.service.js';
 import { jobById } from '../../../services/jobs.service.js';
 import { gap, TOUCH } from '../../../theme/look.js';
 import ApplicantDialog from './ApplicantDialog.js';
 import ApplicantItem from './ApplicantItem.js';
 
-const ApplicantsPage = ({ list, jobId, segment, segments }) => {
+const ApplicantsPage = ({ list, jobId, segment, segments, openId }) => {
     const { t } = useWords();
     const navigation = useNavigation();
     const { value: job } = useValue(jobId && jobById(jobId));
-    const [openId, setOpenId] = useState(null);
+    const { value: opened } = useValue(openId && { ...applicationById(openId), stored: false });
+    const setOpenId = (applicationId) => navigation.setParams({ applicationId });
     const [wantsMany, setWantsMany] = useState(false);
+    const [takingAll, setTakingAll] = useState(false);
     const selection = useSelection();
 
     const selectable = list.rows.filter(({ status }) => UNDECIDED.includes(status));
@@ -28,8 +31,19 @@ const ApplicantsPage = ({ list, jobId, segment, segments }) => {
     const most = LIMITS.applicantsAtOnce;
     const stopSelecting = () => {
         setWantsMany(false);
+        setTakingAll(false);
         selection.clear();
     };
+
+    // "All" reaches past the rows that scrolling has loaded.
+    useEffect(() => {
+        if (takingAll && selectable.length < most && (list.hasMore || list.loadingMore)) {
+            list.loadMore();
+        } else if (takingAll) {
+            selection.set(selectable.slice(0, most).map(({ id }) => id));
+            setTakingAll(false);
+        }
+    }, [takingAll, selectable, most, list, selection]);
 
     const link = (label, onPress) => (
         <Button kind="text" label={label} onPress={onPress} style={styles.link} />
@@ -43,10 +57,7 @@ const ApplicantsPage = ({ list, jobId, segment, segments }) => {
                       ? job?.title
                       : t('jobs.applicants.allJobs')}
             </AppText>
-            {selecting &&
-                link(t('jobs.applicants.selectAll'), () =>
-                    selection.set(selectable.slice(0, most).map(({ id }) => id)),
-                )}
+            {selecting && link(t('jobs.applicants.selectAll'), () => setTakingAll(true))}
             {selecting && link(t('common.cancel'), stopSelecting)}
             {!selecting &&
                 selectable.length > 1 &&
@@ -85,7 +96,7 @@ const ApplicantsPage = ({ list, jobId, segment, segments }) => {
                 }}
             />
             <ApplicantDialog
-                application={list.rows.find(({ id }) => id === openId)}
+                application={opened ?? list.rows.find(({ id }) => id === openId)}
                 onClose={() => setOpenId(null)}
             />
         </Page>

@@ -1,4 +1,5 @@
-// The applicants for one job (`jobId`) or for all, by status. A `status` param picks the segment.
+// The applicants for one job (`jobId`) or for all, by status. A `status` param picks the segment,
+// and `applicationId` whose card is open.
 import { ENDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -10,7 +11,7 @@ import ApplicantsPage from './ApplicantsPage.js';
 
 const SEGMENTS = { fresh: ['applied'], going: ['interviewing', 'offered'], hired: ['hired'], ended: ENDED };
 
-const ApplicantsScreen = ({ navigation, route: { params: { jobId, status } = {} } }) => {
+const ApplicantsScreen = ({ navigation, route: { params: { jobId, status, applicationId } = {} } }) => {
     const { t } = useWords();
     const { uid } = useAccount();
     const names = Object.keys(SEGMENTS);
@@ -34,6 +35,7 @@ const ApplicantsScreen = ({ navigation, route: { params: { jobId, status } = {} 
             list={list}
             jobId={jobId}
             segment={segment}
+            openId={applicationId}
             segments={
                 <Segments
                     options={options}

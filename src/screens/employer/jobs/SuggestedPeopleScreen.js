@@ -22,7 +22,7 @@ const SuggestedPerson = ({ person, jobId }) => {
     const words = useJobWords();
     const invite = useAction(inviteToApply, { verified: true, success: t('jobs.suggested.sent') });
     const status =
-        (person.applied && <StatusDot tone="good" label={t('jobs.feed.applied')} />) ||
+        (person.applied && <StatusDot tone="good" label={t('jobs.suggested.applied')} />) ||
         (person.invited && <StatusDot tone="info" label={t('jobs.suggested.invited')} />);
     return (
         <Item
@@ -45,12 +45,12 @@ const SuggestedPerson = ({ person, jobId }) => {
 
 const SuggestedPeopleScreen = ({
     route: {
-        params: { jobId },
+        params: { jobId, firstId },
     },
 }) => {
     const { t, word } = useWords();
     const { value: job } = useValue(jobById(jobId));
-    const list = useList(suggestedPeople(jobId));
+    const list = useList(suggestedPeople(jobId, firstId));
     // An alert may lead here after its job has closed.
     if (list.fault?.reason === 'job-not-open') {
         return (

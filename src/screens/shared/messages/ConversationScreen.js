@@ -1,13 +1,15 @@
-// The thread of one application, under a bar that names the job.
+// The thread of one application, under a bar that names the job and leads to it, or for the employer to the applicant.
 import { canJoin } from '@gongdao/functions/domain/talk/interviews.js';
 import { otherRole, partyNameOf } from '@gongdao/functions/domain/talk/parties.js';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
 import InviteButton from '../../../components/talk/InviteButton.js';
+import { useOpenCall } from '../../../components/talk/useOpenCall.js';
 import { useTalkWith } from '../../../components/talk/useTalkWith.js';
-import { AppText, Button, Callout, IconButton, Loaded, Page } from '../../../components/ui/index.js';
+import { AppText, Button, Callout, Icon, IconButton, Loaded, Page } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -17,11 +19,34 @@ import Composer from './Composer.js';
 import ConversationMenu from './ConversationMenu.js';
 import Thread from './Thread.js';
 
+const Subject = ({ application }) => {
+    const navigation = useNavigation();
+    const { id: applicationId, jobId, jobTitle, status } = application;
+    const target =
+        useAccount().role === 'seeker'
+            ? ['JobDetail', { jobId }]
+            : ['Applicants', { jobId, status, applicationId }];
+    return (
+        <TouchableRipple role="button" onPress={() => navigation.navigate(...target)} style={styles.subject}>
+            <View>
+                <View style={styles.job}>
+                    <AppText kind="item" numberOfLines={1}>
+                        {jobTitle}
+                    </AppText>
+                    <Icon name="chevron-right" size={18} tone="caption" />
+                </View>
+                <ApplicationStatus application={application} />
+            </View>
+        </TouchableRipple>
+    );
+};
+
 const Conversation = ({ application }) => {
     const { t } = useWords();
     const { role } = useAccount();
     const navigation = useNavigation();
     const { interview, block, canInvite } = useTalkWith(application);
+    const openCall = useOpenCall(interview?.id);
     const [menuOpen, setMenuOpen] = useState(false);
     const name = partyNameOf(application, otherRole(role));
 
@@ -40,20 +65,10 @@ const Conversation = ({ application }) => {
 
     const header = (
         <View style={styles.bar}>
-            <View style={styles.job}>
-                <AppText kind="item" numberOfLines={1}>
-                    {application.jobTitle}
-                </AppText>
-                <ApplicationStatus application={application} />
-            </View>
+            <Subject application={application} />
             {canInvite ? <InviteButton kind="text" application={application} style={styles.link} /> : null}
             {canJoin(interview, role) ? (
-                <Button
-                    kind="text"
-                    label={t('talk.interview.join')}
-                    onPress={() => navigation.navigate('VideoCall', { interviewId: interview.id })}
-                    style={styles.link}
-                />
+                <Button kind="text" label={t('talk.interview.join')} onPress={openCall} style={styles.link} />
             ) : null}
         </View>
     );
@@ -84,7 +99,8 @@ const ConversationScreen = ({ route }) => (
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH },
-    job: { flex: 1 },
+    subject: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
+    job: { flexDirection: 'row', alignItems: 'center' },
     link: { maxWidth: '60%', marginRight: -gap.sm, paddingHorizontal: gap.sm },
 });
 

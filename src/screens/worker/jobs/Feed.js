@@ -1,5 +1,5 @@
 // The jobs of one city, best first, with their search and filters.
-import { containsSearch } from '@gongdao/functions/domain/searchTerms.js';
+import { showsInFeed } from '@gongdao/functions/domain/jobs/showsInFeed.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
@@ -45,7 +45,7 @@ const Feed = ({ city, onCityPress, saveCity, navigation }) => {
         >
             <LiveList
                 list={list}
-                rows={list.rows.filter(({ title }) => containsSearch(title, search))}
+                rows={list.rows.filter((job) => showsInFeed(job, search))}
                 filtered={[search.trim(), ...Object.values(filters)].some(Boolean)}
                 header={
                     <>

@@ -1,21 +1,33 @@
-// A job in the feed: its pay above all, then who, where and when, and why it is recommended.
+// A job in the feed: its pay above all, then who, where and when, and why it is recommended or,
+// once applied for, how that stands.
 import { districtOf } from '@gongdao/functions/domain/jobs/district.js';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
 import JobBadges from '../../../components/jobs/JobBadges.js';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
-import { AppText, Inline, Pill, StatusDot } from '../../../components/ui/index.js';
+import { AppText, Inline, Pill } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { gap } from '../../../theme/look.js';
 import { dotted } from '../../../utils/dotted.js';
 
 const TONES = { payType: 'accent', flexible: 'accent', trade: 'accent' };
 
-const FeedRow = ({ job, onPress }) => {
-    const { t, format } = useWords();
-    const words = useJobWords();
+// The strongest come first, and more would bury the job.
+const MOST_REASONS = 2;
+
+const Reasons = ({ job }) => {
+    const { t } = useWords();
     const payType = t(`common.payTypes.${job.payType}`);
-    const reasons = job.reasons.length > 0 ? job.reasons : ['chosenCity'];
+    return (job.reasons.length > 0 ? job.reasons.slice(0, MOST_REASONS) : ['chosenCity']).map((reason) => (
+        <Pill key={reason} tone={TONES[reason]} label={t(`jobs.reasons.${reason}`, { payType })} />
+    ));
+};
+
+const FeedRow = ({ job, onPress }) => {
+    const { format } = useWords();
+    const words = useJobWords();
+    const { application } = job;
     return (
         <TouchableRipple role="button" onPress={onPress}>
             <View style={styles.row}>
@@ -30,15 +42,9 @@ const FeedRow = ({ job, onPress }) => {
                 </AppText>
                 <AppText kind="detail">{dotted(districtOf(job), words.shift(job), words.dates(job))}</AppText>
                 <Inline style={styles.reasons}>
-                    {job.applied ? <StatusDot tone="good" label={t('jobs.feed.applied')} /> : null}
+                    {application ? <ApplicationStatus application={application} /> : null}
                     <JobBadges job={job} />
-                    {reasons.map((reason) => (
-                        <Pill
-                            key={reason}
-                            tone={TONES[reason]}
-                            label={t(`jobs.reasons.${reason}`, { payType })}
-                        />
-                    ))}
+                    {application ? null : <Reasons job={job} />}
                 </Inline>
             </View>
         </TouchableRipple>
