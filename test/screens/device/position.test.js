@@ -27,6 +27,19 @@ test('reads a young fix with its mock flag', async () => {
     });
 });
 
+test('never takes the old fix with which iOS starts', async () => {
+    const yesterday = {
+        coords: { latitude: 39.9, longitude: 116.4, accuracy: 5 },
+        timestamp: Date.now() - 86_400_000,
+    };
+    Geolocation.getCurrentPosition
+        .mockImplementation((found) => found(yesterday))
+        .mockImplementationOnce((found) => found(yesterday))
+        .mockImplementationOnce((found) => found({ ...FOUND, timestamp: Date.now() }));
+    expect(await position.read({ precise: true, timeoutMs: 600_000 })).toEqual(FIX);
+    expect(await position.read({ precise: true, timeoutMs: 1 })).toEqual({ fault: 'timeout' });
+});
+
 test.each([
     [1, 'denied'],
     [2, 'unavailable'],
