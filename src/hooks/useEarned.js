@@ -2,7 +2,7 @@
 // of figuresOf, beside the `crew` record and its `timesheets`.
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { figuresOf } from '@gongdao/functions/domain/pay/figures.js';
-import { crewRecord, employersOf } from '../services/crew.service.js';
+import { crewRecord, employersOf, owingEmployersBeyond } from '../services/crew.service.js';
 import { unpaidTimesheetsOf } from '../services/wallet.service.js';
 import { useNow } from './useNow.js';
 import { useValue } from './useValue.js';
@@ -21,7 +21,10 @@ const useFigures = (crewsRead, crews) => {
 
 export const useEarnedEverywhere = (workerId) => {
     const read = useValue(employersOf(workerId));
-    return useFigures(read, read.value);
+    const { value: latest } = read;
+    const { value: owing = [] } = useValue(latest && owingEmployersBeyond(latest));
+    const isEarlier = ({ id }) => !latest.some((crew) => crew.id === id);
+    return useFigures(read, latest && [...latest, ...owing.filter(isEarlier)]);
 };
 
 export const useEarnedIn = (crewId) => {

@@ -1,11 +1,28 @@
 // Crew records: one for each employer and worker.
 import { liveDoc, liveQuery } from './sources.service.js';
 
+const LATEST_EMPLOYERS = 30;
+
 // A worker's employers, those with the latest work first.
 export const employersOf = (workerId) =>
     liveQuery(
         'crew',
-        { where: [['workerId', '==', workerId]], orderBy: [['lastDate', 'desc']], limit: 30 },
+        { where: [['workerId', '==', workerId]], orderBy: [['lastDate', 'desc']], limit: LATEST_EMPLOYERS },
+        { stored: 'always' },
+    );
+
+// A day worker can have more employers than `latest` holds, and an earlier one may still owe wages.
+export const owingEmployersBeyond = (latest) =>
+    latest.length === LATEST_EMPLOYERS &&
+    liveQuery(
+        'crew',
+        {
+            where: [
+                ['workerId', '==', latest[0].workerId],
+                ['unpaidMonths', '!=', []],
+            ],
+            limit: LATEST_EMPLOYERS,
+        },
         { stored: 'always' },
     );
 

@@ -5,6 +5,7 @@ import { isUnanswered } from '../../domain/attendance/timesheet.js';
 import { crewIdOf } from '../../domain/crew.js';
 import { refuse } from '../../domain/refusal.js';
 import { addAlert } from '../alerts/addAlert.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { callGatherer } from '../payroll/checkOut/callGatherer.js';
 import { openWorkBooks } from './workBook.js';
 
@@ -35,7 +36,7 @@ export const decidingCall = ({ input: schema, partsOf, decide, prepare = () => (
             dates: partsFor(workerId).flatMap(({ dates }) => dates),
         }));
 
-        const payIsDue = await db.runTransaction(async (transaction) => {
+        const payIsDue = await withoutLocks(db, async (transaction) => {
             const books = await openWorkBooks(transaction, db, wanted);
             const decision = { id: newId, at: clock.now(), reason: input.reason || null };
             for (const book of books) {

@@ -4,6 +4,7 @@ import { chinaDate } from '../../domain/dates.js';
 import { endEmploymentInput } from '../../domain/schemas/contracts.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { readOwnDoc } from '../core/documents.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { settleContract, voided } from './closeOffer.js';
 import { crewFieldsFor, endEarly } from './employments.js';
 import { readOpenNewTerms } from './newTerms.js';
@@ -12,7 +13,7 @@ export const endEmployment = {
     who: 'member',
     input: endEmploymentInput,
     run: ({ input: { crewId, lastDate, reason = '' }, caller }, server) =>
-        server.db.runTransaction(async (transaction) => {
+        withoutLocks(server.db, async (transaction) => {
             const ref = server.db.doc(`crew/${crewId}`);
             const crew = await readOwnDoc(transaction, ref, caller.uid, 'employerId', 'workerId');
             const fields = crewFieldsFor(termsAfterEnding(crew, lastDate, chinaDate(server.clock.now())));

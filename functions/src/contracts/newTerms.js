@@ -3,6 +3,7 @@ import { termsReplacedFrom } from '../../domain/contracts/terms.js';
 import { refuse } from '../../domain/refusal.js';
 import { newTermsInput } from '../../domain/schemas/contracts.js';
 import { readDoc, readOwnDoc } from '../core/documents.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { drawUp, prepareOffer, sendContract } from './drafting.js';
 
 const BY_EMPLOYER = { who: 'employer', verified: true, input: newTermsInput };
@@ -38,8 +39,8 @@ export const sendNewTerms = {
     async run({ input: { crewId, ...values }, caller, newId: id }, server) {
         const { db } = server;
         const offer = await prepareOffer({ sender: caller, values }, server);
-        await db.runTransaction(async (transaction) => {
-            const { exists: repeated } = await transaction.get(db.doc(`contracts/${id}`));
+        await withoutLocks(db, async (transaction) => {
+            const repeated = await readDoc(transaction, db.doc(`contracts/${id}`));
             if (!repeated) {
                 const contract = await drawUpNewTerms(transaction, offer, crewId, server);
                 sendContract(transaction, { ...contract, id }, server);
