@@ -46,7 +46,7 @@ test.each([
     [3, 'timeout'],
 ])('error %i is %s', async (code, fault) => {
     Geolocation.getCurrentPosition.mockImplementation((found, failed) => failed({ code }));
-    expect(await position.read({ precise: true })).toEqual({ fault });
+    expect(await position.read({ precise: true, timeoutMs: 8000 })).toEqual({ fault });
 });
 
 test('watches every step until stopped', () => {
