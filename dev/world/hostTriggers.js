@@ -2,7 +2,7 @@
 import { areas } from '../../functions/src/areas.js';
 import { dataOf } from '../../functions/src/core/documents.js';
 
-export const hostTriggers = async (server) => {
+export const hostTriggers = async (server, hosted = areas) => {
     const running = new Set();
     const errors = [];
 
@@ -32,7 +32,7 @@ export const hostTriggers = async (server) => {
                 }, reject);
         });
 
-    const triggers = Object.values(areas).flatMap((area) => Object.values(area.triggers ?? {}));
+    const triggers = Object.values(hosted).flatMap((area) => Object.values(area.triggers ?? {}));
     const listeners = await Promise.all(triggers.map(watch));
 
     return {

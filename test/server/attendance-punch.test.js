@@ -2,11 +2,13 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { billed } from '../../bench/support/billing.js';
 import { newSeeker } from '../../dev/actors/accounts.js';
-import { entriesOn, punch, work } from '../../dev/actors/attendance.js';
+import { correct, entriesOn, punch, work } from '../../dev/actors/attendance.js';
 import { endEmployment, hire } from '../../dev/actors/contracts.js';
+import { runPayroll, topUp } from '../../dev/actors/money.js';
 import { addSite, editSite, retireSite } from '../../dev/actors/sites.js';
 import { anomaliesOf } from '../../functions/domain/attendance/shifts.js';
 import { refusalOf } from '../support/outcomes.js';
+import { stallAfter } from '../support/stall.js';
 import { storedDoc, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
 import { unpaidFenOf, workplace } from '../support/workplace.js';
@@ -78,6 +80,34 @@ test('racing check-ins make one shift, and a repeat gets the first answer', asyn
     expect(await punch(worker, site, 'in', repeat)).toMatchObject({ status: 'ok', at, distanceM: 0 });
     expect(await storedRows(world, 'attendance')).toMatchObject([
         { type: 'in', siteId: site.id, employmentId: expect.any(String) },
+    ]);
+});
+
+test('a punch that a correction or a payroll overtakes is judged again', async (t) => {
+    const world = await testWorld(t);
+    const { employer, site, worker } = await workplace(world, {});
+    const overtaken = async (type, overtake) => {
+        const stalling = stallAfter(t, world, 0);
+        const punching = reasonOf(punch(worker, site, type));
+        const wake = await stalling;
+        await overtake().finally(wake);
+        return punching;
+    };
+    const date = '2027-03-01';
+    await topUp(world, employer, 10000);
+    world.clock.stopAt(`${date}T08:00`);
+    await punch(worker, site, 'in');
+    world.clock.stopAt(`${date}T17:00`);
+
+    expect(await overtaken('out', () => correct(employer, worker, { date, outAt: `${date}T12:00` }))).toBe(
+        'not-in',
+    );
+    expect(await overtaken('in', () => runPayroll(world, employer, { period: [date] }))).toBeUndefined();
+    expect(world.payouts.receivedBy(worker.uid)).toBe(10000);
+    expect(await storedDoc(world, `crew/${worker.crewId}`)).toMatchObject({ unpaidMonths: ['2027-03'] });
+    expect(await entriesOn(employer, worker, date)).toMatchObject([
+        { payslipId: expect.any(String) },
+        { outAt: null },
     ]);
 });
 

@@ -47,3 +47,23 @@ test('a transaction runs again when what it read has changed, however it ends', 
     );
     expect((await ref.get()).updateTime).toEqual(writeTime);
 });
+
+test('a document that may change is guarded only if it is written', async (t) => {
+    const { db } = await testWorld(t);
+    for (const [ending, expected] of [
+        ['writes another', [1]],
+        ['updates it', [1, 2]],
+        ['sets it', [1, 2]],
+    ]) {
+        const ref = await db.collection('things').add({ n: 1 });
+        const seen = [];
+        await withoutLocks(db, async (transaction) => {
+            if (seen.push((await readDoc(transaction, ref)).n) === 1) {
+                await ref.set({ n: 2 });
+            }
+            transaction.mayChange(ref);
+            ENDINGS[ending](transaction, ref, 1);
+        });
+        expect({ ending, seen }).toEqual({ ending, seen: expected });
+    }
+});

@@ -6,6 +6,7 @@ import { hasLapsed, LONGEST_SHIFT_MS } from './suspicion.js';
 
 const SHORT_SHIFT_MS = 30 * MINUTE_MS;
 
+// A field is left out until it has something to say, since every punch and payroll reads a month of these.
 export const newShift = ({ date, site, inAt, reasons = [], held = false }) => ({
     date,
     siteId: site?.id ?? null,
@@ -13,10 +14,7 @@ export const newShift = ({ date, site, inAt, reasons = [], held = false }) => ({
     inAt,
     outAt: null,
     reasons,
-    held,
-    evidence: false,
-    verdict: null,
-    payslipId: null,
+    ...(held && { held }),
 });
 
 export const lengthOf = ({ inAt, outAt }) => (outAt === null ? 0 : outAt - inAt);
@@ -41,7 +39,7 @@ export const closedBy = (shift, out, { others, sharedDevice }) => {
         ...shift,
         outAt: out.at,
         reasons: [...new Set([...shift.reasons, ...out.reasons])],
-        held: shift.held || out.held,
+        ...(out.held && { held: true }),
         ...(sharedDevice && { sharedDevice }),
     };
     // A lone check-in has no length, but it too can fall in entered time.

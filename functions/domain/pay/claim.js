@@ -1,4 +1,5 @@
 // What paying a draft line changes in a worker's records.
+import { reviewIndexOf } from '../attendance/timesheet.js';
 import { laterOf, monthOf } from '../dates.js';
 import { waitingDaysOf, waitingFieldsFor } from './checkOutPay.js';
 import { spanOf, workIn } from './lines.js';
@@ -16,13 +17,24 @@ export const recordsPaidBy = (earnings, month) =>
             .flatMap(({ ids }) => ids.map((id) => [payType === 'piece' ? 'tallies' : 'shifts', id])),
     );
 
+// Only to judge by: its shifts and tallies are lists, since copying an object keyed by ids is slow.
 export const withPayslipId = (timesheet, records, payslipId) => {
-    const marked = { ...timesheet, shifts: { ...timesheet.shifts }, tallies: { ...timesheet.tallies } };
-    for (const [kind, id] of records) {
-        marked[kind][id] = { ...marked[kind][id], payslipId };
-    }
-    return marked;
+    const marked = (kind) => {
+        const ids = new Set(records.filter(([its]) => its === kind).map(([, id]) => id));
+        return Object.entries(timesheet[kind]).map(([id, record]) =>
+            ids.has(id) ? { ...record, payslipId } : record,
+        );
+    };
+    return { ...timesheet, shifts: marked('shifts'), tallies: marked('tallies') };
 };
+
+// What each timesheet is like once these earnings are paid: its review `index`, and whether it `mayEarn` more.
+export const sheetsOncePaid = ({ crew, timesheets }, earnings) =>
+    timesheets.map((timesheet) => {
+        const { month } = timesheet;
+        const paid = withPayslipId(timesheet, recordsPaidBy(earnings, month), 'any');
+        return { month, index: reviewIndexOf(paid), mayEarn: mayStillEarn(crew, paid) };
+    });
 
 // Being selected is enough to make later approvals back pay, even with nothing to pay now.
 export const crewChangesForSelection = (crew, { periodEnd }) => ({
@@ -35,8 +47,8 @@ const endedWaits = (crew, earnings) => {
     return left.length < waiting.length && waitingFieldsFor(left);
 };
 
-// `timesheets` are those of the unpaid months, with this payslip's work marked already.
-export const crewChangesForPayslip = (crew, timesheets, { earnings, repayments }) => {
+// `sheets` are the `sheetsOncePaid` of the unpaid months.
+export const crewChangesForPayslip = (crew, sheets, { earnings, repayments }) => {
     const monthlySpans = workIn(earnings.filter(({ payType }) => payType === 'monthly')).map(spanOf);
     const paidSpans = joined([...crew.paidSpans, ...monthlySpans]);
     return {
@@ -45,8 +57,6 @@ export const crewChangesForPayslip = (crew, timesheets, { earnings, repayments }
         payslipCount: crew.payslipCount + 1,
         owedAdvances: owedAfter(crew.owedAdvances, repayments),
         lastPaidDate: latestOf([crew.lastPaidDate, ...workIn(earnings).map((item) => spanOf(item).last)]),
-        unpaidMonths: timesheets
-            .filter((timesheet) => mayStillEarn(crew, timesheet))
-            .map(({ month }) => month),
+        unpaidMonths: sheets.filter(({ mayEarn }) => mayEarn).map(({ month }) => month),
     };
 };

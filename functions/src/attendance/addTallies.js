@@ -25,7 +25,7 @@ export default decidingCall({
             refuse('not-piece-work', { workerName: book.crew.workerName });
         }
         checkRoomFor('tallies', book.sheetOn(date), date);
-        book.put('tallies', { id, date, count, payslipId: null, createdAt: decision.at });
+        book.put('tallies', { id, date, count, createdAt: decision.at });
         return { kind: 'tally-entered', date, pieces: count };
     },
 });

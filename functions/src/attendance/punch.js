@@ -85,6 +85,9 @@ export default {
     },
     async run({ input, transaction, refs, found: [first, crew, site, sheet], afterwards }, server) {
         const { db, clock } = server;
+        const [recordRef, , siteRef, likelySheetRef] = refs;
+        // The punch records the circle that judged it. Only a check-out looks at other shifts than its own.
+        transaction.mayChange(siteRef, ...(input.type === 'in' ? [likelySheetRef] : []));
         if (first) {
             return replyOf(first);
         }
@@ -92,16 +95,16 @@ export default {
             refuse('not-employed');
         }
 
-        // Taken once the crew record is locked, so that racing punches stay in order.
+        // Taken after the crew record is read, so that racing punches stay in order.
         const now = clock.now();
         const sites = site?.employerId === crew.employerId ? [site] : [];
         const punch = {
-            ...judgePunch({ crew, sites, input: { ...input, id: refs[0].id }, now }),
+            ...judgePunch({ crew, sites, input: { ...input, id: recordRef.id }, now }),
             deviceKey: deviceKeyOf(input),
         };
-        const book = workBookOf(transaction, db, crew, { [monthOfSheet(refs.at(-1))]: sheet });
+        const book = workBookOf(transaction, db, crew, { [monthOfSheet(likelySheetRef)]: sheet });
         for (const made of await ENTER[punch.type](book, punch, db)) {
-            transaction.set(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
+            transaction.create(db.doc(`attendance/${made.id}`), recordOf(crew, made, now));
         }
         book.changeCrew(crewChangesOf(crew, punch));
         book.save();

@@ -7,7 +7,7 @@ export const deviceKeyOf = ({ employerId, deviceId }) =>
     deviceId && deviceId !== 'unknown' ? idFrom(employerId, deviceId) : null;
 
 // Asked at check-out, when everyone who used the phone that morning is on record. It is a plain query,
-// outside the punch's transaction, so that it locks nobody else's documents.
+// outside the punch's transaction, since no pay rests on the answer.
 export const sharesDevice = async (db, { employerId, workerId, lastPunch }, { date, deviceKey }) => {
     const keys = [...new Set([lastPunch.deviceKey, deviceKey])].filter(Boolean);
     if (keys.length === 0) {

@@ -46,7 +46,7 @@ export const workBookOf = (transaction, db, crew, read) => {
         const ref = sheetRef(db, crew.id, sheet.month);
         const index = timesheetIndexOf(sheet);
         if (isNew) {
-            transaction.set(ref, { ...sheet, ...index });
+            transaction.create(ref, { ...sheet, ...index });
         } else {
             transaction.update(ref, ...[...changes, ...Object.entries(index)].flat());
         }

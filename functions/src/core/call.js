@@ -5,13 +5,14 @@
 //   input           the schema
 //   run             async ({ input, caller, newId, address, bytes }, server) => reply
 //   firstReads      for a member's call that must be quick: ({ input, uid }, server) => `refs`, which are
-//                   read together with the profile. `run` then runs in that `transaction`, with what was `found`,
-//                   and may leave one task for `afterwards`, when the transaction has committed
+//                   read together with the profile. `run` then runs in that `transaction` (see
+//                   withoutLocks.js), with what was `found`, and may leave one task for `afterwards`
 import { refuse } from '../../domain/refusal.js';
 import { checkInput, parseInput } from '../../domain/schemas/check.js';
 import { documentId } from '../../domain/schemas/fields.js';
 import { admitCaller } from './caller.js';
 import { idFrom, readDocs } from './documents.js';
+import { withoutLocks } from './withoutLocks.js';
 
 // Google's front end appends the caller's address; whatever stands before it is the caller's own word.
 const addressOf = (http) =>
@@ -42,10 +43,11 @@ export const runCall = async (definitions, { action, input, requestId, token, ht
     const refs = definition.firstReads({ input: sound, uid: token.uid }, server);
     let task;
     const afterwards = (left) => (task = left);
-    const reply = await server.db.runTransaction(async (transaction) => {
+    const reply = await withoutLocks(server.db, async (transaction) => {
         let found;
         const caller = await admitCaller(token, definition, server, async (callerRefs) => {
             found = await readDocs(transaction, [...callerRefs, ...refs]);
+            transaction.mayChange(...callerRefs);
             return found.splice(0, callerRefs.length);
         });
         return runAs(caller, sound, { transaction, refs, found, afterwards });

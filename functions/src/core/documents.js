@@ -4,7 +4,19 @@ import { refuse } from '../../domain/refusal.js';
 
 export { chunksOf } from '../../domain/chunks.js';
 
-export const dataOf = (snapshot) => (snapshot?.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+const updateTimes = new WeakMap();
+
+export const dataOf = (snapshot) => {
+    if (!snapshot?.exists) {
+        return null;
+    }
+    const data = { ...snapshot.data(), id: snapshot.id };
+    updateTimes.set(data, snapshot.updateTime);
+    return data;
+};
+
+// A text that changes whenever the document does. It takes what a read gave, and not a copy of that.
+export const versionOf = (data) => updateTimes.get(data).valueOf();
 
 export const rowsOf = (querySnapshot) => querySnapshot.docs.map(dataOf);
 

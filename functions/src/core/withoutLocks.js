@@ -14,11 +14,11 @@ const AFTER_A_CLASH = {
     shouldRetry: ({ code }) => [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(code),
 };
 
-const commit = (db, seen, writes) => {
+const commit = (db, { seen, reliedOn }, writes) => {
     const batch = db.batch();
     // A condition can only ride on a write, so a document with no suitable one gets one that changes nothing.
     const guarded = new Set(writes.filter(({ kind }) => kind !== 'set').map(({ ref }) => ref.path));
-    for (const { ref, updateTime } of [...seen.values()].filter((read) => !guarded.has(read.ref.path))) {
+    for (const { ref, updateTime } of reliedOn().filter((read) => !guarded.has(read.ref.path))) {
         if (updateTime) {
             batch.update(ref, { noSuchField: FieldValue.delete() }, { lastUpdateTime: updateTime });
         } else {
@@ -34,8 +34,8 @@ const commit = (db, seen, writes) => {
 };
 
 // An answer or a refusal that writes nothing must not rest on reads from different moments either.
-const checkUnchanged = async (db, seen) => {
-    const refs = [...seen.values()].map(({ ref }) => ref);
+const checkUnchanged = async (db, { seen, reliedOn }) => {
+    const refs = reliedOn().map(({ ref }) => ref);
     const now = refs.length > 1 ? await db.getAll(...refs, { fieldMask: [] }) : [];
     if (
         now.some(({ ref, updateTime }) => updateTime?.valueOf() !== seen.get(ref.path).updateTime?.valueOf())
@@ -46,7 +46,11 @@ const checkUnchanged = async (db, seen) => {
 
 const attempt = async (db, work) => {
     const seen = new Map();
+    const waived = new Set();
     const writes = [];
+    const isReliedOn = ({ ref: { path } }) =>
+        !waived.has(path) || writes.some(({ ref }) => ref.path === path);
+    const reads = { seen, reliedOn: () => [...seen.values()].filter(isReliedOn) };
     const transaction = {
         async getAll(...refsAndOptions) {
             const snapshots = await db.getAll(...refsAndOptions);
@@ -55,6 +59,7 @@ const attempt = async (db, work) => {
             }
             return snapshots;
         },
+        mayChange: (...refs) => refs.forEach(({ path }) => waived.add(path)),
     };
     for (const kind of ['create', 'set', 'update', 'delete']) {
         transaction[kind] = (ref, ...values) => {
@@ -65,12 +70,13 @@ const attempt = async (db, work) => {
     try {
         result = await work(transaction);
     } catch (error) {
-        await checkUnchanged(db, seen);
+        await checkUnchanged(db, reads);
         throw error;
     }
-    await (writes.length > 0 ? commit(db, seen, writes) : checkUnchanged(db, seen));
+    await (writes.length > 0 ? commit(db, reads, writes) : checkUnchanged(db, reads));
     return result;
 };
 
 // `work` gets a transaction with `getAll`, `create`, `set`, `update` and `delete`, and writes each document once.
+// Guarding a document that is only read costs a write. `mayChange` spares that; what is written stays guarded.
 export const withoutLocks = (db, work) => pRetry(() => attempt(db, work), AFTER_A_CLASH);

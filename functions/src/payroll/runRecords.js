@@ -34,5 +34,5 @@ export const readLines = (run, workerIds, fields, server) =>
         fields,
     );
 
-export const addPart = (writer, run, workerIds, server) =>
-    writer.create(partsOf(run, server).doc(), { workerIds, stage: 'drafted', undo: null });
+export const addPart = (writer, run, { workerIds, basis = null }, server) =>
+    writer.create(partsOf(run, server).doc(), { workerIds, basis, stage: 'drafted', undo: null });

@@ -3,6 +3,8 @@ import { crewIdOf, timesheetIdOf } from '../../domain/crew.js';
 import { refuse } from '../../domain/refusal.js';
 import { readDocs } from '../core/documents.js';
 
+const WORK_FIELDS = ['month', 'shifts', 'tallies', 'requests'];
+
 export const timesheetRefOf = (crew, month, { db }) => db.doc(`timesheets/${timesheetIdOf(crew.id, month)}`);
 
 export const readCrews = async (reader, employerId, workerIds, { db }) => {
@@ -14,10 +16,10 @@ export const readCrews = async (reader, employerId, workerIds, { db }) => {
 };
 
 // For each crew record, the timesheets of its unpaid months.
-export const readUnpaidTimesheets = async (reader, crews, server) => {
+export const readUnpaidTimesheets = async (reader, crews, server, fields = WORK_FIELDS) => {
     const refs = crews.flatMap((crew) =>
         crew.unpaidMonths.map((month) => timesheetRefOf(crew, month, server)),
     );
-    const timesheets = await readDocs(reader, refs, ['month', 'shifts', 'tallies', 'requests']);
+    const timesheets = await readDocs(reader, refs, fields);
     return crews.map(({ unpaidMonths }) => timesheets.splice(0, unpaidMonths.length).filter(Boolean));
 };

@@ -16,6 +16,7 @@ import {
 import { seededRandom } from '../../../dev/seededRandom.js';
 import { LEASE_MS } from '../../../functions/src/payroll/longWork.js';
 import { eventually, refusalOf } from '../../support/outcomes.js';
+import { stallAfter } from '../../support/stall.js';
 import { storedRows } from '../../support/stored.js';
 
 // ¥100 for each day of March.
@@ -24,24 +25,6 @@ const MONTHLY = { payType: 'monthly', wageFen: 310000 };
 // A worker who joins a draft gets a part of their own, so two workers make a run of two parts.
 const draftInTwoParts = (employer, [first, second], period) =>
     draft(employer, { period, workers: [first], edits: [{ worker: second }] });
-
-// Lets `count` commits through, and stops the function that makes the next, as if it had died.
-// Resolves then, to a function that wakes it again, as if it had only been slow.
-const stallAfter = (t, { db }, count) =>
-    new Promise((stalled) => {
-        const newBatch = db.batch.bind(db);
-        let started = 0;
-        const { mock } = t.mock.method(db, 'batch', () => {
-            const batch = newBatch();
-            started += 1;
-            if (started > count) {
-                mock.restore();
-                const commit = batch.commit.bind(batch);
-                batch.commit = () => new Promise((wake) => stalled(wake)).then(commit);
-            }
-            return batch;
-        });
-    });
 
 const sweepLater = async (world) => {
     world.clock.advance(LEASE_MS);

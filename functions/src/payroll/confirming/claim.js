@@ -13,13 +13,13 @@ import {
     withPayslipId,
 } from '../../../domain/pay/claim.js';
 import { crewChangesForDraws, drawsFor, holdsOf } from '../../../domain/pay/jobHolds.js';
-import { recheckLine } from '../../../domain/pay/lines.js';
 import { duesOf } from '../../../domain/pay/paydays.js';
 import { earningsIn, traceOf } from '../../../domain/pay/trace.js';
 import { idFrom, readDoc } from '../../core/documents.js';
 import { readWallet } from '../../wallet/ledger.js';
 import { lineRefOf, partsOf, readLines } from '../runRecords.js';
 import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
+import { readPay } from './basis.js';
 import { inTurn } from './turns.js';
 
 const CLAIMED_FIELDS = [
@@ -37,34 +37,40 @@ const CLAIMED_FIELDS = [
 
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
 
-// Returns the timesheets as they then are.
-const markWork = (transaction, { crew, timesheets }, earnings, payslipId, server) =>
-    timesheets.map((timesheet) => {
-        const records = recordsPaidBy(earnings, timesheet.month);
-        const marked = withPayslipId(timesheet, records, payslipId);
-        if (records.length > 0) {
-            transaction.update(
-                timesheetRefOf(crew, timesheet.month, server),
-                ...records.flatMap(([kind, id]) => [new FieldPath(kind, id, 'payslipId'), payslipId]),
-                ...Object.entries(reviewIndexOf(marked)).flat(),
-            );
-        }
-        return marked;
-    });
+const markWork = (transaction, ref, { records, index }, payslipId) => {
+    if (records.length > 0) {
+        transaction.update(
+            ref,
+            ...records.flatMap(([kind, id]) => [new FieldPath(kind, id, 'payslipId'), payslipId]),
+            ...Object.entries(index).flat(),
+        );
+    }
+};
 
-// Returns the crew record's changes.
-const claimPay = (transaction, run, worker, server) => {
-    const { crew, line, pay } = worker;
-    // The records may have changed without changing the figures, and the payslip traces them as they are.
+// The records may have changed without changing the figures, and the payslip traces them as they are.
+const retrace = (transaction, run, { line, pay }, server) => {
     const traced = { trace: traceOf(pay.earnings), repayments: pay.repayments };
     if (!isDeepStrictEqual(traced, { trace: line.trace, repayments: line.repayments })) {
         transaction.update(lineRefOf(run, line.workerId, server), traced);
     }
-    return crewChangesForPayslip(
-        crew,
-        markWork(transaction, worker, pay.earnings, payslipIdOf(run, line), server),
-        pay,
-    );
+};
+
+// Returns the crew record's changes.
+const claimPay = (transaction, run, worker, server) => {
+    const { crew, line, pay } = worker;
+    if (pay.valuedAgain) {
+        retrace(transaction, run, worker, server);
+    }
+    for (const { month, index } of pay.sheets) {
+        const records = recordsPaidBy(pay.earnings, month);
+        markWork(
+            transaction,
+            timesheetRefOf(crew, month, server),
+            { records, index },
+            payslipIdOf(run, line),
+        );
+    }
+    return crewChangesForPayslip(crew, pay.sheets, pay);
 };
 
 // What a line draws on held wages, and when its wages were due.
@@ -96,10 +102,8 @@ export const claimPart = async (turn, run, { id, workerIds }, server) => {
         if (part.stage !== 'drafted') {
             return true;
         }
-        const workers = (await readUnpaidTimesheets(transaction, crews, server)).map((timesheets, index) => {
-            const [crew, line] = [crews[index], lines[index]];
-            return { crew, line, timesheets, pay: line.payable && recheckLine(line, crew, timesheets) };
-        });
+        const pays = await readPay(transaction, { basis: part.basis, crews, lines }, server);
+        const workers = lines.map((line, index) => ({ crew: crews[index], line, pay: pays.get(line) }));
         if (workers.some(({ line, pay }) => line.payable && !pay)) {
             return false;
         }
@@ -136,13 +140,16 @@ export const releasePart = (turn, run, { id, workerIds }, server) =>
         }));
         const unpaid = await readUnpaidTimesheets(transaction, crews, server);
         crews.forEach((crew, index) => {
-            markWork(
-                transaction,
-                { crew, timesheets: unpaid[index] },
-                earningsIn(lines[index]),
-                null,
-                server,
-            );
+            for (const timesheet of unpaid[index]) {
+                const records = recordsPaidBy(earningsIn(lines[index]), timesheet.month);
+                const marks = { records, index: reviewIndexOf(withPayslipId(timesheet, records, null)) };
+                markWork(
+                    transaction,
+                    timesheetRefOf(crew, timesheet.month, server),
+                    marks,
+                    FieldValue.delete(),
+                );
+            }
             // Only a confirm changes the other fields, but a punch may have opened a new month meanwhile.
             const { unpaidMonths, ...fields } = undo[index];
             transaction.update(server.db.doc(`crew/${crew.id}`), {

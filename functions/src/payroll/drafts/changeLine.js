@@ -31,7 +31,7 @@ const changeLine = (target, server, change) =>
         };
         checkRunSize(changes.lineCount);
         if (!previous) {
-            addPart(transaction, run, [workerId], server);
+            addPart(transaction, run, { workerIds: [workerId] }, server);
         }
         transaction.set(ref, line);
         transaction.update(runRefOf(run.id, server), changes);

@@ -3,6 +3,7 @@
 import { chinaDate, HOUR_MS } from '../../../domain/dates.js';
 import { draftLineOf } from '../../../domain/pay/lines.js';
 import { draftPathOf, totalsWith } from '../../../domain/pay/runs.js';
+import { basisOf } from '../confirming/basis.js';
 import { inLanes } from '../longWork.js';
 import { addPart, lineRefOf } from '../runRecords.js';
 import { readUnpaidTimesheets } from '../workRecords.js';
@@ -29,22 +30,24 @@ export const writeDraft = async (run, { chunks, load, selects = () => true }, se
     await inLanes(chunks, async (chunk) => {
         const { crews, previousLines = [] } = await load(chunk);
         const unpaid = await readUnpaidTimesheets(db, crews, server);
-        const lines = crews.flatMap((crew, index) => {
-            const timesheets = unpaid[index];
-            const line = draftLineOf(crew, timesheets, period, previousLines[index]);
-            return selects({ crew, timesheets, line }) ? [line] : [];
-        });
+        const workers = crews
+            .map((crew, index) => {
+                const timesheets = unpaid[index];
+                return {
+                    crew,
+                    timesheets,
+                    line: draftLineOf(crew, timesheets, period, previousLines[index]),
+                };
+            })
+            .filter(selects);
+        const lines = workers.map(({ line }) => line);
         totals = totalsWith(totals, lines);
         checkRunSize(totals.lineCount);
         if (lines.length > 0) {
             const batch = db.batch();
             lines.forEach((line) => batch.set(lineRefOf(draft, line.workerId, server), line));
-            addPart(
-                batch,
-                draft,
-                lines.map(({ workerId }) => workerId),
-                server,
-            );
+            const workerIds = lines.map(({ workerId }) => workerId);
+            addPart(batch, draft, { workerIds, basis: basisOf(workers) }, server);
             await batch.commit();
         }
     });
