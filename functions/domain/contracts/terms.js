@@ -50,7 +50,10 @@ export const termsAfterSigning = (crew, added, { replaces, today }) => {
     if (earliest && added.startDate < earliest) {
         refuse('start-too-early', { field: 'startDate', workerName, earliest });
     }
-    return [...kept, added].sort((one, other) => (one.startDate < other.startDate ? -1 : 1));
+    // A cancelled booking gave its place on the job back, so new terms after it have none.
+    const replaced = crew.terms.find(({ employmentId }) => employmentId === replaces);
+    const signed = replaced?.cancelled || replaced?.placeless ? { ...added, placeless: true } : added;
+    return [...kept, signed].sort((one, other) => (one.startDate < other.startDate ? -1 : 1));
 };
 
 // Terms that would have begun after the last date end with the rest.
@@ -68,5 +71,7 @@ export const termsAfterEnding = (crew, lastDate, today) => {
 // Ends one employment, and leaves the others as they are.
 export const termsAfterCancelling = (crew, employmentId, lastDate) =>
     thoseWithDays(
-        crew.terms.map((terms) => (terms.employmentId === employmentId ? cutAt(terms, lastDate) : terms)),
+        crew.terms.map((terms) =>
+            terms.employmentId === employmentId ? { ...cutAt(terms, lastDate), cancelled: true } : terms,
+        ),
     );

@@ -23,14 +23,13 @@ export const workByJob = (crew, earnings) =>
 
 // A worker draws only one place's share of their own days so far, or an employer could empty the hold
 // through one friend's contract.
-const shareLeftFor = (crew, { jobId, mostDayFen, firstDate, lastDate }, today) => {
+const shareLeftFor = (crew, { jobId, dayFen, firstDate, lastDate }, today) => {
     const engaged = crew.terms
-        .filter((terms) => terms.jobId === jobId)
+        .filter((terms) => terms.jobId === jobId && !terms.placeless)
         .map(({ startDate, endDate }) => ({ first: startDate, last: endDate }));
     const spans = within(engaged, { first: firstDate, last: earlierOf(lastDate, today) });
     return (
-        mostDayFen * sumOf(spans, ({ first, last }) => daysBetween(first, last) + 1) -
-        fenFor(jobId, crew.drawn)
+        dayFen * sumOf(spans, ({ first, last }) => daysBetween(first, last) + 1) - fenFor(jobId, crew.drawn)
     );
 };
 

@@ -13,12 +13,11 @@ export const canHoldWages = (job, today) =>
 // Rounded up, so that several days rounded together never come to more than is held.
 const hourlyPayFor = (payFen, ms) => Math.ceil((payFen * (ms / MINUTE_MS)) / 60);
 
-// What a hold covers. `mostDayFen` is what one day may draw, which allows for an hourly day that runs over.
+// What a hold covers. Nobody punches on the minute, so an hourly day has all that check-out may pay for it.
 export const coverOf = (job) => {
     const { payType, payFen, headcount, firstDate, lastDate } = job;
-    const payFor = (overMs) =>
-        payType === 'hourly' ? hourlyPayFor(payFen, shiftLengthOf(job) + overMs) : payFen;
-    return { dayFen: payFor(0), mostDayFen: payFor(MOST_OVER_MS), headcount, firstDate, lastDate };
+    const dayFen = payType === 'hourly' ? hourlyPayFor(payFen, shiftLengthOf(job) + MOST_OVER_MS) : payFen;
+    return { dayFen, headcount, firstDate, lastDate };
 };
 
 export const daysOf = ({ firstDate, lastDate }) => daysBetween(firstDate, lastDate) + 1;
@@ -37,7 +36,6 @@ export const outgrows = (edited, job) =>
 
 export const widened = (cover, other) => ({
     dayFen: Math.max(cover.dayFen, other.dayFen),
-    mostDayFen: Math.max(cover.mostDayFen, other.mostDayFen),
     headcount: Math.max(cover.headcount, other.headcount),
     firstDate: earlierOf(cover.firstDate, other.firstDate),
     lastDate: laterOf(cover.lastDate, other.lastDate),

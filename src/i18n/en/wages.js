@@ -59,7 +59,7 @@ export default {
         after: 'Balance afterwards',
         bill: 'The whole wage bill',
         terms: 'This job’s wages and advances come out of it first. You get the rest back once the job is over and none of its work is unpaid, unreviewed or disputed.',
-        overtime: 'Hours beyond the shift are not in the bill, so keep some balance for them.',
+        overtime: 'Each day includes one extra hour, in case the shift runs over.',
         confirm: 'Hold {{fen, money}}',
         done: 'Wages held',
         holdAndSave: 'Hold {{fen, money}} more and save',
@@ -77,6 +77,8 @@ export default {
             unreviewed: 'Some of this job’s attendance needs review. Review it first.',
             unpaid: 'Some of this job’s wages have not reached its workers. Pay them first.',
             disputed: 'A dispute about this job is open. The rest returns once it is settled.',
+            'may-dispute':
+                'Workers have 3 days to dispute a rejection, a correction or a deduction. The rest then returns by itself.',
         },
     },
     record: {

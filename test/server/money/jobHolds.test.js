@@ -2,8 +2,9 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { march, payWorld } from './payWorld.js';
 import { newSeeker } from '../../../dev/actors/accounts.js';
-import { entriesOn, work } from '../../../dev/actors/attendance.js';
-import { hire, offer } from '../../../dev/actors/contracts.js';
+import { entriesOn, review, work } from '../../../dev/actors/attendance.js';
+import { hire, offer, recontract } from '../../../dev/actors/contracts.js';
+import { bookAndSign } from '../../../dev/actors/dayWork.js';
 import { CITY, postJob } from '../../../dev/actors/hiring.js';
 import { decideAdvance, requestAdvance, retry, runPayroll, topUp } from '../../../dev/actors/money.js';
 import { addSite } from '../../../dev/actors/sites.js';
@@ -152,4 +153,57 @@ test('a held job grows only together with its hold, and one that closes unused g
     expect(await pay.obstacle()).toBe('not-over');
     await seeker.call('contracts.decline', { contractId, reason: '有别的活了' });
     expect([await pay.obstacle(), await money()]).toEqual([undefined, { balance: 130000 }]);
+});
+
+test('an hourly night that runs over is paid from the hold, which then waits for punches with no signal', async (t) => {
+    const night = { payType: 'hourly', payFen: 2400, shiftStart: '22:00', shiftEnd: '06:00' };
+    const fields = { ...night, headcount: 1, lastDate: JOB.firstDate, payAtCheckOut: true };
+    const pay = await holdWorld(t, fields, { balanceFen: 9 * 2400 });
+    const { world, money, obstacle } = pay;
+    await holdWages(pay.employer, pay.job);
+    await work(world, await pay.hired(), pay.site, { dates: march(1), from: '21:50', to: '06:05' });
+    await paidAtCheckOut(world);
+    expect([await money(), await obstacle()]).toEqual([{ balance: 0, left: 1800 }, 'not-over']);
+    world.clock.stopAt('2027-03-02T14:00');
+    expect([await obstacle(), await money()]).toEqual([undefined, { balance: 1800 }]);
+});
+
+test('a rejection or a deduction keeps the hold for three days, and a worker who is kept on does not', async (t) => {
+    const pay = await holdWorld(t);
+    const { world, employer, obstacle } = pay;
+    await holdWages(employer, pay.job);
+    const worker = await pay.hired();
+    await work(world, worker, pay.site, { dates: march(1, 2) });
+    await recontract(world, employer, worker, { payType: 'monthly', wageFen: 600000 });
+    await review(employer, worker, { date: '2027-03-02', verdict: 'reject' });
+    world.clock.stopAt('2027-03-03T09:00');
+    const edits = [{ worker, deductions: [{ amountFen: 20000 }] }];
+    // Nor does a wage that is deducted count for the pay record.
+    expect(await runPayroll(world, employer, { period: march(1), edits })).toMatchObject({ onTimeFen: 0 });
+    const obstacleAt = (when) => {
+        world.clock.stopAt(when);
+        return obstacle();
+    };
+    expect(await obstacleAt('2027-03-06T08:59')).toBe('may-dispute');
+    await review(employer, worker, { date: '2027-03-02', verdict: 'reject' });
+    expect(await obstacleAt('2027-03-09T08:58')).toBe('may-dispute');
+    expect([await obstacleAt('2027-03-09T08:59'), await pay.money()]).toEqual([
+        undefined,
+        { balance: 80000 },
+    ]);
+});
+
+test('new terms after a cancelled booking have no place, and draw nothing', async (t) => {
+    const { world, employer, job, site } = await holdWorld(t);
+    await holdWages(employer, job);
+    await postJob(employer, { ...JOB, jobId: job.id, siteId: site.id, instantBooking: true });
+    const friend = await newSeeker(world);
+    const { contractId } = await bookAndSign(world, friend, job);
+    await friend.call('dayWork.cancelBooking', { contractId });
+    await recontract(world, employer, friend, { startDate: JOB.firstDate });
+    await work(world, friend, site, { dates: march(1) });
+    expect(await refusalOf(runPayroll(world, employer, { period: march(1) }))).toEqual({
+        reason: 'insufficient-balance',
+        shortFen: 20000,
+    });
 });

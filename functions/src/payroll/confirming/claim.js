@@ -81,7 +81,8 @@ const reckon = ({ crew, line, pay: { earnings } }, holds, today) => ({
 
 // What the hold step needs to know of a part.
 const sumsFor = (paid) => ({
-    workFen: sumOf(paid, ({ line }) => line.workFen),
+    // Less deductions, or a huge wage that is wholly deducted would buy a good pay record for nothing.
+    wagesFen: sumOf(paid, ({ line }) => Math.min(line.workFen, line.netFen + line.advanceDeductFen)),
     draws: sumsOf(paid.flatMap(({ draws }) => Object.entries(draws))),
     paydays: sumsOf(paid.flatMap(({ dues }) => dues.map(({ payday, amountFen }) => [payday, amountFen]))),
 });

@@ -33,7 +33,7 @@ export const holdTotal = async (turn, run, server) => {
             confirmedAt,
             companyName: wallet.companyName,
             lateFen,
-            onTimeFen: sumOf(parts, ({ sums }) => sums.workFen) - lateFen,
+            onTimeFen: Math.max(0, sumOf(parts, ({ sums }) => sums.wagesFen) - lateFen),
         };
         transaction.update(runRefOf(runId, server), changes);
         queuePayoutJob(transaction, { runId }, server);

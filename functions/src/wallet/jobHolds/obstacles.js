@@ -1,16 +1,21 @@
 // What keeps the rest of a job's held wages from returning to the balance.
+import { hasRecentCut } from './recentCuts.js';
 import { waitingOn } from '../../../domain/attendance/days.js';
 import { hasLapsed } from '../../../domain/attendance/suspicion.js';
 import { NIGHT_ENDS } from '../../../domain/attendance/workDate.js';
 import { termsOn } from '../../../domain/crew.js';
-import { addDays, chinaDate, chinaInstant } from '../../../domain/dates.js';
+import { addDays, chinaDate, chinaInstant, earlierOf, HOUR_MS } from '../../../domain/dates.js';
 import { takesApplications } from '../../../domain/jobs/places.js';
+import { shiftOn } from '../../../domain/jobs/shiftHours.js';
 import { figuresOf } from '../../../domain/pay/figures.js';
 import { earningsIn } from '../../../domain/pay/trace.js';
 import { refuse } from '../../../domain/refusal.js';
-import { pagesOf, readDoc, readDocs } from '../../core/documents.js';
+import { chunksOf, pagesOf, readDoc, readDocs } from '../../core/documents.js';
 import { CHUNK_SIZE } from '../../payroll/longWork.js';
 import { readUnpaidTimesheets } from '../../payroll/workRecords.js';
+
+// For punches that were made with no signal.
+const TIME_TO_SYNC_MS = 8 * HOUR_MS;
 
 // A shift resumed in the small hours still belongs to the last date.
 export const overAt = ({ lastDate }) => chinaInstant(addDays(lastDate, 1), NIGHT_ENDS);
@@ -22,8 +27,8 @@ export const employmentsOf = (job, { db }) =>
         .where('jobId', '==', job.id)
         .select('crewId');
 
-const someRow = async (query, holds) => {
-    for await (const rows of pagesOf(query, CHUNK_SIZE)) {
+const someRow = async (pages, holds) => {
+    for await (const rows of pages) {
         if ((await Promise.all(rows.map(holds))).some(Boolean)) {
             return true;
         }
@@ -31,8 +36,14 @@ const someRow = async (query, holds) => {
     return false;
 };
 
-// Each of the job's workers by id, as a crew record with only this job's terms, and whether they are `unpaid`.
-const readWorkers = async (job, server) => {
+// A worker who is kept on has terms that still name the job, and their later wages must not keep its hold.
+const termsUnder = ({ jobId, lastDate }, crew) =>
+    crew.terms
+        .filter((terms) => terms.jobId === jobId && terms.startDate <= lastDate)
+        .map((terms) => ({ ...terms, endDate: earlierOf(terms.endDate, lastDate) }));
+
+// Each of the job's workers by id, as a crew record with only those terms, and whether they are `unpaid`.
+const readWorkers = async (job, hold, server) => {
     const { db, clock } = server;
     const workers = new Map();
     for await (const employments of pagesOf(employmentsOf(job, server), CHUNK_SIZE)) {
@@ -42,7 +53,7 @@ const readWorkers = async (job, server) => {
         );
         const timesheets = await readUnpaidTimesheets(db, crews, server);
         crews.forEach((whole, index) => {
-            const crew = { ...whole, terms: whole.terms.filter(({ jobId }) => jobId === job.id) };
+            const crew = { ...whole, terms: termsUnder(hold, whole) };
             const unpaid = figuresOf(crew, timesheets[index], chinaDate(clock.now())).earnedFen > 0;
             workers.set(crew.workerId, { ...crew, unpaid });
         });
@@ -69,14 +80,17 @@ const takesPeople = (job, now) => job.offeredCount > 0 || takesApplications(job,
 const isAtWork = (crew, now) =>
     crew.openShift && termsOn(crew, crew.openShift.date) && !hasLapsed(crew.openShift, now);
 
-const hasDaysLeft = ({ terms }, now) =>
-    terms.some(({ startDate, endDate }) => startDate <= endDate && now < overAt({ lastDate: endDate }));
+const lastPunchesInAt = (terms) =>
+    Math.max(overAt({ lastDate: terms.endDate }), shiftOn(terms, terms.endDate).endAt + TIME_TO_SYNC_MS);
+
+const hasDaysLeft = (crew, now) =>
+    crew.terms.some((terms) => terms.startDate <= terms.endDate && now < lastPunchesInAt(terms));
 
 // A job that was closed early is over once nobody is left to work it.
 const OBSTACLES = {
     'not-over': ({ job, hold, workers, now }) =>
-        workers.some((crew) => isAtWork(crew, now)) ||
-        (now < overAt(hold) && (takesPeople(job, now) || workers.some((crew) => hasDaysLeft(crew, now)))),
+        workers.some((crew) => isAtWork(crew, now) || hasDaysLeft(crew, now)) ||
+        (now < overAt(hold) && takesPeople(job, now)),
     unreviewed: ({ theirs, now }) =>
         theirs('timesheets', ['reviewAt', '<=', now], (sheet, crew) =>
             waitingOn(sheet, now).some(({ date }) => termsOn(crew, date)),
@@ -90,21 +104,26 @@ const OBSTACLES = {
         theirs('disputes', ['status', '==', 'open'], ({ subject }, crew) =>
             CONCERNS[subject.kind]?.(subject, crew, db),
         ),
+    'may-dispute': ({ workers, server }) =>
+        someRow(chunksOf(workers, CHUNK_SIZE), (crew) => hasRecentCut(crew, server)),
 };
 
 // Refuses with the first obstacle as its `cause`.
 export const checkReturn = async (job, hold, server) => {
     const { db, clock } = server;
-    const byId = await readWorkers(job, server);
+    const byId = await readWorkers(job, hold, server);
     const theirs = (path, filter, holds) =>
         someRow(
-            db
-                .collection(path)
-                .where('employerId', '==', job.employerId)
-                .where(...filter),
+            pagesOf(
+                db
+                    .collection(path)
+                    .where('employerId', '==', job.employerId)
+                    .where(...filter),
+                CHUNK_SIZE,
+            ),
             (row) => byId.has(row.workerId) && holds(row, byId.get(row.workerId)),
         );
-    const facts = { job, hold, workers: [...byId.values()], theirs, db, now: clock.now() };
+    const facts = { job, hold, workers: [...byId.values()], theirs, db, server, now: clock.now() };
     for (const [cause, stands] of Object.entries(OBSTACLES)) {
         if (await stands(facts)) {
             refuse('hold-stays', { cause });
