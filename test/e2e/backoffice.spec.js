@@ -10,13 +10,13 @@ import { everyRecord, openDispute } from '../support/everyRecord.js';
 import { storedDoc } from '../support/stored.js';
 import { openVerification, sendForReview } from './steps/accounts.js';
 import { test as base, expect } from './support/fixtures.js';
-import { openOffice } from './support/office.js';
+import { openOffice, RELEASE_FUNCTIONS } from './support/office.js';
 
 const test = base.extend({
     newOffice: ({ browser, world, phones }, use) =>
-        use(async (url) => {
+        use(async (options) => {
             const { email } = await newOperator(world, { email: `${randomUUID().slice(0, 8)}@example.com` });
-            const office = { ...(await openOffice(browser, world, { url, email })), email };
+            const office = { ...(await openOffice(browser, world, { ...options, email })), email };
             phones.push(office);
             return office;
         }),
@@ -243,17 +243,18 @@ test('the operator moves money, closes a payout, reads the books, suspends and r
     await phone.look('sign-in');
 });
 
-// It stops short of signing in, which this build would do with Google's own servers.
 test('the release build runs as its function serves it', async ({ world, newOffice }) => {
     const settings = {
         FIREBASE_PROJECT_ID: world.address.projectId,
         FIREBASE_API_KEY: 'unused',
-        FUNCTIONS_URL: world.functionsUrl,
+        FUNCTIONS_URL: RELEASE_FUNCTIONS,
         SUPPORT_PHONE: '400',
     };
     await promisify(execFile)('npm', ['run', 'backoffice'], { env: { ...process.env, ...settings } });
     const url = `${world.functionsUrl}/gongdao-backoffice`;
-    const { page } = await newOffice(url);
+    await submitPerson(await newEmployer(world, { verified: false }));
+    const { page } = await signedIn(newOffice({ release: true }));
+    await expect(page.locator('img[src^="data:image/jpeg"]')).toHaveCount(2);
     expect(await page.evaluate(async () => (await document.fonts.load('16px Feather')).length)).toBe(1);
     expect((await fetch(url)).headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
     expect((await fetch(`${url}/assets/missing.js`)).status).toBe(404);

@@ -75,7 +75,12 @@ test('an employer is verified only when both the owner and the company are', asy
     await sendForReview(phone, { legalName: name, idNumber }, ['front', 'back']);
     await phone.sees('account.verify.companyName');
     await phone.look('verification-company-empty');
-    await sendForReview(phone, { companyName, address, creditCode: creditCode.toLowerCase() }, ['licence']);
+    await phone.type('account.verify.companyName', companyName);
+    await decideWaiting(world, 'person', { uid, verdict: 'reject', reason: '国徽面不清楚' });
+    await phone.hasStored('国徽面不清楚');
+    await sendForReview(phone, { address, creditCode: creditCode.toLowerCase() }, ['licence']);
+    await phone.sees('国徽面不清楚');
+    await sendForReview(phone, { legalName: name, idNumber }, ['front', 'back']);
     await phone.sees('account.verify.pending.title');
 
     await decideWaiting(world, 'person', { uid, idNumber });

@@ -52,7 +52,7 @@ test('a dialog waits until its sibling has gone, and goes only after its child',
     expect(await show()).toEqual(['Shift + Reason', 'Shift', '']);
 });
 
-test('the back button asks before text typed in a dialog is lost', async () => {
+test('the back and close buttons ask before text typed in a dialog is lost', async () => {
     const onClose = jest.fn();
     const back = () => shownAfter(() => modals().at(-1).props.onRequestClose());
     await renderInApp(
@@ -63,8 +63,8 @@ test('the back button asks before text typed in a dialog is lost', async () => {
     await shownAfter(() => fireEvent.changeText(screen.getByLabelText('Reason'), 'My phone died'));
     expect(await back()).toEqual(['Ask + Leave without saving?']);
     expect((await back()).at(-1)).toBe('Ask');
+    await shownAfter(() => fireEvent.press(screen.getByLabelText('Close')));
     expect(onClose).not.toHaveBeenCalled();
-    await back();
     await press('Leave');
     expect(onClose).toHaveBeenCalledTimes(1);
 });

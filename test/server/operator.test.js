@@ -22,7 +22,8 @@ import { testWorld } from '../support/testWorld.js';
 const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 test('a passcode works once and for ten minutes, a session for twelve hours, and revoking ends it at once', async (t) => {
-    const world = await testWorld(t, { triggers: false });
+    // The hour's codes are used up, which must not shut an operator out.
+    const world = await testWorld(t, { triggers: false, settings: { CODES_PER_HOUR: 0 } });
     const email = 'li@example.com';
     const lasting = await newOperator(world, { email });
     const visitor = callerIn(world);

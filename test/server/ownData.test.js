@@ -4,13 +4,15 @@ import { strFromU8, unzipSync } from 'fflate';
 import { newEmployer, newSeeker, signIn } from '../../dev/actors/accounts.js';
 import { tally } from '../../dev/actors/attendance.js';
 import { endEmployment, offer, signContract } from '../../dev/actors/contracts.js';
-import { apply, postJob } from '../../dev/actors/hiring.js';
+import { apply, postJob, prefer } from '../../dev/actors/hiring.js';
 import { decideAdvance, requestAdvance, retry, runPayroll, topUp } from '../../dev/actors/money.js';
 import { addSite } from '../../dev/actors/sites.js';
+import { say } from '../../dev/actors/talk.js';
 import { addCourse, addLesson } from '../../dev/actors/training.js';
 import { MINUTE_MS } from '../../functions/domain/dates.js';
 import { refuse } from '../../functions/domain/refusal.js';
-import { refusalOf } from '../support/outcomes.js';
+import { openDispute } from '../support/everyRecord.js';
+import { eventually, refusalOf } from '../support/outcomes.js';
 import { everythingStored, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
 
@@ -55,6 +57,15 @@ test('a worker can leave only once paid, takes their data along, and the employe
     await runPayroll(world, employer, { period: [DAY] });
     expect([await obstacles(), await obstacles(employer)]).toEqual([['wages'], ['wages', 'wallet']]);
     await retry(world, employer);
+    const raised = [
+        [{ kind: 'contract', id: contractId }, ['dispute']],
+        [{ kind: 'job', id: job.id }, []],
+    ];
+    for (const [subject, ofEmployer] of raised) {
+        const disputeId = await openDispute(worker, subject);
+        expect([await obstacles(), await obstacles(employer)]).toEqual([['dispute'], ofEmployer]);
+        await worker.call('disputes.withdraw', { disputeId });
+    }
     expect([await obstacles(), await obstacles(employer)]).toEqual([[], []]);
 
     const zip = unzipSync(await worker.download('myData'));
@@ -113,6 +124,25 @@ test("an employer's deletion needs a code, and the scheduled job finishes one th
         code: 'auth/user-not-found',
     });
     expect((await signIn(world, employer.phone)).uid).not.toBe(employer.uid);
+});
+
+test('a seeker who was never hired leaves their name nowhere', async (t) => {
+    const world = await testWorld(t);
+    const [employer, seeker] = await Promise.all([
+        newEmployer(world),
+        newSeeker(world, { name: '欧阳小满' }),
+    ]);
+    const applicationId = await apply(seeker, await postJob(employer));
+    await prefer(seeker, { findable: true });
+    await say(seeker, applicationId, '我家住在幸福路');
+    await eventually(async () =>
+        expect((await storedRows(world, `profiles/${employer.uid}/alerts`)).map(({ kind }) => kind)).toEqual(
+            expect.arrayContaining(['application-received', 'seeker-match', 'message-received']),
+        ),
+    );
+
+    expect(await deleting(world, seeker)).toBe(null);
+    expect([await placesOf(world, seeker.name), await placesOf(world, '幸福路')]).toEqual([[], []]);
 });
 
 test('a suspended account can export its data but not delete itself', async (t) => {

@@ -85,6 +85,17 @@ test('one wrong digit in an ID number or a credit code is always caught', () => 
     });
 });
 
+test('a code that is pasted or filled in replaces the digits typed so far', () => {
+    const edits = [
+        ['04042917', '04'],
+        ['111111042 917', '111111'],
+        ['042917', '04291'],
+        ['042917', '04'],
+    ];
+    expect(edits.map((edit) => codeDigitsIn(...edit))).toEqual(edits.map(() => '042917'));
+    expect(codeDigitsIn('0429', '04291')).toBe('0429');
+});
+
 test('working age starts on the sixteenth birthday', () => {
     expect(['1965-12-30', '1965-12-31'].map((today) => isOfWorkingAge(ID, today))).toEqual([false, true]);
 });

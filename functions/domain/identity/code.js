@@ -10,8 +10,14 @@ export const readCode = (typed) => {
     return code.length === CODE.digits && /^\d+$/.test(code) ? code : refuse('code-incomplete');
 };
 
-// What a code field keeps of typed or pasted text, which may be the whole message.
-export const codeDigitsIn = (typed) => {
-    const runs = compact(typed).match(/\d+/g) ?? [];
-    return runs.find((run) => run.length === CODE.digits) ?? runs.join('').slice(0, CODE.digits);
+const digitRunsIn = (typed) => compact(typed).match(/\d+/g) ?? [];
+
+// What a code field keeps of typed or pasted text, which may be the whole message. A whole code
+// replaces the digits that were there `before`, since pasting and autofill put it after them.
+export const codeDigitsIn = (typed, before = '') => {
+    const added = typed.startsWith(before) ? typed.slice(before.length) : typed;
+    return (
+        digitRunsIn(added).find((run) => run.length === CODE.digits) ??
+        digitRunsIn(typed).join('').slice(0, CODE.digits)
+    );
 };

@@ -19,6 +19,7 @@ const fileApplication = (transaction, { earlier, job, seeker }, server) => {
             kind: 'application-received',
             key: earlier.id,
             params: { applicationId: earlier.id, jobId, jobTitle, seekerName },
+            naming: application.seekerId,
         },
         server,
     );

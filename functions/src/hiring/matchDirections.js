@@ -45,6 +45,7 @@ export const DIRECTIONS = {
                     seekerId: seeker.id,
                     seekerName: seeker.legalName,
                 },
+                naming: seeker.id,
             },
     },
 };

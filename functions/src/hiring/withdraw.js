@@ -26,7 +26,13 @@ export const withdraw = {
                 const params = { applicationId, jobId, jobTitle, seekerName };
                 addAlert(
                     transaction,
-                    { to: employerId, kind: 'application-withdrawn', key: applicationId, params },
+                    {
+                        to: employerId,
+                        kind: 'application-withdrawn',
+                        key: applicationId,
+                        params,
+                        naming: caller.uid,
+                    },
                     server,
                 );
             }

@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
 import { passcodeAttempt, passcodeRequest } from '../../domain/schemas/operator.js';
 import { swap } from '../accounts/codes/codeRecord.js';
-import { takeFromHourlyLimits } from '../accounts/codes/hourlyLimits.js';
+import { takeFromAddressLimit } from '../accounts/codes/hourlyLimits.js';
 import { keyedHash } from '../accounts/hashes.js';
 import { readDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
@@ -26,7 +26,8 @@ export const sendPasscode = {
     who: 'anyone',
     input: passcodeRequest,
     async run({ input, address }, server) {
-        await takeFromHourlyLimits(address, server);
+        // Not the whole service's limit, or a flood of codes would shut the operators out too.
+        await takeFromAddressLimit(address, server);
         const now = server.clock.now();
         const snapshot = await operatorRef(server.db, input.email).get();
         const last = snapshot.data()?.passcode;

@@ -18,7 +18,7 @@ const POLICY = [
 
 export const servePage = (request, response) => {
     // An asset's name carries a hash of its content.
-    const asset = /^\/assets\/[\w.-]+$/.exec(request.path)?.[0];
+    const asset = /\/assets\/[\w.-]+$/.exec(request.path)?.[0];
     const headers = {
         'Cache-Control': asset ? 'public, max-age=31536000, immutable' : 'no-store',
         'Content-Security-Policy': POLICY,

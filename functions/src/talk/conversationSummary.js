@@ -33,7 +33,7 @@ const keepAlert = (transaction, { id, before, after, role }, server) => {
     const [had, has] = [before?.unread[role] ?? 0, after.unread[role]];
     if (has > had && kind === 'text' && senderId !== alert.to) {
         const params = { applicationId: id, name: partyNameOf(after, otherRole(role)), preview };
-        addAlert(transaction, { ...alert, params }, server);
+        addAlert(transaction, { ...alert, params, naming: senderId }, server);
     } else if (had > 0 && has === 0) {
         dropAlert(transaction, alert, server);
     }

@@ -11,9 +11,10 @@ export const tell = (writer, interview, role, kind, server) => {
     const { applicationId, jobTitle, companyName, scheduledAt } = interview;
     const name = partyNameOf(interview, otherRole(role));
     const params = { applicationId, jobTitle, companyName, scheduledAt, name };
+    const naming = partyIdOf(interview, otherRole(role));
     addAlert(
         writer,
-        { ...alertFor(interview, role, kind), params, urgent: INVITATIONS.includes(kind) },
+        { ...alertFor(interview, role, kind), params, naming, urgent: INVITATIONS.includes(kind) },
         server,
     );
 };

@@ -23,7 +23,7 @@ const CodeField = ({ label, hint, error, value = '', onChange, autoFocus = false
                     'aria-label': label,
                     value,
                     maxLength: undefined,
-                    onChangeText: (typed) => onChange(codeDigitsIn(typed)),
+                    onChangeText: (typed) => onChange(codeDigitsIn(typed, value)),
                 }}
                 theme={{
                     containerStyle: styles.boxes,

@@ -1,6 +1,5 @@
 // A short form (see ActionForm) in a bottom dialog. It starts afresh each time it opens, locks while
-// sending, stays open on a refusal and closes when done. Android's back button, which is also pressed
-// to put the keyboard away, asks before typed text is lost.
+// sending, stays open on a refusal and closes when done. It asks before typed text is lost.
 import { useState } from 'react';
 import { closingWhenDone } from '../ui/ConfirmDialog.js';
 import { BottomDialog, Button, Callout } from '../ui/index.js';
@@ -28,8 +27,7 @@ const FormDialog = ({ open, onClose, title, label, tone, options, children, ...f
             {(state) => (
                 <BottomDialog
                     open={open}
-                    onClose={onClose}
-                    onBack={() => (state.dirty ? setLeaving(true) : onClose())}
+                    onClose={() => (state.dirty ? setLeaving(true) : onClose())}
                     locked={state.action.busy}
                     sticky={state.dirty}
                     title={title}

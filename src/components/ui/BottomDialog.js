@@ -1,5 +1,5 @@
 // A dialog that rises from the bottom. While `locked` it cannot be dismissed; while `sticky`, not by a
-// stray tap beside it. `onBack` is for Android's back button, where that should do more than close it.
+// stray tap beside it.
 import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -11,7 +11,7 @@ import AppText from './AppText.js';
 import { OnTurn, useDialogTurn } from './dialogTurns.js';
 import IconButton from './IconButton.js';
 
-const BottomDialog = ({ open, onClose, onBack = onClose, locked, sticky, ...content }) => {
+const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
     const { t } = useWords();
     const insets = useSafeAreaInsets();
     const frame = useSafeAreaFrame();
@@ -30,7 +30,7 @@ const BottomDialog = ({ open, onClose, onBack = onClose, locked, sticky, ...cont
             isVisible={turn.visible}
             aria-label={title}
             onBackdropPress={() => sticky || dismiss()}
-            onBackButtonPress={() => held || onBack()}
+            onBackButtonPress={dismiss}
             backdropColor={hue.scrim}
             backdropOpacity={0.45}
             animationInTiming={200}

@@ -171,6 +171,10 @@ export default {
                 title: 'An advance is not settled',
                 detail: 'It must be cancelled or rejected, or its money must arrive.',
             },
+            dispute: {
+                title: 'A dispute or report is still open',
+                detail: 'It must be settled, or withdrawn by whoever raised it.',
+            },
             hold: {
                 title: 'Wages are still held for a job',
                 detail: 'They return once the job is over and settled.',

@@ -135,6 +135,7 @@ export default {
             offer: { title: '还有合同等待签署', detail: '需要先拒签或撤回。' },
             wages: { title: '还有工资没有结清', detail: '所有班次都处理完、工资都到账后才行。' },
             advance: { title: '还有预支没有结清', detail: '需要先撤回或拒绝，或等钱到账。' },
+            dispute: { title: '还有申诉或举报在处理', detail: '请等平台处理完，或由发起的一方撤回。' },
             hold: { title: '还有岗位的工资在托管', detail: '岗位结束并结清后会退回。' },
             wallet: { title: '企业钱包里还有钱', detail: '请联系平台退回。' },
         },

@@ -26,12 +26,14 @@ const takeOne = async ({ scope, shards, most }, server) => {
     }
 };
 
-// The address comes first, so that one caller cannot use up everybody's allowance.
-export const takeFromHourlyLimits = async (address, server) => {
-    const { CODES_PER_ADDRESS_HOUR, CODES_PER_HOUR } = server.settings;
-    await takeOne(
-        { scope: ['address', networkOf(address)], shards: 4, most: CODES_PER_ADDRESS_HOUR },
+export const takeFromAddressLimit = (address, server) =>
+    takeOne(
+        { scope: ['address', networkOf(address)], shards: 4, most: server.settings.CODES_PER_ADDRESS_HOUR },
         server,
     );
-    await takeOne({ scope: ['service'], shards: 16, most: CODES_PER_HOUR }, server);
+
+// The address comes first, so that one caller cannot use up everybody's allowance.
+export const takeFromHourlyLimits = async (address, server) => {
+    await takeFromAddressLimit(address, server);
+    await takeOne({ scope: ['service'], shards: 16, most: server.settings.CODES_PER_HOUR }, server);
 };

@@ -7,12 +7,21 @@ import { FOLDERS, holdingsOf } from './holdings.js';
 const PAGE_ROWS = 50;
 const ERASURES_A_SWEEP = 10;
 
+const eraseFromInboxes = async (uid, db) => {
+    const { docs } = await db.collectionGroup('alerts').where('naming', '==', uid).limit(PAGE_ROWS).get();
+    await Promise.all(docs.map(({ ref }) => ref.delete()));
+    if (docs.length === PAGE_ROWS) {
+        await eraseFromInboxes(uid, db);
+    }
+};
+
 export const erase = async (profile, { db, auth, files }) => {
     for (const { path, query } of (await holdingsOf(profile, db)).filter(({ stays }) => !stays)) {
         for await (const rows of pagesOf(query, PAGE_ROWS)) {
             await Promise.all(rows.map(({ id }) => db.recursiveDelete(db.doc(`${path}/${id}`))));
         }
     }
+    await eraseFromInboxes(profile.id, db);
     for (const folder of Object.keys(FOLDERS).filter((name) => !FOLDERS[name].stays)) {
         await files.remove(`${folder}/${profile.id}`);
     }

@@ -40,6 +40,8 @@ const CHECKS = {
         any(own('crew').where('lastDate', '>=', today).orderBy('lastDate', 'desc')),
     wages: owesWages,
     advance: ({ own }) => any(own('advances').where('status', 'in', ['requested', 'approved'])),
+    // A report names only its maker here, so this tells the reported side nothing.
+    dispute: ({ own }) => any(own('disputes').where('status', '==', 'open')),
     hold: ({ employer }) => holdsOf(employer).length > 0,
     wallet: ({ employer }) => employer && employer.walletBalanceFen + employer.heldFen > 0,
 };

@@ -11,10 +11,21 @@ import PersonForm from './PersonForm.js';
 import PhotoConsent from './PhotoConsent.js';
 import VerificationOutcome from './VerificationOutcome.js';
 
+// Once reached it lasts until it is sent, so that the owner's rejection does not wipe what is being typed.
+const useCompanyStep = (profile, employer) => {
+    const [reached, setReached] = useState(false);
+    const current = Boolean(employer) && maySubmit(employer) && (reached || !maySubmit(profile));
+    if (current !== reached) {
+        setReached(current);
+    }
+    return current;
+};
+
 const VerificationScreen = ({ navigation }) => {
     const { t } = useWords();
     const { profile, employer, verified } = useAccount();
     const [consented, setConsented] = useState(Boolean(profile.photoConsentAt));
+    const onCompany = useCompanyStep(profile, employer);
     const inView = useInView();
     const awaited = useRef(!verified);
 
@@ -26,10 +37,13 @@ const VerificationScreen = ({ navigation }) => {
         }
     }, [verified, inView, navigation, t]);
 
+    if (onCompany) {
+        return <CompanyForm />;
+    }
     if (maySubmit(profile)) {
         return consented ? <PersonForm /> : <PhotoConsent onAgree={() => setConsented(true)} />;
     }
-    return employer && maySubmit(employer) ? <CompanyForm /> : <VerificationOutcome />;
+    return <VerificationOutcome />;
 };
 
 export default VerificationScreen;
