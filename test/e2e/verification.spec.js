@@ -59,7 +59,7 @@ test('a worker gets verified in spite of slips, a blocked camera and a lost sign
     await decideWaiting(world, 'person', { uid, verdict: 'reject', reason: '人像面反光，看不清号码' });
     await phone.sees('人像面反光，看不清号码');
     await phone.look('verification-rejected');
-    await sendForReview(phone, { legalName: '阿依努尔.买买提', idNumber }, ['front', 'back']);
+    await sendForReview(phone, { idNumber }, ['front', 'back']);
     await phone.sees('account.verify.pending.title');
     await decideWaiting(world, 'person', { uid, idNumber });
     await phone.sees('account.me.export');
@@ -85,6 +85,7 @@ test('an employer is verified only when both the owner and the company are', asy
 
     await decideWaiting(world, 'person', { uid, idNumber });
     await phone.sees(name);
+    await phone.sees('account.statuses.verified');
     await phone.sees('account.verify.pending.title');
     await phone.look('verification-company-pending');
     await decideWaiting(world, 'company', { uid, verdict: 'reject', reason: '营业执照已过期' });

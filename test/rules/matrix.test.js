@@ -1,14 +1,14 @@
 // Every collection × operation × person. matrix/rows.js says how to add a row.
 import fs from 'node:fs';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { expect } from 'expect';
 import { readRules } from '../../dev/world/firestoreProject.js';
+import { chunksOf } from '../../functions/domain/chunks.js';
 import { faultsOf } from './matrix/faultsOf.js';
 import { startProject } from './matrix/project.js';
 import { collectionOf, ROWS } from './matrix/rows.js';
 
-const project = await startProject();
-after(project.stop);
+const LANES = 3;
 
 const collectionsIn = (text, pathPattern) =>
     [...text.matchAll(pathPattern)].flatMap(([, path]) =>
@@ -35,6 +35,14 @@ test('every collection in the rules, or that the server uses, has a row', () => 
     expect(readRules()).not.toMatch(/match (\/\w+\/\{\w+\})*\/\{|=\*\*/);
 });
 
-for (const row of ROWS) {
-    test(row.path, async () => expect(await faultsOf(row, project)).toEqual([]));
-}
+// Rows lean on one another, so those that are tried side by side need a project each.
+test('each row', { concurrency: LANES }, async (t) => {
+    const tryInTurn = async (rows) => {
+        const project = await startProject();
+        for (const row of rows) {
+            await t.test(row.path, async () => expect(await faultsOf(row, project)).toEqual([]));
+        }
+        await project.stop();
+    };
+    await Promise.all(chunksOf(ROWS, Math.ceil(ROWS.length / LANES)).map(tryInTurn));
+});

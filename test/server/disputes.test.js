@@ -45,6 +45,10 @@ test('disputes', async (t) => {
             });
             for (const party of [worker, employer]) {
                 expect(await told(party, disputeId)).toContain('dispute-settled');
+                const { entries } = await operator.call('operator.auditLog', { uid: party.uid });
+                expect(entries.map(({ action }) => action)).toEqual(
+                    expect.arrayContaining(['dispute', 'dispute-settled']),
+                );
                 expect(await party.read(disputesOf(party))).toMatchObject([
                     { outcome: { verdict: 'upheld' } },
                 ]);

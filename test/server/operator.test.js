@@ -152,6 +152,9 @@ test('the operator’s measures', async (t) => {
                 await storedRows(world, 'auditLog'),
             ]);
             expect(seen).not.toMatch(new RegExp(`${worker.idNumber}|${idNumberHash}`, 'i'));
+            expect((await call('auditLog', { kind: 'look', uid: seeker.uid })).entries).toMatchObject([
+                { action: 'account-search' },
+            ]);
         },
     );
 
@@ -204,7 +207,7 @@ test('the operator’s measures', async (t) => {
                 .sort()
                 .join(' '),
         ).toBe(
-            'account-restored account-suspended bank-top-up company-verified job-restored job-taken-down money-returned person-verified',
+            'account-restored account-suspended bank-top-up company-verified job-restored job-taken-down money-returned paid-outside person-verified',
         );
         await Promise.all(Array.from({ length: 40 }, () => call('reconciliations')));
         const logged = await storedRows(world, 'auditLog');

@@ -22,7 +22,7 @@ const DisputeQueueScreen = () => {
                 title: t(`office.disputes.none.${status}`),
                 message: t('office.mailedOfNew'),
             }}
-            renderRow={(dispute, choose) => <DisputeItem dispute={dispute} status={null} onPress={choose} />}
+            renderRow={(dispute, choose) => <DisputeItem dispute={dispute} tags={null} onPress={choose} />}
             renderDetail={({ id }) => <DisputeReview disputeId={id} />}
         />
     );

@@ -1,9 +1,15 @@
-// The log of every look and action of an operator. An entry is { action, subjectId, details }.
-const entryOf = ({ uid, email = null }, { action, subjectId = null, details = {} }, clock) => ({
+// The log of every look and action of an operator. An entry is { action, subjectId, details }, with
+// the `otherIds` of any further accounts in whose own log it belongs.
+const entryOf = (
+    { uid, email = null },
+    { action, subjectId = null, otherIds = [], details = {} },
+    clock,
+) => ({
     operatorId: uid,
     operatorEmail: email,
     action,
     subjectId,
+    accountIds: [subjectId, ...otherIds].filter(Boolean),
     details,
     at: clock.now(),
 });

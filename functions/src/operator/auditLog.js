@@ -8,9 +8,12 @@ const PAGE_ROWS = 50;
 
 const queryFor = async ({ kind, uid, after }, db) => {
     const log = db.collection('auditLog');
-    const query = Object.entries({ subjectId: uid, kind })
-        .filter(([, value]) => value)
-        .reduce((narrowed, [field, value]) => narrowed.where(field, '==', value), log.orderBy('at', 'desc'));
+    const query = [
+        ['accountIds', 'array-contains', uid],
+        ['kind', '==', kind],
+    ]
+        .filter(([, , value]) => value)
+        .reduce((narrowed, filter) => narrowed.where(...filter), log.orderBy('at', 'desc'));
     if (!after) {
         return query;
     }

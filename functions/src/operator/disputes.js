@@ -13,6 +13,7 @@ const readDispute = async (reader, { disputeId }, { db }) =>
 // Logged under the worker, whose wages and positions the evidence shows.
 const inLog = ({ id, sides }, details) => ({
     subjectId: sides.seeker,
+    otherIds: [sides.employer],
     details: { disputeId: id, ...details },
 });
 

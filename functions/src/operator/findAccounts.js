@@ -56,5 +56,5 @@ export const findAccounts = lookingCall('account-search', accountSearch, async (
         status: overallStatus({ profile, employer: employers[index] }),
     });
     // Never the typed text, which may be an ID number.
-    return { shown: profiles.map(rowOf), details: { uids } };
+    return { shown: profiles.map(rowOf), otherIds: uids, details: { uids } };
 });

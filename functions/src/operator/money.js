@@ -27,6 +27,7 @@ export const closePayout = actingCall(paidOutsideInput, async (transaction, { in
         closed && {
             action: 'paid-outside',
             subjectId: payout.workerId,
+            otherIds: [payout.employerId],
             details: { ...input, amountFen: payout.amountFen },
         }
     );

@@ -11,13 +11,11 @@ const DisputeItem = ({ dispute: { subject, about, status, workerName, companyNam
     const { role } = useAccount();
     return (
         <Item
-            title={dotted(
-                t(`disputes.kinds.${subject.kind}`),
-                about.title ?? format.day(about.date),
-                about.amountFen != null && format.money(about.amountFen),
-            )}
+            title={dotted(t(`disputes.kinds.${subject.kind}`), about.title ?? format.day(about.date))}
             detail={dotted(role !== 'seeker' && workerName, role !== 'employer' && companyName)}
-            status={<StatusDot tone={TONES[status]} label={t(`disputes.statuses.${status}`)} />}
+            value={about.amountFen == null ? null : format.money(about.amountFen)}
+            valueKind="strong"
+            tags={<StatusDot tone={TONES[status]} label={t(`disputes.statuses.${status}`)} />}
             {...row}
         />
     );

@@ -123,7 +123,10 @@ export default {
     deletion: {
         title: '注销账号',
         warning: '注销后不能恢复，再登录就是一个全新的账号。',
-        erased: { title: '会删除', detail: '你的资料、手机号、证件照片、报名记录和通知。' },
+        erased: {
+            title: '会删除',
+            detail: '你的资料、手机号、证件照片、报名记录、消息和通知，以及你发布的岗位和课程。',
+        },
         kept: { title: '对方会保留', detail: '已签的合同，以及考勤、工资和预支记录。' },
         copy: { title: '先留一份', detail: '返回上一页，点“导出我的数据”。' },
         confirm: '永久注销',

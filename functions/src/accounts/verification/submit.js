@@ -48,7 +48,7 @@ export const submitPerson = {
             refuse('id-too-young', { field: 'idNumber', age: WORKING_AGE });
         }
         const claims = { legalName, idNumberHash: hashIdNumber(idNumber, server) };
-        return submit({ kind: 'person', claims }, request, server);
+        return submit({ kind: 'person', claims, shown: { submittedName: legalName } }, request, server);
     },
 };
 

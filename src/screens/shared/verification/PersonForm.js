@@ -8,9 +8,15 @@ import SubmissionForm from './SubmissionForm.js';
 
 const PersonForm = () => {
     const { t } = useWords();
-    const { rejectReason } = useAccount().profile;
+    const { rejectReason, submittedName } = useAccount().profile;
     return (
-        <SubmissionForm kind="person" schema={personForm} service={submitPerson} rejectReason={rejectReason}>
+        <SubmissionForm
+            kind="person"
+            schema={personForm}
+            service={submitPerson}
+            rejectReason={rejectReason}
+            initialValues={{ legalName: submittedName }}
+        >
             <FormText
                 name="legalName"
                 label={t('account.verify.legalName')}

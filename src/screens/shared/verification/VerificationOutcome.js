@@ -22,7 +22,7 @@ const VerificationOutcome = () => {
             <Section>
                 <Item
                     title={t('account.verify.person')}
-                    detail={profile.legalName}
+                    detail={profile.submittedName}
                     status={<VerifyStatus status={profile.verifyStatus} />}
                 />
             </Section>

@@ -7,6 +7,7 @@ const profile = (uid, role, edits) => ({
         ...blankProfile({ role, phone: '+8613800138000', language: 'zh', createdAt: 1 }),
         verifyStatus: 'verified',
         displayName: '王建国',
+        submittedName: '王建国',
         sessionEpoch: 1,
         city: '440300',
         suspendReason: null,
