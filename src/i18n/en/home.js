@@ -21,7 +21,7 @@ export default {
     },
     steps: {
         title: 'Get going · {{doneCount}} of {{all}}',
-        verify: 'Verify you and your company',
+        verify: 'Verify yourself and your company',
         post: 'Post your first job',
         site: 'Add a site for check-in',
         topUp: 'Top up your wallet',

@@ -107,7 +107,7 @@ export default {
         },
     },
     applicationStatus: {
-        seeker: { applied: 'Applied', rejected: 'Not chosen' },
+        seeker: { applied: 'You applied', rejected: 'Not chosen' },
         applied: 'New',
         interviewing: 'Interview',
         offered: 'To be signed',

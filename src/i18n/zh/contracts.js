@@ -154,7 +154,10 @@ export default {
             title: '合同被拒签',
             body: '{{workerName}}没有签“{{jobTitle}}”的合同，点开看原因。',
         },
-        'contract-voided': { title: '合同已撤回', body: '{{companyName}}作废了还没签的“{{jobTitle}}”合同。' },
+        'contract-voided': {
+            title: '合同已撤回',
+            body: '{{companyName}}撤回了“{{jobTitle}}”的合同，不用签了。',
+        },
         'contract-lapsed': {
             title: '合同过期未签',
             body: '{{companyName}}与{{workerName}}的合同到期没有签字，已作废。',
