@@ -5,16 +5,22 @@ import { asFeedRows, listedIn } from './feed.service.js';
 
 const MOST_SHOWN = 20;
 
-// The flexible jobs that have a shift on a date, the shortest first.
-export const jobsOn = (seeker, city, date) =>
+// The flexible jobs that have a shift on a date from a time on, the shortest first.
+export const jobsOn = (seeker, city, date, from = '00:00') =>
     fetched(
-        ['jobsOn', city, date, seeker.city, seeker.trades, seeker.prefersFlexible],
+        ['jobsOn', city, date, from, seeker.city, seeker.trades, seeker.prefersFlexible],
         async ({ backend, limit }) => {
             const read = (query) => query.readOnce({ backend });
-            const where = [...listedIn(city), ['lastDate', '>=', date], ['firstDate', '<=', date]];
+            const where = [
+                ...listedIn(city),
+                ['lastDate', '>=', date],
+                ['firstDate', '<=', date],
+                ['shiftStart', '>=', from],
+            ];
             const orderBy = [
                 ['lastDate', 'asc'],
                 ['firstDate', 'asc'],
+                ['shiftStart', 'asc'],
             ];
             return asFeedRows(await read(liveQuery('jobs', { where, orderBy, limit })), seeker, read);
         },

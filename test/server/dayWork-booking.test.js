@@ -136,6 +136,7 @@ test('an unlisted job is found only by its code, which can be stopped and not gu
     const idsOn = async (number) =>
         (await worker.read(jobsOn({ id: worker.uid }, job.city, day(number)))).map(({ id }) => id);
     expect(await Promise.all([1, 2, 3, 4].map(idsOn))).toEqual([[], [listed.id], [listed.id], []]);
+    expect(await worker.read(jobsOn({ id: worker.uid }, job.city, day(2), '09:00'))).toEqual([]);
 
     const input = { jobId: job.id };
     const enter = (code) => reasonOf(worker.call('dayWork.enterCode', { code }));

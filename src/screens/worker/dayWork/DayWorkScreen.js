@@ -1,5 +1,5 @@
 // A city's flexible jobs whose shift is still to come today, then those of tomorrow.
-import { addDays, chinaDate } from '@gongdao/functions/domain/dates.js';
+import { addDays, chinaDate, chinaTime } from '@gongdao/functions/domain/dates.js';
 import { isDayOpen } from '@gongdao/functions/domain/dayWork/booking.js';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
 import { LiveList, Page } from '../../../components/ui/index.js';
@@ -18,7 +18,8 @@ const DayWorkScreen = ({ navigation, route }) => {
     const now = useNow();
     const dates = { today: chinaDate(now), tomorrow: addDays(chinaDate(now), 1) };
     const lists = {
-        today: useList(jobsOn(profile, city, dates.today)),
+        // From this hour, or each evening all of today's jobs would be read before any of tomorrow's showed.
+        today: useList(jobsOn(profile, city, dates.today, `${chinaTime(now).slice(0, 2)}:00`)),
         tomorrow: useList(jobsOn(profile, city, dates.tomorrow)),
     };
     // Tomorrow follows only once today is whole, so that no row moves under the finger.
