@@ -11,7 +11,8 @@ import { alertTapped, wasTapped } from '../store/seenAlerts.js';
 import { isOnTop, targetOf } from './alertTargets.js';
 
 // The screen goes on top, so that a half-filled form under it loses nothing.
-const goTo = (container, [name, params]) => {
+const goTo = (container, [name, screenParams, pick]) => {
+    const params = pick ? { ...screenParams, ...pick } : screenParams;
     if (!isOnTop(container, [name, params])) {
         container.dispatch(StackActions[name === 'Tabs' ? 'popTo' : 'push'](name, params));
     }

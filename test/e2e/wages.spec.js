@@ -110,6 +110,7 @@ test('wages are held, paid at check-out or on a payday, put on record, and the r
 
     await test.step('wages left past their payday show as overdue until they are paid', async () => {
         await worker.tap('jobs.feed.title');
+        await worker.type('jobs.feed.search', JOB.title);
         await worker.tap(JOB.title);
         await setTime('2027-03-03T08:00');
         await world.upkeep();

@@ -13,7 +13,7 @@ const theJob = ({ jobId }) => ['JobDetail', { jobId }];
 const ownApplications = (status) => () => ['MyApplications', { status }];
 const theApplicant =
     (status) =>
-    ({ jobId, applicationId }) => ['Applicants', { jobId, status, applicationId }];
+    ({ jobId, applicationId }) => ['Applicants', { jobId, status }, { applicationId }];
 
 export default {
     tabs: {
