@@ -42,7 +42,13 @@ test('a seeker books, signs, works and is paid, with nothing more from the emplo
 }) => {
     const { employer, seeker, site } = await earlyMorning(world);
     await topUp(world, employer, 100_000);
-    const job = await postDayJob(employer, site, { dates: [TODAY], payAtCheckOut: true });
+    // One night, so that the money arrives when the contract's last date has passed.
+    const job = await postDayJob(employer, site, {
+        dates: [TODAY],
+        shiftStart: '22:00',
+        shiftEnd: '06:00',
+        payAtCheckOut: true,
+    });
     await postDayJob(employer, site, { dates: [TOMORROW], title: '临时装卸工', payFen: 26_000 });
     const phone = await newPhone({ as: seeker });
     await phone.sees(job.title);
@@ -65,10 +71,10 @@ test('a seeker books, signs, works and is paid, with nothing more from the emplo
     for (let screens = 3; screens > 0; screens -= 1) {
         await phone.back();
     }
-    await setTime(`${TODAY}T08:00`);
+    await setTime(`${TODAY}T22:00`);
     await openCheckIn(phone);
     await punchOn(phone, 'in');
-    await setTime(`${TODAY}T17:00`);
+    await setTime(`${TOMORROW}T06:00`);
     await phone.tap('checkIn.punch.out');
     await phone.sees('wages.checkOut.arrived');
     await phone.look('day-paid');

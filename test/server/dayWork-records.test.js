@@ -60,6 +60,7 @@ test('the proof of an ended employment holds its contract, work, pay and debt, a
         'Work that is on no payslip ¥400.00',
         'Owed to the worker ¥350.00',
         'approval or correction (1)',
+        'the employer rejected (1)',
         '2027-03-02 08:00 · Checked in',
         '42 m from the site',
         'since no check-out came',

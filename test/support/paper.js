@@ -2,8 +2,8 @@
 import readExcelFile from 'read-excel-file/node';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
-// Lines wrap anywhere, so text is compared without its spaces.
-export const unspaced = (text) => text.replace(/\s+/g, '');
+// Lines wrap anywhere, so text is compared without its spaces, and with the apostrophe that is printed.
+export const unspaced = (text) => text.replace(/\s+/g, '').replaceAll('’', "'");
 
 export const readPdf = async (bytes) => {
     const pdf = await getDocumentProxy(new Uint8Array(bytes));

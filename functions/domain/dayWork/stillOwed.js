@@ -1,7 +1,9 @@
 // What an employer still owes on one employment. Work counts as paid only where a payslip shows it, so
 // a run that is half made hides nothing.
+import { standingOf } from '../attendance/standing.js';
 import { sumOf } from '../numbers.js';
 import { stillOwedOf } from '../pay/advances.js';
+import { recordsIn } from '../pay/earnings.js';
 import { figuresOf } from '../pay/figures.js';
 import { earningsIn } from '../pay/trace.js';
 
@@ -39,5 +41,15 @@ export const stillOwedOn = ({ employment, timesheets, payslips, advances }, toda
         advancesNotArrived: sumOf(own.filter(hasNotArrived), ({ amountFen }) => amountFen),
         advancesToDeduct: -sumOf(own, stillOwedOf),
     };
-    return { parts, totalFen: sumOf(Object.values(parts), (fen) => fen), earnings, waitingShifts };
+    const term = { first: employment.startDate, last: employment.endDate };
+    const rejectedShifts = recordsIn(timesheets, 'shifts', [term]).filter(
+        (shift) => standingOf(shift) === 'rejected',
+    );
+    return {
+        parts,
+        totalFen: sumOf(Object.values(parts), (fen) => fen),
+        earnings,
+        waitingShifts,
+        rejectedShifts,
+    };
 };

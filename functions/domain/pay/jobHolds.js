@@ -13,7 +13,7 @@ export const holdFor = (wallet, jobId) => holdsOf(wallet).find((hold) => hold.jo
 
 export const heldForJobs = (wallet) => sumOf(holdsOf(wallet), ({ leftFen }) => leftFen);
 
-export const workByJob = (crew, earnings) =>
+const workByJob = (crew, earnings) =>
     sumsOf(
         earnings.map(({ employmentId, amountFen }) => [
             crew.terms.find((terms) => terms.employmentId === employmentId).jobId,
@@ -33,28 +33,14 @@ const shareLeftFor = (crew, { jobId, dayFen, firstDate, lastDate }, today) => {
     );
 };
 
-// What paying a worker `amountFen` draws, for these `earnings`.
-export const drawsFor = ({ crew, earnings, amountFen }, holds, today) => {
-    const work = workByJob(crew, earnings);
-    let restFen = amountFen;
-    return sumsOf(
-        holds
-            .filter(({ jobId }) => fenFor(jobId, work) > 0)
-            .map((hold) => {
-                const mostFen = Math.min(
-                    hold.leftFen,
-                    fenFor(hold.jobId, work),
-                    shareLeftFor(crew, hold, today),
-                );
-                const fen = Math.max(0, Math.min(restFen, mostFen));
-                restFen -= fen;
-                return [hold.jobId, fen];
-            }),
+// The most that these earnings may draw for each job. A job with no hold may yet get one.
+export const drawableFor = (crew, earnings, holds, today) =>
+    sumsOf(
+        Object.entries(workByJob(crew, earnings)).map(([jobId, fen]) => {
+            const hold = holds.find((held) => held.jobId === jobId);
+            return [jobId, hold ? Math.max(0, Math.min(fen, shareLeftFor(crew, hold, today))) : fen];
+        }),
     );
-};
-
-export const crewChangesForDraws = (crew, draws) =>
-    Object.keys(draws).length > 0 && { drawn: sumsOf([crew.drawn ?? {}, draws].flatMap(Object.entries)) };
 
 // Pays `amountFen` from the holds as far as `draws` ask and they reach, and the rest from the balance.
 // Gives what is `drawn` on each, `fromBalanceFen`, and the `jobHolds` afterwards.
@@ -70,3 +56,13 @@ export const fundingOf = (wallet, amountFen, draws) => {
     });
     return { drawn: drawn.filter((draw) => draw.amountFen > 0), fromBalanceFen, jobHolds };
 };
+
+// What paying a worker `amountFen` draws, for these `earnings`.
+export const drawsFor = ({ crew, earnings, amountFen }, holds, today) => {
+    const drawable = drawableFor(crew, earnings, holds, today);
+    const { drawn } = fundingOf({ jobHolds: holds }, amountFen, drawable);
+    return sumsOf(drawn.map((draw) => [draw.jobId, draw.amountFen]));
+};
+
+export const crewChangesForDraws = (crew, draws) =>
+    Object.keys(draws).length > 0 && { drawn: sumsOf([crew.drawn ?? {}, draws].flatMap(Object.entries)) };

@@ -1,7 +1,7 @@
 // A draft line: what one run would pay one worker.
 import { addDays, earlierOf } from '../dates.js';
 import { earningsOf, totalOf } from './earnings.js';
-import { workByJob } from './jobHolds.js';
+import { drawableFor } from './jobHolds.js';
 import { netOf } from './net.js';
 import { upTo, without } from './spans.js';
 import { earningsIn, traceOf } from './trace.js';
@@ -43,7 +43,7 @@ export const CARRIED_FIELDS = ['additions', 'deductions', 'netFen', 'payslipCoun
 export const draftLineOf = (
     crew,
     timesheets,
-    { periodStart, periodEnd, today, now, automatic },
+    { periodStart, periodEnd, today, now, automatic, holds = [] },
     previous,
 ) => {
     const eve = addDays(periodStart, -1);
@@ -59,7 +59,7 @@ export const draftLineOf = (
         payslipCount: crew.payslipCount,
         trace: traceOf(earnings),
         workFen: totalOf(earnings),
-        workByJob: workByJob(crew, earnings),
+        drawable: drawableFor(crew, earnings, holds, today),
         additions: previous?.additions ?? [],
         deductions: previous?.deductions ?? [],
         suspectDates: datesOf(work.filter(({ suspect }) => suspect)),

@@ -1,4 +1,5 @@
 // How an employer has paid of late, and what it still owes.
+import { standingOf } from '../attendance/standing.js';
 import { addDays, earlierOf, laterOf } from '../dates.js';
 import { totalOf } from './earnings.js';
 import { figuresOf } from './figures.js';
@@ -9,9 +10,20 @@ export const FEWEST_WORKERS = 5;
 
 export const recordStartOn = (today) => addDays(today, 1 - RECORD_DAYS);
 
+// A suspect shift is owed until it is rejected, or an employer who never reviews would never be late.
+const asIfReviewed = (timesheet) => ({
+    ...timesheet,
+    shifts: Object.fromEntries(
+        Object.entries(timesheet.shifts).map(([id, shift]) => [
+            id,
+            standingOf(shift) === 'suspect' ? { ...shift, verdict: 'approve' } : shift,
+        ]),
+    ),
+});
+
 // One worker's part in it. `timesheets` are those of the unpaid months.
 export const accountOf = (crew, timesheets, today) => {
-    const { earnings, owedFen } = figuresOf(crew, timesheets, today);
+    const { earnings, owedFen } = figuresOf(crew, timesheets.map(asIfReviewed), today);
     return { dues: duesOf(crew, earnings, owedFen), paid: (crew.lastPaidDate ?? '') >= recordStartOn(today) };
 };
 

@@ -17,8 +17,8 @@ const SUMS = {
 
 // The most that these lines can draw on each job's held wages, for the confirmation to show.
 const netsByJob = (lines, sign) =>
-    lines.flatMap(({ workByJob, netFen }) =>
-        Object.entries(workByJob).map(([jobId, fen]) => [jobId, sign * Math.min(fen, netFen)]),
+    lines.flatMap(({ drawable, netFen }) =>
+        Object.entries(drawable).map(([jobId, fen]) => [jobId, sign * Math.min(fen, netFen)]),
     );
 
 // The totals of a run after some lines are added and others removed.

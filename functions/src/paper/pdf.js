@@ -17,9 +17,12 @@ const loadTools = async () => {
     return { PdfDocument, font: open('400Regular'), bold: open('600SemiBold') };
 };
 
+// The typeface draws ’ as wide as a Chinese character.
+const withNarrowApostrophes = (text) => text.replace(/(?<=[A-Za-z])’/g, "'");
+
 // A rare character in a name would otherwise print as an empty box.
 const printable = (text, font) =>
-    text.replace(/[^\n ]/gu, (char) => {
+    withNarrowApostrophes(text).replace(/[^\n ]/gu, (char) => {
         const codePoint = char.codePointAt(0);
         if (font.hasGlyphForCodePoint(codePoint)) {
             return char;

@@ -1,17 +1,20 @@
 // What a worker most needs to know of a contract, in large type.
 import { View } from 'react-native';
 import { useWords } from '../../hooks/useWords.js';
+import { useJobWords } from '../jobs/useJobWords.js';
 import { AppText, BigFigure, Section } from '../ui/index.js';
 import { paydayInWords } from './paydayInWords.js';
 
 const KeyTerms = ({ values, party }) => {
     const { t, format } = useWords();
+    const words = useJobWords();
+    const { startDate, endDate } = values;
     const facts = {
-        term: t('contracts.termSpan', { startDate: values.startDate, endDate: values.endDate }),
+        term: t(startDate === endDate ? 'contracts.termDay' : 'contracts.termSpan', { startDate, endDate }),
         payday: values.payAtCheckOut
             ? t('dayWork.paidAtCheckOut', { payday: paydayInWords(values, t) })
             : paydayInWords(values, t),
-        hours: `${values.shiftStart} – ${values.shiftEnd}`,
+        hours: words.shift(values),
         workplace: values.workplace,
         extraTerms: values.extraTerms,
     };

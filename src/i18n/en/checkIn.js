@@ -26,7 +26,7 @@ export default {
     },
     advice: {
         notStarted: 'Your contract starts on {{startDate, day}}. You can check in from then.',
-        ended: 'Your contract has ended. Ask your employer for a new one.',
+        ended: 'This job is over. More work needs a new contract.',
         noSite: 'You have no site to check in at. Ask your employer to set one.',
         sitesNotSaved: 'The sites are not on this phone yet. Connect once to get them.',
         locating: 'Finding your position…',

@@ -27,6 +27,10 @@ export default {
             about: 'Starts {{date, day}}. Sign within 30 minutes to keep your place.',
         },
     },
+    lapsed: {
+        message: 'It was not signed in time. You can book again while places last.',
+        open: 'See the job',
+    },
     bookings: 'My bookings',
     clash: {
         title: 'You have other work then',

@@ -23,7 +23,7 @@ export default {
     swap: { working: '上次忘了打下班卡，现在要上班', lapsed: '这个班我现在才下班' },
     advice: {
         notStarted: '合同从{{startDate, day}}开始，到时就能打卡。',
-        ended: '合同已结束，请联系企业签新合同。',
+        ended: '这份工已结束，再上班要签新合同。',
         noSite: '你还没有可用的打卡地点，请联系企业设置。',
         sitesNotSaved: '手机里还没有打卡地点，请先连一次网络。',
         locating: '正在定位…',

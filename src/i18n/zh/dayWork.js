@@ -18,6 +18,7 @@ export default {
         days: { button: '马上预订', about: '{{days}}上班，名额为你保留30分钟' },
         steady: { button: '领取合同', about: '{{date, day}}起上班，名额为你保留30分钟' },
     },
+    lapsed: { message: '到期没有签字。还有名额的话，可以重新预订。', open: '查看岗位' },
     bookings: '我的预订',
     clash: {
         title: '这个时间你已有别的工作',

@@ -106,10 +106,11 @@ test('neither a bonus nor a raised wage draws more than one place’s share', as
     await work(world, friend, pay.site, { dates: march(1) });
     await topUp(world, employer, 60000);
     await decideAdvance(employer, await requestAdvance(friend, employer, 15000), 'approve');
-    await runPayroll(world, employer, {
+    const run = await runPayroll(world, employer, {
         period: march(1),
         edits: [{ worker: friend, additions: [{ amountFen: 10000 }] }],
     });
+    expect(run.netByJob).toEqual({ [pay.job.id]: 5000 });
     expect([await pay.money(), world.payouts.receivedBy(friend.uid)]).toEqual([
         { balance: 0, left: 60000 },
         80000,

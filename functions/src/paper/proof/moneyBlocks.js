@@ -5,7 +5,7 @@ import { amountLine, payslipBlocks, workLines } from '../payslipPdf.js';
 import { momentOf } from '../words/index.js';
 import { dotted, part } from './part.js';
 
-export const owedBlocks = ({ parts, totalFen, earnings, waitingShifts }, words) => {
+export const owedBlocks = ({ parts, totalFen, earnings, waitingShifts, rejectedShifts }, words) => {
     const { owed } = words.proof;
     return part(
         'owed',
@@ -14,6 +14,7 @@ export const owedBlocks = ({ parts, totalFen, earnings, waitingShifts }, words) 
             amountLine(totalFen < 0 ? owed.byWorker : owed.byEmployer, Math.abs(totalFen), true),
             { note: owed.beforeDeductions },
             waitingShifts.length > 0 && { note: owed.waiting(waitingShifts.length) },
+            rejectedShifts.length > 0 && { note: owed.rejected(rejectedShifts.length) },
             earnings.length > 0 && { heading: owed.unpaidWork },
             ...workLines(earnings, words),
         ],

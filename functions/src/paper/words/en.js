@@ -28,7 +28,7 @@ export default {
     payment: 'Payment',
     status: 'Status',
     paidAt: 'Paid (China time)',
-    account: 'Paid to',
+    account: 'Account',
     reference: 'Reference',
     remarks: 'Notes',
     total: 'Total',

@@ -10,7 +10,7 @@ import { betweenConfirms } from '../confirming/turns.js';
 import { addPart, lineRefOf, readOwnDraft, runRefOf } from '../runRecords.js';
 import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
 import { checkRunSize } from './selection.js';
-import { periodOf } from './writeDraft.js';
+import { readPeriod } from './writeDraft.js';
 
 const changeLine = (target, server, change) =>
     betweenConfirms(target.employerId, server, async (transaction) => {
@@ -21,7 +21,7 @@ const changeLine = (target, server, change) =>
         const previous = (await transaction.getAll(ref))[0].data();
         const redraft = async () => {
             const [timesheets] = await readUnpaidTimesheets(transaction, [crew], server);
-            return draftLineOf(crew, timesheets, periodOf(run, server), previous);
+            return draftLineOf(crew, timesheets, await readPeriod(run, server), previous);
         };
         const line = await change({ crew, previous, redraft });
 

@@ -1,8 +1,10 @@
 // Writes a draft's lines where nobody looks yet. A run points to the draft only when it is whole, so a
 // function that dies here leaves nothing but scrap, which the sweep clears.
 import { chinaDate, HOUR_MS } from '../../../domain/dates.js';
+import { holdsOf } from '../../../domain/pay/jobHolds.js';
 import { draftLineOf } from '../../../domain/pay/lines.js';
 import { draftPathOf, totalsWith } from '../../../domain/pay/runs.js';
+import { readWallet } from '../../wallet/ledger.js';
 import { basisOf } from '../confirming/basis.js';
 import { inLanes } from '../longWork.js';
 import { addPart, lineRefOf } from '../runRecords.js';
@@ -19,10 +21,16 @@ export const periodOf = ({ periodStart, periodEnd, automatic }, { clock }) => ({
     now: clock.now(),
 });
 
+// With the wages held, so that the confirmation can say how much comes out of the balance.
+export const readPeriod = async (run, server) => ({
+    ...periodOf(run, server),
+    holds: holdsOf(await readWallet(server.db, run.employerId, server)),
+});
+
 // `load` turns each of `chunks` into { crews, previousLines }. Resolves to the `draftId` and the run's totals.
 export const writeDraft = async (run, { chunks, load, selects = () => true }, server) => {
     const { db, clock } = server;
-    const period = periodOf(run, server);
+    const period = await readPeriod(run, server);
     const draft = { employerId: run.employerId, draftId: db.collection('drafts').doc().id };
     await db.doc(draftPathOf(draft)).create({ scrapAt: clock.now() + HOUR_MS });
 

@@ -1,4 +1,5 @@
 // Where a contract stands, and why.
+import { useNavigation } from '@react-navigation/native';
 import ClashWarning from '../../../components/dayWork/ClashWarning.js';
 import { Callout } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -69,13 +70,20 @@ const Declined = ({ contract: { declineReason: reason } }) => {
     );
 };
 
-const Void = ({ contract: { voidCause } }) => {
+const Void = ({ contract: { voidCause, booked, jobId } }) => {
     const { t } = useWords();
+    const navigation = useNavigation();
+    const mayBookAgain = useAccount().role === 'seeker' && booked && voidCause === 'lapsed';
+    const toJob = {
+        label: t('dayWork.lapsed.open'),
+        onPress: () => navigation.popTo('JobDetail', { jobId }, { merge: true }),
+    };
     return (
         <Callout
             icon="slash"
             title={t('contracts.statuses.void')}
-            message={t(`contracts.voidCauses.${voidCause}`)}
+            message={t(mayBookAgain ? 'dayWork.lapsed.message' : `contracts.voidCauses.${voidCause}`)}
+            link={mayBookAgain ? toJob : undefined}
         />
     );
 };

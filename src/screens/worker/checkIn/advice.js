@@ -14,7 +14,7 @@ const ADVICE = {
         const date = dateOfCheckIn(crew, now);
         const next = nextTermsOf(crew, date);
         const words = next ? 'checkIn.advice.notStarted' : 'checkIn.advice.ended';
-        return type === 'in' && !termsOn(crew, date) && stop(words, { values: next });
+        return type === 'in' && !termsOn(crew, date) && stop(words, { values: next, tone: 'info' });
     },
     noSite: ({ circles, sitesState }) =>
         circles.length === 0 && stop(SITES_MISSING[sitesState] ?? 'checkIn.advice.sitesNotSaved'),

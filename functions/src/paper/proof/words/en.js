@@ -30,6 +30,7 @@ export default {
         byEmployer: 'Owed to the worker',
         byWorker: 'Advanced beyond wages',
         beforeDeductions: 'Unpaid work is valued at the contract’s rate, before any additions or deductions.',
+        rejected: (count) => `Not counted: shifts that the employer rejected (${count}).`,
         waiting: (count) =>
             `Not counted: shifts that await the employer’s approval or correction (${count}).`,
     },

@@ -26,6 +26,7 @@ export default {
         byEmployer: '企业尚欠',
         byWorker: '预支超出工资',
         beforeDeductions: '未发的工资按合同标准计算，不含补贴和扣款。',
+        rejected: (count) => `另有${count}个班次被企业驳回，未计入。`,
         waiting: (count) => `另有${count}个班次等待企业审核或更正，未计入。`,
     },
     sharedPayslip: '这张工资条还包含双方另一份合同的工资，这里按整张列出和计算。',
