@@ -4,6 +4,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import { withEmulators } from '../dev/world/emulators.js';
+import { checkingIndexes } from './support/indexes/usedIndexes.js';
 
 const [chosen, ...rest] = process.argv.slice(2);
 const options = rest.filter((argument) => argument.startsWith('-'));
@@ -62,7 +63,7 @@ const names = chosen === 'all' ? Object.keys(SUITES) : [chosen];
 for (const name of names) {
     const { start, emulators } = SUITES[name];
     const began = performance.now();
-    if (!(await (emulators ? withEmulators(start) : start()))) {
+    if (!(await checkingIndexes(emulators ? () => withEmulators(start) : start))) {
         failed.push(name);
     }
     console.log(

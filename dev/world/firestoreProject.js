@@ -18,5 +18,19 @@ export const loadRules = async (projectId, content = readRules()) => {
     }
 };
 
+// In the form of firestore.indexes.json. A query of one collection by one field is not listed.
+export const indexesUsedIn = async (projectId) => {
+    const database = `projects/${projectId}/databases/(default)`;
+    const { ok, text } = await manage('GET', `${projectId}:indexUsage?database=${database}`);
+    if (!ok) {
+        throw new Error(`The emulator did not list its indexes: ${text}`);
+    }
+    return (JSON.parse(text).reports ?? []).map(({ index: { name, queryScope, fields } }) => ({
+        collectionGroup: name.split('/').at(-3),
+        queryScope,
+        fields: fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
+    }));
+};
+
 // Only frees memory, so it may fail, as it does while an abandoned transaction holds a lock.
 export const dropData = (projectId) => manage('DELETE', `${projectId}/databases/(default)/documents`);

@@ -1,5 +1,6 @@
 // Two new phone numbers, from sign-in to a paid payslip, all on the screens and on the Functions emulator.
 import { startEmulatedWorld } from '../../dev/world/world.js';
+import { stopNotingIndexes } from '../support/indexes/usedIndexes.js';
 import { storedDoc, storedRows } from '../support/stored.js';
 import { openVerification, signUp, verify } from './steps/accounts.js';
 import { checkIn, checkOut, makeSite } from './steps/checkIn.js';
@@ -13,7 +14,7 @@ const test = usualTest.extend({
         const world = await startEmulatedWorld({ settings });
         world.clock.stopAt('2027-03-01T07:00');
         await use(world);
-        await world.stop();
+        await stopNotingIndexes(world);
     },
 });
 

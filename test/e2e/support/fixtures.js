@@ -1,6 +1,7 @@
 // Each test gets an empty `world`, `newPhone(options)` and `setTime(when)`. An error on any phone fails it.
 import { test as base, expect } from '@playwright/test';
 import { startWorld } from '../../../dev/world/world.js';
+import { stopNotingIndexes } from '../../support/indexes/usedIndexes.js';
 import { openPhone } from './phone.js';
 
 export { expect };
@@ -12,7 +13,7 @@ export const test = base.extend({
         const world = await startWorld({ settings });
         world.clock.stopAt('2027-03-01T08:00');
         await use(world);
-        await world.stop();
+        await stopNotingIndexes(world);
     },
 
     // It names `world` so that the phones close first.

@@ -2,6 +2,7 @@
 // result, which is called once no payout is pending.
 import { settled } from '../../../dev/actors/money.js';
 import { startWorld } from '../../../dev/world/world.js';
+import { stopNotingIndexes } from '../../support/indexes/usedIndexes.js';
 import { Refusal } from '../../../functions/domain/refusal.js';
 import { differences } from './differences.js';
 import { moveClock, setStage } from './stage.js';
@@ -58,5 +59,5 @@ const playIn = async (world, { scenario, where }) => {
 export const play = async (entry) => {
     const world = await startWorld();
     const faults = await playIn(world, entry);
-    return [...faults, ...(await world.stop().then(() => [], messagesOf))];
+    return [...faults, ...(await stopNotingIndexes(world).then(() => [], messagesOf))];
 };
