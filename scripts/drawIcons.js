@@ -1,8 +1,9 @@
-// Draws both phone projects' icons and launch pictures from the mark.
+// Draws both phone projects' icons and launch pictures from the mark, and the app's own pictures.
 import fs from 'node:fs';
 import sharp from 'sharp';
 import { hue } from '../src/theme/look.js';
 import { MARK_GLYPH, MARK_SIDE, MARK_TILE } from '../src/theme/mark.js';
+import { PHOTO_SKETCHES } from './photoSketches.js';
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Gongdao/Images.xcassets';
@@ -48,4 +49,9 @@ for (const [density, scale] of Object.entries(DENSITIES)) {
 await picture(1024).flatten({ background: hue.accent }).toFile(`${IOS}/AppIcon.appiconset/icon.png`);
 for (const scale of [2, 3]) {
     await picture(LAUNCH_DP * scale).toFile(`${IOS}/LaunchMark.imageset/mark@${scale}x.png`);
+}
+
+await picture(240).toFile('src/assets/mark.png');
+for (const [slot, sketch] of Object.entries(PHOTO_SKETCHES)) {
+    await sharp(Buffer.from(sketch)).toFile(`src/assets/sketch-${slot}.png`);
 }

@@ -1,4 +1,5 @@
 // The app's state. Each stored slice has a storage key of its own.
+import { DATA_FORMAT } from '@gongdao/functions/domain/dataFormat.js';
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { followSignal } from '../services/backend.service.js';
@@ -14,8 +15,6 @@ import { reads } from './reads.js';
 import seenAlerts from './seenAlerts.js';
 import session, { userChanged } from './session.js';
 import storedCopies from './storedCopies.js';
-
-const STORAGE_FORMAT = 1;
 
 const followOutsideWorld = ({ dispatch, getState }, { device, backend }) => {
     watchUser(backend, (uid) => {
@@ -39,7 +38,7 @@ const createStore = ({ device, backend }) => {
             {
                 key,
                 storage: device.storage,
-                version: STORAGE_FORMAT,
+                version: DATA_FORMAT,
                 timeout: 0,
                 writeFailHandler: device.reportError,
                 ...options,

@@ -1,12 +1,13 @@
 // The look, in the forms that Paper and React Navigation take.
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know this theme as MD3LightTheme, and would bundle all of Paper for it.
+import { DefaultTheme as PaperLightTheme } from 'react-native-paper';
 import { hue, wash } from './look.js';
 
 export const paperTheme = {
-    ...MD3LightTheme,
+    ...PaperLightTheme,
     colors: {
-        ...MD3LightTheme.colors,
+        ...PaperLightTheme.colors,
         primary: hue.accent,
         primaryContainer: wash.accent,
         secondaryContainer: wash.accent,

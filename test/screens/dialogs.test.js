@@ -1,4 +1,4 @@
-import { line, z } from '@gongdao/functions/domain/schemas/fields.js';
+import { line, v } from '@gongdao/functions/domain/schemas/fields.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -56,7 +56,7 @@ test('the back and close buttons ask before text typed in a dialog is lost', asy
     const onClose = jest.fn();
     const back = () => shownAfter(() => modals().at(-1).props.onRequestClose());
     await renderInApp(
-        <FormDialog open onClose={onClose} title="Ask" label="Send" schema={z.object({ reason: line(40) })}>
+        <FormDialog open onClose={onClose} title="Ask" label="Send" schema={v.object({ reason: line(40) })}>
             <FormText name="reason" label="Reason" />
         </FormDialog>,
     );

@@ -1,5 +1,5 @@
 import { Refusal } from '@gongdao/functions/domain/refusal.js';
-import { amountFen, line, z } from '@gongdao/functions/domain/schemas/fields.js';
+import { amountFen, line, v } from '@gongdao/functions/domain/schemas/fields.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FormAmount, FormDialog, FormText } from '../../src/components/form/index.js';
 import { ActionButton, Callout, Item, LiveList, Page } from '../../src/components/ui/index.js';
@@ -106,7 +106,7 @@ test('a form names the cause beside the field, sends clean values, and keeps the
             open
             title="Advance"
             label="Send"
-            schema={z.object({ amountFen, note: line(40) })}
+            schema={v.object({ amountFen, note: line(40) })}
             service={service}
         >
             <FormAmount name="amountFen" label="Amount" />

@@ -10,59 +10,59 @@ import {
     paragraph,
     readWith,
     reasonText,
+    v,
     wholeNumber,
-    z,
 } from './fields.js';
 
 // How many shifts or tallies one call takes. They are saved together or not at all.
 export const MOST_AT_ONCE = 200;
 
-const several = (item) => z.array(item).check(z.minLength(1), z.maxLength(MOST_AT_ONCE));
-const remark = z.optional(paragraph(LIMITS.reasonChars, { min: 0 }));
+const several = (item) => v.pipe(v.array(item), v.minLength(1), v.maxLength(MOST_AT_ONCE));
+const remark = v.optional(paragraph(LIMITS.reasonChars, { min: 0 }));
 const workerDay = { workerId: documentId, date };
 // The worker's request that a change answers.
-const answers = z.optional(z.object({ id: documentId, date }));
+const answers = v.optional(v.object({ id: documentId, date }));
 
 export const punchSchema = readWith(
-    z.object({
+    v.object({
         id: documentId,
         employerId: documentId,
         siteId: documentId,
-        type: z.enum(['in', 'out']),
+        type: v.picklist(['in', 'out']),
         lat: latitude,
         lng: longitude,
-        accuracyM: z.number().check(z.gte(0)),
-        mocked: z.optional(z.boolean()),
-        forgot: z.optional(z.boolean()),
-        queuedAt: z.optional(instant),
-        deviceId: z.optional(z.string().check(z.maxLength(200))),
+        accuracyM: v.pipe(v.number(), v.finite(), v.minValue(0)),
+        mocked: v.optional(v.boolean()),
+        forgot: v.optional(v.boolean()),
+        queuedAt: v.optional(instant),
+        deviceId: v.optional(v.pipe(v.string(), v.maxLength(200))),
     }),
     // 0,0 is what a receiver reports when it has no fix.
     (punch) => (punch.lat === 0 && punch.lng === 0 ? refuse('invalid', { field: 'lat' }) : punch),
 );
 
 export const reviewSchema = readWith(
-    z.object({
-        verdict: z.enum(['approve', 'reject']),
-        shifts: several(z.object({ ...workerDay, shiftId: documentId })),
+    v.object({
+        verdict: v.picklist(['approve', 'reject']),
+        shifts: several(v.object({ ...workerDay, shiftId: documentId })),
         reason: remark,
     }),
     (review) =>
         review.verdict === 'reject' && !review.reason ? refuse('required', { field: 'reason' }) : review,
 );
 
-export const correctShiftSchema = z.object({
+export const correctShiftSchema = v.object({
     ...workerDay,
     shiftId: documentId,
-    inAt: z.optional(instant),
+    inAt: v.optional(instant),
     outAt: instant,
     reason: remark,
     answers,
 });
 
-export const addShiftSchema = z.object({
+export const addShiftSchema = v.object({
     workerId: documentId,
-    siteId: z.optional(documentId),
+    siteId: v.optional(documentId),
     inAt: instant,
     outAt: instant,
     reason: remark,
@@ -72,47 +72,47 @@ export const addShiftSchema = z.object({
 const pieces = wholeNumber(1, LIMITS.tally);
 
 // The same as a form holds it: a count, or none, under a key for each worker.
-export const tallyCountsSchema = z.object({
+export const tallyCountsSchema = v.object({
     date,
-    counts: z.optional(z.record(z.string(), z.optional(pieces))),
+    counts: v.optional(v.record(v.string(), v.optional(pieces))),
 });
 
 const oneEach = (tallies) => new Set(tallies.map(({ workerId }) => workerId)).size === tallies.length;
 
-export const talliesSchema = z.object({
-    formId: z.optional(documentId),
+export const talliesSchema = v.object({
+    formId: v.optional(documentId),
     date,
-    tallies: several(z.object({ workerId: documentId, count: pieces })).check(z.refine(oneEach)),
+    tallies: v.pipe(several(v.object({ workerId: documentId, count: pieces })), v.check(oneEach)),
 });
 
-export const mendTallySchema = z.object({
+export const mendTallySchema = v.object({
     ...workerDay,
     tallyId: documentId,
     count: wholeNumber(0, LIMITS.tally),
     reason: reasonText,
 });
 
-export const assignSitesSchema = z.object({
+export const assignSitesSchema = v.object({
     workerId: documentId,
-    siteIds: z.array(documentId).check(z.maxLength(LIMITS.sitesPerEmployer)),
+    siteIds: v.pipe(v.array(documentId), v.maxLength(LIMITS.sitesPerEmployer)),
 });
 
-export const assignWorkersSchema = z.object({
+export const assignWorkersSchema = v.object({
     siteId: documentId,
     workerIds: several(documentId),
-    assigned: z.boolean(),
+    assigned: v.boolean(),
 });
 
 export const askCorrectionSchema = readWith(
-    z.object({
+    v.object({
         employerId: documentId,
         date,
-        shiftId: z.optional(documentId),
-        inAt: z.optional(instant),
-        outAt: z.optional(instant),
+        shiftId: v.optional(documentId),
+        inAt: v.optional(instant),
+        outAt: v.optional(instant),
         reason: reasonText,
     }),
     (request) => (request.outAt <= request.inAt ? refuse('shift-backwards', { field: 'outAt' }) : request),
 );
 
-export const answerRequestSchema = z.object({ ...workerDay, id: documentId, reason: reasonText });
+export const answerRequestSchema = v.object({ ...workerDay, id: documentId, reason: reasonText });

@@ -1,34 +1,36 @@
 // Checks input against a schema, giving each faulty field a reason code that the app can word.
-import { refuse } from '../refusal.js';
+import * as v from 'valibot';
+import { Refusal, refuse } from '../refusal.js';
 
-const faultOf = (issue) => {
-    if (issue.params?.reason) {
-        return issue.params;
+const faultOf = ({ type, input, requirement }) => {
+    if (input instanceof Refusal) {
+        return { reason: input.reason, ...input.details };
     }
-    if (issue.input == null || issue.input === '') {
+    if (input == null || input === '' || type === 'min_length') {
         return { reason: 'required' };
     }
-    if (issue.code === 'too_small') {
-        return issue.origin === 'array'
-            ? { reason: 'required' }
-            : { reason: 'too-small', min: issue.minimum };
+    if (type === 'min_value') {
+        return { reason: 'too-small', min: requirement };
     }
-    if (issue.code === 'too_big') {
-        const reason = { array: 'too-many', string: 'too-long' }[issue.origin] ?? 'too-large';
-        return { reason, max: issue.maximum };
+    if (type === 'max_value') {
+        return { reason: 'too-large', max: requirement };
+    }
+    if (type === 'max_length') {
+        return { reason: Array.isArray(input) ? 'too-many' : 'too-long', max: requirement };
     }
     return { reason: 'invalid' };
 };
 
 // Returns { value }, or { fields: { title: { reason: 'too-long', max: 40 } } }.
 export const checkInput = (schema, input) => {
-    const { success, data, error } = schema.safeParse(input, { reportInput: true });
+    const { success, output, issues } = v.safeParse(schema, input);
     if (success) {
-        return { value: data };
+        return { value: output };
     }
     const fields = {};
-    for (const issue of error.issues) {
-        fields[issue.path.join('.') || 'input'] ??= faultOf(issue);
+    for (const issue of issues) {
+        const { field, ...fault } = faultOf(issue);
+        fields[[v.getDotPath(issue), field].filter(Boolean).join('.') || 'input'] ??= fault;
     }
     return { fields };
 };

@@ -14,9 +14,9 @@ import {
     readWith,
     reasonText,
     time,
+    v,
     wageFen,
     wholeNumber,
-    z,
 } from './fields.js';
 
 export const LAST_PAYDAYS = { month: 28, week: 7 };
@@ -25,21 +25,21 @@ const LONGEST_TERM_YEARS = 10;
 const EXTRA_TERMS_CHARS = 1000;
 
 const VALUES = {
-    kind: z.enum(Object.keys(CONTRACT_KINDS)),
+    kind: v.picklist(Object.keys(CONTRACT_KINDS)),
     language,
     jobTitle: line(LIMITS.nameChars),
     workplace: line(LIMITS.addressChars),
     shiftStart: time,
     shiftEnd: time,
-    payType: z.enum(PAY_TYPES),
+    payType: v.picklist(PAY_TYPES),
     wageFen,
     monthStartDay: wholeNumber(1, 28),
-    payCycle: z.enum(PAY_CYCLES),
-    payday: z.nullish(wholeNumber(1, LAST_PAYDAYS.month)),
-    payAtCheckOut: z.optional(z.boolean()),
+    payCycle: v.picklist(PAY_CYCLES),
+    payday: v.nullish(wholeNumber(1, LAST_PAYDAYS.month)),
+    payAtCheckOut: v.optional(v.boolean()),
     startDate: date,
     endDate: date,
-    extraTerms: z.optional(paragraph(EXTRA_TERMS_CHARS, { min: 0 })),
+    extraTerms: v.optional(paragraph(EXTRA_TERMS_CHARS, { min: 0 })),
 };
 
 const paySuitsKind = ({ kind, payType, payCycle }) => {
@@ -68,7 +68,7 @@ const termIsSound = ({ startDate, endDate }) => {
 };
 
 const contractTo = (recipients) =>
-    readWith(z.object({ ...recipients, ...VALUES }), (input) => {
+    readWith(v.object({ ...recipients, ...VALUES }), (input) => {
         [paySuitsKind, paydayIsInCycle, termIsSound].forEach((check) => check(input));
         const payday = input.payCycle === 'day' ? null : input.payday;
         const { payAtCheckOut } = optionsOf(input);
@@ -77,24 +77,24 @@ const contractTo = (recipients) =>
 
 export const offerInput = contractTo({
     jobId: documentId,
-    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(LIMITS.applicantsAtOnce)),
+    applicationIds: v.pipe(v.array(documentId), v.minLength(1), v.maxLength(LIMITS.applicantsAtOnce)),
 });
 
 export const newTermsInput = contractTo({ crewId: documentId });
 
-export const contractInput = z.object({ contractId: documentId });
+export const contractInput = v.object({ contractId: documentId });
 
-export const signInput = z.object({
+export const signInput = v.object({
     contractId: documentId,
-    docHash: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+    docHash: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
     // A PNG, as a data address.
-    signature: z.string(),
+    signature: v.string(),
 });
 
-export const declineInput = z.object({ contractId: documentId, reason: reasonText });
+export const declineInput = v.object({ contractId: documentId, reason: reasonText });
 
-export const endEmploymentInput = z.object({
+export const endEmploymentInput = v.object({
     crewId: documentId,
     lastDate: date,
-    reason: z.optional(paragraph(LIMITS.reasonChars, { min: 0 })),
+    reason: v.optional(paragraph(LIMITS.reasonChars, { min: 0 })),
 });

@@ -1,19 +1,19 @@
 // The inputs of bookings, crew codes and the work record.
 import { readCrewCode } from '../dayWork/crewCode.js';
 import { LIMITS } from '../limits.js';
-import { documentId, language, paragraph, readWith, z } from './fields.js';
+import { documentId, language, paragraph, readWith, v } from './fields.js';
 
-export const bookInput = z.object({ jobId: documentId, language, fromTomorrow: z.optional(z.boolean()) });
+export const bookInput = v.object({ jobId: documentId, language, fromTomorrow: v.optional(v.boolean()) });
 
-export const cancelBookingInput = z.object({
+export const cancelBookingInput = v.object({
     contractId: documentId,
-    reason: z._default(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
+    reason: v.optional(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
 });
 
-export const oneJobInput = z.object({ jobId: documentId });
+export const oneJobInput = v.object({ jobId: documentId });
 
-export const crewCodeInput = z.object({
-    code: readWith(z.string().check(z.maxLength(LIMITS.messageChars)), readCrewCode),
+export const crewCodeInput = v.object({
+    code: readWith(v.pipe(v.string(), v.maxLength(LIMITS.messageChars)), readCrewCode),
 });
 
-export const showRecordInput = z.object({ shown: z.boolean() });
+export const showRecordInput = v.object({ shown: v.boolean() });

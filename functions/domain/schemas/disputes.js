@@ -1,22 +1,22 @@
 // Opening a dispute, adding to it and ending it.
 import { RECORD_KINDS, REPORT_KINDS, VERDICTS } from '../disputes.js';
 import { LIMITS } from '../limits.js';
-import { date, documentId, paragraph, z } from './fields.js';
+import { date, documentId, paragraph, v } from './fields.js';
 
 const text = paragraph(LIMITS.messageChars);
 
-const subject = z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('shift'), id: documentId, crewId: documentId, date }),
-    z.object({
-        kind: z.enum([...RECORD_KINDS, ...REPORT_KINDS].filter((kind) => kind !== 'shift')),
+const subject = v.variant('kind', [
+    v.object({ kind: v.literal('shift'), id: documentId, crewId: documentId, date }),
+    v.object({
+        kind: v.picklist([...RECORD_KINDS, ...REPORT_KINDS].filter((kind) => kind !== 'shift')),
         id: documentId,
     }),
 ]);
 
-export const disputeOpening = z.object({ subject, text });
+export const disputeOpening = v.object({ subject, text });
 
-export const disputeInput = z.object({ disputeId: documentId });
+export const disputeInput = v.object({ disputeId: documentId });
 
-export const disputeStatement = z.extend(disputeInput, { text });
+export const disputeStatement = v.object({ ...disputeInput.entries, text });
 
-export const disputeSettlement = z.extend(disputeStatement, { verdict: z.enum(VERDICTS) });
+export const disputeSettlement = v.object({ ...disputeStatement.entries, verdict: v.picklist(VERDICTS) });

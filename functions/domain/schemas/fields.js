@@ -1,34 +1,32 @@
 // The parts of which schemas are made. A form and its call check against the same schema.
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { isDate } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { Refusal, refuse } from '../refusal.js';
 import { charCount, tidyLine, tidyText } from '../text.js';
 
-export { z };
+export { v };
 
 // Passes a value through `read`, which returns it cleaned or refuses. On an object, a refusal
 // whose details name a `field` is shown beside that field.
 export const readWith = (schema, read) =>
-    z.pipe(
+    v.pipe(
         schema,
-        z.transform((value, { issues }) => {
+        v.rawTransform(({ dataset, addIssue, NEVER }) => {
             try {
-                return read(value);
+                return read(dataset.value);
             } catch (error) {
                 if (!(error instanceof Refusal)) {
                     throw error;
                 }
-                const { field, ...details } = error.details;
-                const params = { reason: error.reason, ...details };
-                issues.push({ code: 'custom', input: value, path: field ? [field] : [], params });
-                return z.NEVER;
+                addIssue({ input: error });
+                return NEVER;
             }
         }),
     );
 
 const textOf = (tidy, max, min) =>
-    readWith(z.string(), (typed) => {
+    readWith(v.string(), (typed) => {
         const text = tidy(typed);
         const length = charCount(text);
         if (length < min) {
@@ -44,12 +42,14 @@ export const paragraph = (max, { min = 1 } = {}) => textOf(tidyText, max, min);
 export const reasonText = paragraph(LIMITS.reasonChars);
 
 // Never a slash, so that an id cannot reach into another collection.
-export const documentId = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,159}$/));
+export const documentId = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,159}$/));
 
-export const wholeNumber = (min, max) => z.number().check(z.gte(min), z.lte(max), z.refine(Number.isInteger));
+export const integer = v.pipe(v.number(), v.safeInteger());
+
+export const wholeNumber = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max), v.integer());
 
 const fenUpTo = (maxFen) =>
-    readWith(z.int(), (fen) => {
+    readWith(integer, (fen) => {
         if (fen <= 0) {
             refuse('amount-zero');
         }
@@ -60,18 +60,18 @@ export const amountFen = fenUpTo(LIMITS.amountFen);
 
 export const wageFen = fenUpTo(LIMITS.wageFen);
 
-export const date = z.string().check(z.startsWith('20'), z.refine(isDate));
+export const date = v.pipe(v.string(), v.startsWith('20'), v.check(isDate));
 
-export const month = z.string().check(z.regex(/^20\d\d-(0[1-9]|1[0-2])$/));
+export const month = v.pipe(v.string(), v.regex(/^20\d\d-(0[1-9]|1[0-2])$/));
 
-export const time = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+export const time = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
 export const instant = wholeNumber(0, Date.UTC(2100, 0));
 
-export const latitude = z.number().check(z.gte(-90), z.lte(90));
+export const latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
 
-export const longitude = z.number().check(z.gte(-180), z.lte(180));
+export const longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 
 export const LANGUAGES = ['zh', 'en'];
 
-export const language = z.enum(LANGUAGES);
+export const language = v.picklist(LANGUAGES);

@@ -6,10 +6,10 @@ import { isOver } from '../jobs/places.js';
 import { TRADES } from '../jobs/trades.js';
 import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
-import { date, documentId, line, paragraph, readWith, time, wageFen, wholeNumber, z } from './fields.js';
+import { date, documentId, line, paragraph, readWith, time, v, wageFen, wholeNumber } from './fields.js';
 import { pin } from './sites.js';
 
-const city = z.string().check(z.refine(isCity));
+const city = v.pipe(v.string(), v.check(isCity));
 
 const hasItsDates = (job) =>
     ['firstDate', 'lastDate'].forEach(
@@ -23,27 +23,27 @@ const bookingHasItsSite = (job) =>
     optionsOf(job).instantBooking && !job.siteId && refuse('booking-needs-site', { field: 'siteId' });
 
 export const jobSchema = readWith(
-    z.object({
-        jobId: z.optional(documentId),
-        status: z.enum(['draft', 'open']),
+    v.object({
+        jobId: v.optional(documentId),
+        status: v.picklist(['draft', 'open']),
         title: line(LIMITS.nameChars, { min: 2 }),
-        description: z._default(paragraph(LIMITS.descriptionChars, { min: 0 }), ''),
-        trade: z.enum(TRADES),
+        description: v.optional(paragraph(LIMITS.descriptionChars, { min: 0 }), ''),
+        trade: v.picklist(TRADES),
         city,
         address: line(LIMITS.addressChars),
         pin,
-        payType: z.enum(PAY_TYPES),
+        payType: v.picklist(PAY_TYPES),
         payFen: wageFen,
         headcount: wholeNumber(1, LIMITS.headcount),
         shiftStart: time,
         shiftEnd: time,
-        flexible: z.boolean(),
-        firstDate: z.nullish(date),
-        lastDate: z.nullish(date),
-        siteId: z.nullish(documentId),
-        instantBooking: z.optional(z.boolean()),
-        payAtCheckOut: z.optional(z.boolean()),
-        unlisted: z.optional(z.boolean()),
+        flexible: v.boolean(),
+        firstDate: v.nullish(date),
+        lastDate: v.nullish(date),
+        siteId: v.nullish(documentId),
+        instantBooking: v.optional(v.boolean()),
+        payAtCheckOut: v.optional(v.boolean()),
+        unlisted: v.optional(v.boolean()),
     }),
     ({ pin: place, ...job }) => {
         [hasItsDates, datesAreInOrder, bookingHasItsSite].forEach((check) => check(job));
@@ -61,27 +61,27 @@ export const jobSchemaOn = (today) =>
         isOver(job, today) ? refuse('job-dates-past', { field: 'lastDate' }) : job,
     );
 
-export const preferencesSchema = z.object({
+export const preferencesSchema = v.object({
     city,
-    trades: z.array(z.enum(TRADES)).check(z.maxLength(TRADES.length)),
-    prefersFlexible: z.boolean(),
-    jobAlerts: z.boolean(),
-    findable: z.boolean(),
+    trades: v.pipe(v.array(v.picklist(TRADES)), v.maxLength(TRADES.length)),
+    prefersFlexible: v.boolean(),
+    jobAlerts: v.boolean(),
+    findable: v.boolean(),
 });
 
-export const applySchema = z.object({ jobId: documentId });
+export const applySchema = v.object({ jobId: documentId });
 
-export const withdrawSchema = z.object({ applicationId: documentId });
+export const withdrawSchema = v.object({ applicationId: documentId });
 
-export const rejectSchema = z.object({
-    applicationIds: z.array(documentId).check(z.minLength(1), z.maxLength(LIMITS.applicantsAtOnce)),
-    reason: z._default(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
+export const rejectSchema = v.object({
+    applicationIds: v.pipe(v.array(documentId), v.minLength(1), v.maxLength(LIMITS.applicantsAtOnce)),
+    reason: v.optional(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
 });
 
-export const suggestSchema = z.object({
+export const suggestSchema = v.object({
     jobId: documentId,
-    firstId: z.optional(documentId),
+    firstId: v.optional(documentId),
     limit: wholeNumber(1, LIMITS.suggestedPeople),
 });
 
-export const inviteToApplySchema = z.object({ jobId: documentId, seekerId: documentId });
+export const inviteToApplySchema = v.object({ jobId: documentId, seekerId: documentId });

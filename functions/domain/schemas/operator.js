@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
 import { toHalfWidth } from '../text.js';
 import { idNumber, photoSlot, typedPhone } from './account.js';
-import { date, documentId, line, readWith, reasonText, wholeNumber, z } from './fields.js';
+import { date, documentId, line, readWith, reasonText, v, wholeNumber } from './fields.js';
 
 export const MOST_LISTED = 1000;
 
@@ -13,52 +13,53 @@ export const DISPUTE_STATUSES = ['open', 'settled', 'withdrawn'];
 
 export const STUCK_STATUSES = ['failed', 'pending'];
 
-const limit = z._default(wholeNumber(1, MOST_LISTED), 50);
+const limit = v.optional(wholeNumber(1, MOST_LISTED), 50);
 
 export const mailAddress = readWith(line(LIMITS.addressChars), (typed) => {
     const address = toHalfWidth(typed).replaceAll('。', '.').toLowerCase();
-    return z.email().safeParse(address).success ? address : refuse('email-unreadable');
+    return v.is(v.pipe(v.string(), v.email()), address) ? address : refuse('email-unreadable');
 });
 
-export const passcodeRequest = z.object({ email: mailAddress });
+export const passcodeRequest = v.object({ email: mailAddress });
 
-export const passcodeAttempt = z.extend(passcodeRequest, {
+export const passcodeAttempt = v.object({
+    ...passcodeRequest.entries,
     passcode: readWith(line(LIMITS.nameChars), compact),
 });
 
-export const queueRequest = z.object({ kind: z.enum(Object.keys(PHOTO_SLOTS)), limit });
+export const queueRequest = v.object({ kind: v.picklist(Object.keys(PHOTO_SLOTS)), limit });
 
-export const disputesRequest = z.object({ status: z.enum(DISPUTE_STATUSES), limit });
+export const disputesRequest = v.object({ status: v.picklist(DISPUTE_STATUSES), limit });
 
-export const payoutsRequest = z.object({ status: z.enum(STUCK_STATUSES), limit });
+export const payoutsRequest = v.object({ status: v.picklist(STUCK_STATUSES), limit });
 
-export const reconciliationsRequest = z.object({ limit });
+export const reconciliationsRequest = v.object({ limit });
 
-export const findingsRequest = z.object({ date, limit });
+export const findingsRequest = v.object({ date, limit });
 
 // `after` is the last entry of the page before.
-export const auditRequest = z.object({
-    kind: z.optional(z.enum(['action', 'look'])),
-    uid: z.optional(documentId),
-    after: z.optional(documentId),
+export const auditRequest = v.object({
+    kind: v.optional(v.picklist(['action', 'look'])),
+    uid: v.optional(documentId),
+    after: v.optional(documentId),
 });
 
-export const accountSearch = z.object({ typed: line(LIMITS.nameChars, { min: 2 }) });
+export const accountSearch = v.object({ typed: line(LIMITS.nameChars, { min: 2 }) });
 
-export const accountRequest = z.object({ uid: documentId });
+export const accountRequest = v.object({ uid: documentId });
 
-export const suspension = z.object({ uid: documentId, suspended: z.boolean(), reason: reasonText });
+export const suspension = v.object({ uid: documentId, suspended: v.boolean(), reason: reasonText });
 
-export const takedown = z.object({ jobId: documentId, takenDown: z.boolean(), reason: reasonText });
+export const takedown = v.object({ jobId: documentId, takenDown: v.boolean(), reason: reasonText });
 
-export const photoRequest = z.object({ uid: documentId, slot: photoSlot });
+export const photoRequest = v.object({ uid: documentId, slot: photoSlot });
 
 // A decision names the submission that the operator looked at.
 const decisionWith = (proof) => {
     const subject = { uid: documentId, submissionId: documentId };
-    return z.discriminatedUnion('verdict', [
-        z.object({ ...subject, verdict: z.literal('approve'), ...proof }),
-        z.object({ ...subject, verdict: z.literal('reject'), reason: reasonText }),
+    return v.variant('verdict', [
+        v.object({ ...subject, verdict: v.literal('approve'), ...proof }),
+        v.object({ ...subject, verdict: v.literal('reject'), reason: reasonText }),
     ]);
 };
 
@@ -66,4 +67,4 @@ export const personDecision = decisionWith({ idNumber });
 
 export const companyDecision = decisionWith({});
 
-export const numberRebinding = z.object({ uid: documentId, phone: typedPhone, idNumber, reason: reasonText });
+export const numberRebinding = v.object({ uid: documentId, phone: typedPhone, idNumber, reason: reasonText });

@@ -3,7 +3,7 @@ import { daysBetween } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { ADDITION_KINDS, DEDUCTION_KINDS } from '../pay/net.js';
 import { refuse } from '../refusal.js';
-import { amountFen, date, documentId, readWith, reasonText, wholeNumber, z } from './fields.js';
+import { amountFen, date, documentId, readWith, reasonText, v, wholeNumber } from './fields.js';
 
 const checkPeriod = (draft) => {
     const days = daysBetween(draft.periodStart, draft.periodEnd) + 1;
@@ -18,17 +18,17 @@ const checkPeriod = (draft) => {
 
 // With neither a site nor workers, the run selects everyone.
 export const draftInput = readWith(
-    z.object({
+    v.object({
         periodStart: date,
         periodEnd: date,
-        siteId: z.optional(documentId),
-        workerIds: z.optional(z.array(documentId).check(z.minLength(1), z.maxLength(LIMITS.workersPerRun))),
+        siteId: v.optional(documentId),
+        workerIds: v.optional(v.pipe(v.array(documentId), v.minLength(1), v.maxLength(LIMITS.workersPerRun))),
     }),
     checkPeriod,
 );
 
 export const additionInput = readWith(
-    z.object({ kind: z.enum(ADDITION_KINDS), amountFen, reason: reasonText, date: z.nullish(date) }),
+    v.object({ kind: v.picklist(ADDITION_KINDS), amountFen, reason: reasonText, date: v.nullish(date) }),
     (addition) => {
         if (addition.kind !== 'mend') {
             return { ...addition, date: null };
@@ -37,18 +37,22 @@ export const additionInput = readWith(
     },
 );
 
-export const deductionInput = z.object({ kind: z.enum(DEDUCTION_KINDS), amountFen, reason: reasonText });
+export const deductionInput = v.object({ kind: v.picklist(DEDUCTION_KINDS), amountFen, reason: reasonText });
 
-const items = (item) => z.array(item).check(z.maxLength(LIMITS.itemsPerPayslip));
+const items = (item) => v.pipe(v.array(item), v.maxLength(LIMITS.itemsPerPayslip));
 
-export const runInput = z.object({ runId: documentId });
+export const runInput = v.object({ runId: documentId });
 
-export const lineInput = z.extend(runInput, { workerId: documentId });
+export const lineInput = v.object({ ...runInput.entries, workerId: documentId });
 
-export const editLineInput = z.extend(lineInput, {
+export const editLineInput = v.object({
+    ...lineInput.entries,
     additions: items(additionInput),
     deductions: items(deductionInput),
 });
 
 // `revision` is that of the run on the screen, so that what is confirmed is what was shown.
-export const confirmInput = z.extend(runInput, { revision: wholeNumber(1, Number.MAX_SAFE_INTEGER) });
+export const confirmInput = v.object({
+    ...runInput.entries,
+    revision: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+});

@@ -1,7 +1,7 @@
 // An attendance site: a named circle. firestore.rules holds a client's write to the same bounds.
 import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
-import { line, readWith, z } from './fields.js';
+import { line, readWith, v } from './fields.js';
 
 // 0,0 is what a phone without a fix reports.
 export const isPin = (place) =>
@@ -11,15 +11,15 @@ export const isPin = (place) =>
     Math.abs(place.lng) <= 180 &&
     (place.lat !== 0 || place.lng !== 0);
 
-export const pin = readWith(z.prefault(z.unknown(), null), (place) =>
+export const pin = readWith(v.optional(v.unknown(), null), (place) =>
     isPin(place) ? { lat: place.lat, lng: place.lng } : refuse('pin-missing'),
 );
 
 const isRadius = (metres) =>
     Number.isInteger(metres) && metres >= LIMITS.minRadiusM && metres <= LIMITS.maxRadiusM;
 
-const radiusM = readWith(z.prefault(z.unknown(), null), (metres) =>
+const radiusM = readWith(v.optional(v.unknown(), null), (metres) =>
     isRadius(metres) ? metres : refuse('radius-range', { min: LIMITS.minRadiusM, max: LIMITS.maxRadiusM }),
 );
 
-export const siteInput = z.object({ name: line(LIMITS.nameChars), pin, radiusM });
+export const siteInput = v.object({ name: line(LIMITS.nameChars), pin, radiusM });

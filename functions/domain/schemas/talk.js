@@ -1,24 +1,24 @@
 // Messages, blocks and interviews.
 import { LIMITS } from '../limits.js';
-import { date, documentId, instant, paragraph, time, z } from './fields.js';
+import { date, documentId, instant, paragraph, time, v } from './fields.js';
 
-export const messageSchema = z.object({ body: paragraph(LIMITS.messageChars) });
+export const messageSchema = v.object({ body: paragraph(LIMITS.messageChars) });
 
-export const markReadSchema = z.object({ applicationId: documentId, upTo: instant });
+export const markReadSchema = v.object({ applicationId: documentId, upTo: instant });
 
-export const blockSchema = z.object({ applicationId: documentId, blocked: z.boolean() });
+export const blockSchema = v.object({ applicationId: documentId, blocked: v.boolean() });
 
-export const inviteSchema = z.object({
+export const inviteSchema = v.object({
     applicationId: documentId,
     date,
     time,
-    note: z._default(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
+    note: v.optional(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
 });
 
-export const interviewSchema = z.object({ interviewId: documentId });
+export const interviewSchema = v.object({ interviewId: documentId });
 
-export const joinSchema = z.object({
+export const joinSchema = v.object({
     interviewId: documentId,
-    microphone: z._default(z.boolean(), true),
-    camera: z._default(z.boolean(), true),
+    microphone: v.optional(v.boolean(), true),
+    camera: v.optional(v.boolean(), true),
 });

@@ -1,7 +1,7 @@
 // Courses, lessons, their videos and who must take them.
 import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
-import { date, documentId, language, line, paragraph, readWith, wholeNumber, z } from './fields.js';
+import { date, documentId, integer, language, line, paragraph, readWith, v, wholeNumber } from './fields.js';
 
 const title = line(LIMITS.nameChars);
 const courseId = documentId;
@@ -14,24 +14,24 @@ export const checkVideoSize = (sizeBytes) => {
     return sizeBytes > 0 ? sizeBytes : refuse('not-a-video');
 };
 
-export const courseInput = z.object({
-    courseId: z.optional(courseId),
+export const courseInput = v.object({
+    courseId: v.optional(courseId),
     title,
-    description: z._default(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
+    description: v.optional(paragraph(LIMITS.reasonChars, { min: 0 }), ''),
 });
 
-export const lessonTitleInput = z.object({ lessonId: z.optional(lessonId), title });
+export const lessonTitleInput = v.object({ lessonId: v.optional(lessonId), title });
 
-export const uploadInput = z.object({
+export const uploadInput = v.object({
     courseId,
     title,
-    sizeBytes: readWith(z.int(), checkVideoSize),
-    sha256: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+    sizeBytes: readWith(integer, checkVideoSize),
+    sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
 });
 
-export const lessonInput = z.object({ lessonId });
+export const lessonInput = v.object({ lessonId });
 
-export const lessonBytesInput = z.object({ lessonId, offset: wholeNumber(0, LIMITS.lessonBytes) });
+export const lessonBytesInput = v.object({ lessonId, offset: wholeNumber(0, LIMITS.lessonBytes) });
 
 export const AUDIENCE_KINDS = ['everyone', 'site', 'workers'];
 
@@ -46,20 +46,20 @@ const namingWhom = (assignment) => {
 };
 
 export const assignInput = readWith(
-    z.object({
+    v.object({
         courseId,
         dueDate: date,
-        to: z.enum(AUDIENCE_KINDS),
-        siteId: z.optional(documentId),
-        workerIds: z.optional(z.array(documentId).check(z.maxLength(LIMITS.workersPerAssignment))),
+        to: v.picklist(AUDIENCE_KINDS),
+        siteId: v.optional(documentId),
+        workerIds: v.optional(v.pipe(v.array(documentId), v.maxLength(LIMITS.workersPerAssignment))),
     }),
     namingWhom,
 );
 
-export const audienceInput = z.object({ audienceId: documentId });
+export const audienceInput = v.object({ audienceId: documentId });
 
-export const traineeInput = z.object({ courseId, workerId: documentId });
+export const traineeInput = v.object({ courseId, workerId: documentId });
 
-export const remindInput = z.object({ courseId, workerId: z.optional(documentId) });
+export const remindInput = v.object({ courseId, workerId: v.optional(documentId) });
 
-export const completionSheetInput = z.object({ courseId, language });
+export const completionSheetInput = v.object({ courseId, language });

@@ -2,19 +2,23 @@
 import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
 import { toHalfWidth } from '../text.js';
-import { amountFen, documentId, line, paragraph, readWith, reasonText, z } from './fields.js';
+import { amountFen, documentId, line, paragraph, readWith, reasonText, v } from './fields.js';
 
-export const topUpInput = z.object({ amountFen });
+export const topUpInput = v.object({ amountFen });
 
-export const advanceRequestInput = z.object({ employerId: documentId, amountFen, reason: reasonText });
+export const advanceRequestInput = v.object({ employerId: documentId, amountFen, reason: reasonText });
 
-export const advanceInput = z.object({ advanceId: documentId });
+export const advanceInput = v.object({ advanceId: documentId });
 
-const note = z.optional(paragraph(LIMITS.reasonChars, { min: 0 }));
+const note = v.optional(paragraph(LIMITS.reasonChars, { min: 0 }));
 
-export const decisionInput = z.extend(advanceInput, { verdict: z.enum(['approve', 'reject']), note });
+export const decisionInput = v.object({
+    ...advanceInput.entries,
+    verdict: v.picklist(['approve', 'reject']),
+    note,
+});
 
-export const writeOffInput = z.extend(advanceInput, { note });
+export const writeOffInput = v.object({ ...advanceInput.entries, note });
 
 // A transfer is credited once for each reference, so every way of typing one must read the same.
 const bankReference = readWith(line(LIMITS.addressChars), (typed) => {
@@ -23,6 +27,6 @@ const bankReference = readWith(line(LIMITS.addressChars), (typed) => {
 });
 
 // The operator's: a bank top-up or a return, and closing a payout that was paid another way.
-export const bankTransferInput = z.object({ employerId: documentId, amountFen, reference: bankReference });
+export const bankTransferInput = v.object({ employerId: documentId, amountFen, reference: bankReference });
 
-export const paidOutsideInput = z.object({ payoutId: documentId, proof: reasonText });
+export const paidOutsideInput = v.object({ payoutId: documentId, proof: reasonText });

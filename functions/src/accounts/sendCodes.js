@@ -1,7 +1,7 @@
 // The calls that text a code. None looks at whether the number has an account.
 import { readNewPhone, readPhone } from '../../domain/identity/phone.js';
 import { codeRequest, typedPhone } from '../../domain/schemas/account.js';
-import { z } from '../../domain/schemas/fields.js';
+import { v } from '../../domain/schemas/fields.js';
 import { PURPOSES, textCode } from './codes/textCode.js';
 
 export const sendCode = {
@@ -16,7 +16,7 @@ export const sendCode = {
 // Before a change that a borrowed phone must not make unnoticed.
 export const sendOwnCode = {
     who: 'member',
-    input: z.object({}),
+    input: v.object({}),
     run: (request, server) => {
         const { phone, language } = request.caller.profile;
         return textCode({ phone, purpose: PURPOSES.confirm, language }, request, server);
@@ -25,7 +25,7 @@ export const sendOwnCode = {
 
 export const sendNewNumberCode = {
     who: 'member',
-    input: z.object({ phone: typedPhone }),
+    input: v.object({ phone: typedPhone }),
     run: (request, server) => {
         const { profile } = request.caller;
         const phone = readNewPhone(request.input.phone, profile);

@@ -5,7 +5,7 @@ import { chinaDate } from '../../domain/dates.js';
 import { workRecordOf } from '../../domain/dayWork/workRecord.js';
 import { UNDECIDED } from '../../domain/jobs/applications.js';
 import { showRecordInput } from '../../domain/schemas/dayWork.js';
-import { z } from '../../domain/schemas/fields.js';
+import { v } from '../../domain/schemas/fields.js';
 import { pagesOf, readDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
 
@@ -44,7 +44,7 @@ export const withFreshRecord = async (profile, server) => {
 export const ownRecord = {
     who: 'seeker',
     whileSuspended: true,
-    input: z.object({}),
+    input: v.object({}),
     run: async ({ caller }, server) =>
         (await withFreshRecord(caller.profile, server)).workRecord ?? countRecord(caller.uid, server),
 };

@@ -3,9 +3,9 @@
 import { warn } from 'firebase-functions/logger';
 import PQueue from 'p-queue';
 import pRetry from 'p-retry';
-import * as z from 'zod/mini';
 import { PROVIDER_FAILURES } from '../../domain/pay/payoutAccount.js';
 import { refuse } from '../../domain/refusal.js';
+import { integer, v } from '../../domain/schemas/fields.js';
 import { postSigned } from './signing.js';
 
 const TOO_MANY_REQUESTS = 429;
@@ -19,18 +19,18 @@ const BACK_OFF = {
     shouldRetry: ({ status }) => status === TOO_MANY_REQUESTS,
 };
 
-const about = (status, facts) => z.object({ key: z.string(), status: z.literal(status), ...facts });
+const about = (status, facts) => v.object({ key: v.string(), status: v.literal(status), ...facts });
 
-const transferReply = z.discriminatedUnion('status', [
-    about('paid', { reference: z.string().check(z.minLength(1), z.maxLength(100)) }),
-    about('failed', { failure: z.catch(z.enum(PROVIDER_FAILURES), 'declined') }),
+const transferReply = v.variant('status', [
+    about('paid', { reference: v.pipe(v.string(), v.minLength(1), v.maxLength(100)) }),
+    about('failed', { failure: v.fallback(v.picklist(PROVIDER_FAILURES), 'declined') }),
     about('pending'),
     about('missing'),
 ]);
 
-const checkoutReply = z.object({ url: z.url({ protocol: /^https?$/ }) });
+const checkoutReply = v.object({ url: v.pipe(v.string(), v.trim(), v.url(), v.regex(/^https?:\/\//i)) });
 
-const totalsReply = z.object({ paidInFen: z.int(), paidOutFen: z.int() });
+const totalsReply = v.object({ paidInFen: integer, paidOutFen: integer });
 
 export const createPayoutGateway = ({ perSecond, ...gateway }, clock) => {
     const ask = async (action, payload, reply) => {
@@ -40,7 +40,7 @@ export const createPayoutGateway = ({ perSecond, ...gateway }, clock) => {
                 status,
             });
         }
-        return reply.parse(JSON.parse(text));
+        return v.parse(reply, JSON.parse(text));
     };
 
     const pace = new PQueue({ concurrency: MOST_IN_FLIGHT, intervalCap: perSecond, interval: 1000 });

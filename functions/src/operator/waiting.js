@@ -1,5 +1,5 @@
 // How much waits in each of the operator's queues. Counts show nobody's data, so they are not logged.
-import { z } from '../../domain/schemas/fields.js';
+import { v } from '../../domain/schemas/fields.js';
 import { MOST_LISTED } from '../../domain/schemas/operator.js';
 import { findStuckPayouts } from './money.js';
 
@@ -20,6 +20,6 @@ export const countWaiting = async (server) => {
 
 export const waiting = {
     who: 'operator',
-    input: z.object({}),
+    input: v.object({}),
     run: async ({ caller: { email } }, server) => ({ email, counts: await countWaiting(server) }),
 };

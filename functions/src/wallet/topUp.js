@@ -1,6 +1,6 @@
 // A top-up: the app opens the provider's payment address, and the provider's signed callback credits it once.
 import { checkInput } from '../../domain/schemas/check.js';
-import { amountFen, documentId, line, z } from '../../domain/schemas/fields.js';
+import { amountFen, documentId, line, v } from '../../domain/schemas/fields.js';
 import { topUpInput } from '../../domain/schemas/wallet.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { idFrom, readDoc } from '../core/documents.js';
@@ -30,7 +30,7 @@ export const topUp = {
     },
 };
 
-const paidNotice = z.object({ key: documentId, amountFen, reference: line(100) });
+const paidNotice = v.object({ key: documentId, amountFen, reference: line(100) });
 
 // Resolves to the HTTP status that the provider gets.
 const credit = (notice, server) =>

@@ -1,11 +1,11 @@
 // Takes coordinates copied from another map, and hands `onFound` the place in WGS-84.
-import { readWith, z } from '@gongdao/functions/domain/schemas/fields.js';
+import { readWith, v } from '@gongdao/functions/domain/schemas/fields.js';
 import { useWords } from '../../hooks/useWords.js';
 import { DATUMS, parseCoordinates, toWgs84 } from '../../utils/coordinates.js';
 import { FormChips, FormDialog, FormText } from '../form/index.js';
 
 // No datum is chosen beforehand: a wrong one would put the pin hundreds of metres off, unseen.
-const pasted = z.object({ place: readWith(z.string(), parseCoordinates), datum: z.enum(DATUMS) });
+const pasted = v.object({ place: readWith(v.string(), parseCoordinates), datum: v.picklist(DATUMS) });
 
 const convert = async ({ place, datum }) => toWgs84(place, datum);
 

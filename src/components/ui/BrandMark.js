@@ -1,13 +1,9 @@
 // The app's mark.
-import Svg, { Path } from 'react-native-svg';
-import { hue } from '../../theme/look.js';
-import { MARK_GLYPH, MARK_SIDE, MARK_TILE } from '../../theme/mark.js';
+import { Image } from 'react-native';
+import mark from '../../assets/mark.png';
 
 const BrandMark = ({ size = 64 }) => (
-    <Svg width={size} height={size} viewBox={`0 0 ${MARK_SIDE} ${MARK_SIDE}`} aria-hidden>
-        <Path d={MARK_TILE} fill={hue.accent} />
-        <Path d={MARK_GLYPH} fill={hue.inverse} />
-    </Svg>
+    <Image source={mark} style={{ width: size, height: size }} fadeDuration={0} aria-hidden />
 );
 
 export default BrandMark;

@@ -3,7 +3,7 @@
 import { MINUTE_MS } from '../../../domain/dates.js';
 import { refuse } from '../../../domain/refusal.js';
 import { accountDeletion } from '../../../domain/schemas/account.js';
-import { z } from '../../../domain/schemas/fields.js';
+import { v } from '../../../domain/schemas/fields.js';
 import { readDoc } from '../../core/documents.js';
 import { blankProfile } from '../blankRecords.js';
 import { spendOwnCode } from '../codes/checkCode.js';
@@ -41,7 +41,7 @@ const closeAccount = (uid, server) =>
 
 export const deletionObstacles = {
     who: 'member',
-    input: z.object({}),
+    input: v.object({}),
     run: ({ caller }, server) => obstaclesFor(caller, server),
 };
 

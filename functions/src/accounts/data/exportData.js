@@ -1,7 +1,7 @@
 // All that is held on the caller, as a zip of JSON files and their own pictures.
 import { Zip, ZipDeflate } from 'fflate';
 import { refuse } from '../../../domain/refusal.js';
-import { z } from '../../../domain/schemas/fields.js';
+import { v } from '../../../domain/schemas/fields.js';
 import { pagesOf } from '../../core/documents.js';
 import { FOLDERS, holdingsOf } from './holdings.js';
 
@@ -30,7 +30,7 @@ async function* filesOf({ uid, profile, employer }, { db, files }) {
 export const exportData = {
     who: 'member',
     whileSuspended: true,
-    input: z.object({}),
+    input: v.object({}),
     async run({ caller }, server) {
         const chunks = [];
         let size = 0;
