@@ -117,6 +117,8 @@ test('a seeker who can be found reaches the employer, whose Dashboard follows al
     // The list in view tells of the next applicant by itself.
     const next = await newSeeker(world, { name: '赵小龙' });
     await office.tapNotification(office.t('alertKinds.application-received.title'));
+    await office.sees('jobs.applicants.verified');
+    await office.tap('common.close');
     await office.sees(seeker.name);
     await next.call('hiring.apply', { jobId: job.id });
     await office.sees(next.name);
