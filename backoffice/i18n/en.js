@@ -177,6 +177,7 @@ export default {
             returnedFen: 'Returned against the ledger',
             heldFor: 'Held against what is due',
             providerPaidIn: 'Top-ups against the provider',
+            providerSilent: 'No answer from the provider',
             providerPaidOut: 'Payouts against the provider',
         },
     },

@@ -163,6 +163,7 @@ export default {
             returnedFen: '退款与账本',
             heldFor: '待转出与待发款项',
             providerPaidIn: '充值与支付机构',
+            providerSilent: '支付机构没有答复',
             providerPaidOut: '已发放与支付机构',
         },
     },

@@ -191,3 +191,21 @@ test('the daily reconciliation finds where a wallet, its ledger and the provider
         },
     ]);
 });
+
+test('a provider that gives no totals is waited for, then reported, and the day still finishes', async (t) => {
+    const { world, employer } = await payWorld(t);
+    const { paidInFen } = await storedDoc(world, `employers/${employer.uid}`);
+    world.server.payouts.totalsOf = () => Promise.reject(new Error('No answer'));
+    world.clock.stopAt('2027-03-02T00:30');
+    await world.upkeep();
+    expect(await storedDoc(world, 'reconciliations/2027-03-02')).toBeNull();
+
+    world.clock.stopAt('2027-03-02T01:00');
+    await world.upkeep();
+    expect(await storedDoc(world, 'reconciliations/2027-03-02')).toMatchObject({
+        finishedAt: world.clock.now(),
+    });
+    expect(await storedRows(world, 'reconciliations/2027-03-02/findings')).toMatchObject([
+        { differences: { providerSilent: paidInFen } },
+    ]);
+});

@@ -1,5 +1,6 @@
 // Compares one wallet with its ledger, with what it is held for, and with the provider's books.
 import { AggregateField } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
 import { sumOf } from '../../../domain/numbers.js';
 import { heldForJobs } from '../../../domain/pay/jobHolds.js';
 import { changeOf, imbalanceOf, MOVES, WALLET_FIELDS } from '../../../domain/pay/ledger.js';
@@ -31,17 +32,20 @@ const readBooks = (employerId, server) =>
         { readOnly: true },
     );
 
+const totalsOf = (employerId, { payouts }) =>
+    payouts.totalsOf(employerId).catch((error) => warn('The provider gave no totals.', error));
+
 const beyond = (fen, least, most) => Math.min(0, fen - least) + Math.max(0, fen - most);
 
 // Resolves to { check: fen by which our figure is too high }, and is empty when everything agrees.
 export const differencesOf = async (employerId, server) => {
     // Money moves while we look, so our figures must lie between the provider's from before and after.
-    const before = await server.payouts.totalsOf(employerId);
+    const before = await totalsOf(employerId, server);
     const { wallet, entries, heldForRunsFen, heldForAdvancesFen, pendingFen } = await readBooks(
         employerId,
         server,
     );
-    const after = await server.payouts.totalsOf(employerId);
+    const after = await totalsOf(employerId, server);
 
     const againstLedger = (field) => [
         field,
@@ -52,8 +56,15 @@ export const differencesOf = async (employerId, server) => {
         ['equation', imbalanceOf(wallet)],
         ...WALLET_FIELDS.map(againstLedger),
         ['heldFor', wallet.heldFen - heldForRunsFen - heldForAdvancesFen - heldForJobs(wallet)],
-        ['providerPaidIn', beyond(toppedUpFen, before.paidInFen, after.paidInFen)],
-        ['providerPaidOut', beyond(wallet.paidOutFen, before.paidOutFen - pendingFen, after.paidOutFen)],
+        ...(before && after
+            ? [
+                  ['providerPaidIn', beyond(toppedUpFen, before.paidInFen, after.paidInFen)],
+                  [
+                      'providerPaidOut',
+                      beyond(wallet.paidOutFen, before.paidOutFen - pendingFen, after.paidOutFen),
+                  ],
+              ]
+            : [['providerSilent', toppedUpFen + wallet.paidOutFen]]),
     ];
     return Object.fromEntries(checks.filter(([, fen]) => fen !== 0));
 };

@@ -1,12 +1,15 @@
 // Reconciles every wallet once a China day, a page at each sweep, and keeps what it finds.
 import { error as logError } from 'firebase-functions/logger';
-import { chinaDate } from '../../../domain/dates.js';
+import { chinaDate, chinaTime } from '../../../domain/dates.js';
 import { readDoc, rowsOf } from '../../core/documents.js';
 import { withoutLocks } from '../../core/withoutLocks.js';
 import { inLanes } from '../../payroll/longWork.js';
 import { differencesOf } from './compare.js';
 
 const WALLETS_PER_SWEEP = 200;
+
+// Until this time of day a silent provider is asked again; after it, it must not hold up the other wallets.
+const PATIENT_UNTIL = '01:00';
 
 const NOT_BEGUN = { cursor: null, checkedCount: 0, findingCount: 0, finishedAt: null };
 
@@ -27,6 +30,12 @@ export const reconcileDaily = async (server) => {
         differences: await differencesOf(employer.id, server),
     }));
     const findings = checked.filter(({ differences }) => Object.keys(differences).length > 0);
+    if (
+        chinaTime(clock.now()) < PATIENT_UNTIL &&
+        findings.some(({ differences }) => differences.providerSilent)
+    ) {
+        return;
+    }
 
     await withoutLocks(db, async (transaction) => {
         // Sweeps can overlap, and a page counts once.
