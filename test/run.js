@@ -60,15 +60,19 @@ const SUITES = {
 
 const failed = [];
 const names = chosen === 'all' ? Object.keys(SUITES) : [chosen];
-for (const name of names) {
-    const { start, emulators } = SUITES[name];
-    const began = performance.now();
-    if (!(await checkingIndexes(emulators ? () => withEmulators(start) : start))) {
-        failed.push(name);
+const runSuites = async () => {
+    for (const name of names) {
+        const { start, emulators } = SUITES[name];
+        const began = performance.now();
+        if (!(await checkingIndexes(emulators ? () => withEmulators(start) : start))) {
+            failed.push(name);
+        }
+        console.log(
+            `\n${name} ${failed.includes(name) ? 'FAILED' : 'passed'} in ${Math.round((performance.now() - began) / 1000)} s\n`,
+        );
     }
-    console.log(
-        `\n${name} ${failed.includes(name) ? 'FAILED' : 'passed'} in ${Math.round((performance.now() - began) / 1000)} s\n`,
-    );
-}
+};
+// One set of emulators serves them all, since a warm one is much quicker.
+await (names.length > 1 ? withEmulators(runSuites) : runSuites());
 console.log(`suites: ${names.length - failed.length} passed, ${failed.length} failed`);
 process.exit(failed.length === 0 ? 0 : 1);
