@@ -12,11 +12,10 @@ const SupportButton = ({ row }) => {
         openAddress(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
             announce('bad', t('account.support.cannotDial', { phone })),
         );
-    const label = t('account.support.call', { phone });
     return row ? (
-        <Item icon="phone" title={label} onPress={dial} />
+        <Item icon="phone" title={t('account.support.title')} detail={phone} onPress={dial} />
     ) : (
-        <Button kind="text" icon="phone" label={label} onPress={dial} />
+        <Button kind="text" icon="phone" label={t('account.support.call', { phone })} onPress={dial} />
     );
 };
 

@@ -23,8 +23,8 @@ const InboxBell = () => {
 };
 
 const styles = StyleSheet.create({
-    bell: { paddingRight: gap.xs },
-    count: { position: 'absolute', top: 0, right: gap.xs, pointerEvents: 'none' },
+    bell: { paddingRight: gap.md },
+    count: { position: 'absolute', top: 0, left: gap.xl, pointerEvents: 'none' },
 });
 
 export default InboxBell;

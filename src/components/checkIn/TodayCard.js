@@ -5,17 +5,20 @@ import { useCurrentEmployers } from '../../hooks/useCurrentEmployers.js';
 import { useWords } from '../../hooks/useWords.js';
 import { isRefused, isWaiting } from '../../store/punchQueue.js';
 import { gap } from '../../theme/look.js';
-import { Button, Item, Section } from '../ui/index.js';
+import { Button, Item, ReadState, Section } from '../ui/index.js';
 import TodayItem from './TodayItem.js';
 
 const TodayCard = () => {
     const { t } = useWords();
     const navigation = useNavigation();
-    const { crews, punches, now } = useCurrentEmployers();
+    const { read, crews, punches, now } = useCurrentEmployers();
     const [waiting, refused] = [isWaiting, isRefused].map((test) => punches.filter(test).length);
     const open = (crewId) => navigation.navigate('CheckIn', { crewId });
 
-    return crews.length + waiting + refused === 0 ? null : (
+    if (crews.length + waiting + refused === 0) {
+        return read.state === 'failed' ? <ReadState {...read} /> : null;
+    }
+    return (
         <Section title={t('checkIn.today.title')}>
             {crews.map((crew) => (
                 <TodayItem

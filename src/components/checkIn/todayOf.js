@@ -9,11 +9,11 @@ export const todayOf = (crew, now) => {
     if (openShift) {
         const shift = { date: openShift.date, at: openShift.inAt };
         return nextPunchType(crew, now) === 'out'
-            ? { state: 'working', tone: 'good', ...shift }
+            ? { state: 'working', tone: 'info', ...shift }
             : { state: 'lapsed', tone: 'wait', ...shift };
     }
     if (lastOut && (lastOut.date === date || chinaDate(lastOut.at) === date)) {
-        return { state: 'done', tone: 'info', ...lastOut };
+        return { state: 'done', tone: 'good', ...lastOut };
     }
     const next = !termsOn(crew, date) && nextTermsOf(crew, date);
     return { state: next ? 'early' : 'notYet', tone: 'quiet', date, startDate: next?.startDate };

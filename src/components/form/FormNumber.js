@@ -46,7 +46,14 @@ const NumberField = ({ name, parse, write, ...box }) => {
 const writeYuan = (fen) => plainYuan(fen).replace(/\.00$/, '');
 
 export const FormAmount = (field) => (
-    <NumberField parse={parseYuan} write={writeYuan} prefix="¥" inputMode="decimal" {...field} />
+    <NumberField
+        parse={parseYuan}
+        write={writeYuan}
+        prefix="¥"
+        placeholder="0.00"
+        inputMode="decimal"
+        {...field}
+    />
 );
 
 export const FormCount = (field) => (

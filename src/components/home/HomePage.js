@@ -27,7 +27,7 @@ const HomePage = ({ children, ...page }) => {
             </View>
             <Page {...page}>
                 <View style={styles.greeting}>
-                    <AppText kind="headline" role="heading">
+                    <AppText kind="headline" role="heading" maxFontSizeMultiplier={1.1}>
                         {profile.displayName
                             ? t('home.greetingByName', { greeting, name: profile.displayName })
                             : greeting}

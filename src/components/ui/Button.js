@@ -6,7 +6,18 @@ import { corner, gap, hue, TOUCH } from '../../theme/look.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-const Button = ({ label, onPress, kind = 'filled', tone = 'accent', icon, large, busy, disabled, style }) => {
+const Button = ({
+    label,
+    onPress,
+    kind = 'filled',
+    tone = 'accent',
+    icon,
+    large,
+    busy,
+    disabled,
+    style,
+    maxFontSizeMultiplier,
+}) => {
     const ink = disabled ? 'caption' : kind === 'filled' ? 'inverse' : tone;
     const fill = kind === 'filled' && { backgroundColor: disabled ? hue.well : hue[tone] };
     return (
@@ -28,7 +39,12 @@ const Button = ({ label, onPress, kind = 'filled', tone = 'accent', icon, large,
             <View style={styles.content}>
                 {busy ? <ActivityIndicator size={18} color={hue[ink]} aria-hidden /> : null}
                 {icon && !busy ? <Icon name={icon} size={large ? 22 : 18} tone={ink} /> : null}
-                <AppText kind={large ? 'figure' : 'strong'} tone={ink} centred>
+                <AppText
+                    kind={large ? 'figure' : 'strong'}
+                    tone={ink}
+                    centred
+                    maxFontSizeMultiplier={maxFontSizeMultiplier}
+                >
                     {label}
                 </AppText>
             </View>

@@ -11,7 +11,7 @@ const ButtonBar = ({ children }) => (
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', gap: gap.md },
-    share: { flex: 1 },
+    share: { flex: 1, paddingHorizontal: gap.sm },
 });
 
 export default ButtonBar;

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: gap.md,
         borderRadius: corner.md,
         borderWidth: 1,
-        borderColor: hue.line,
+        borderColor: hue.outline,
         backgroundColor: hue.surface,
     },
     chosen: { borderColor: hue.accent, backgroundColor: wash.accent },

@@ -1,9 +1,13 @@
 // A person's or company's round badge: the end of a Chinese name, or the initials of a Latin one.
+import { CITIES } from '@gongdao/functions/domain/jobs/cities.js';
 import { StyleSheet } from 'react-native';
 import { Avatar } from 'react-native-paper';
 import { hue, wash } from '../../theme/look.js';
 
 const TONES = ['accent', 'good', 'info', 'wait'];
+
+// A company's name starts with its city, which would give all of a city's companies one badge.
+const CITY_PREFIX = new RegExp(`^(${CITIES.map(({ zh }) => zh).join('|')})市?(?=..)`);
 
 const lettersOf = (name, company) => {
     if (/^[A-Za-z]/.test(name)) {
@@ -13,7 +17,7 @@ const lettersOf = (name, company) => {
             .join('')
             .toUpperCase();
     }
-    const chars = Array.from(name.split('·')[0]);
+    const chars = Array.from(company ? name.replace(CITY_PREFIX, '') : name.split('·')[0]);
     return (company || chars.length > 3 ? chars.slice(0, 2) : chars.slice(-2)).join('');
 };
 

@@ -6,9 +6,16 @@ import { gap } from '../../theme/look.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Inline from './Inline.js';
+import { useNarrow } from './useNarrow.js';
 
 const tickOf = (radio, checked) =>
     (radio ? ['circle', 'check-circle'] : ['square', 'check-square'])[Number(checked)];
+
+// Where room is short, a row that ends in a value gives the chevron's place to its words.
+const Chevron = ({ crowded }) => {
+    const narrow = useNarrow();
+    return crowded && narrow ? null : <Icon name="chevron-right" size={18} tone="outline" />;
+};
 
 const Item = ({
     title,
@@ -52,7 +59,7 @@ const Item = ({
                 </View>
             ) : null}
             {trailing}
-            {onPress && !ticks && !tone ? <Icon name="chevron-right" size={18} tone="outline" /> : null}
+            {onPress && !ticks && !tone ? <Chevron crowded={Boolean(value || status)} /> : null}
         </View>
     );
     const role = ticks ? (radio ? 'radio' : 'checkbox') : 'button';

@@ -8,6 +8,7 @@ const Segments = ({ options, value, onChange }) => (
     <View role="tablist" style={styles.track}>
         {options.map((option) => {
             const chosen = option.value === value;
+            const text = option.count ? `${option.label} ${option.count}` : option.label;
             return (
                 <TouchableRipple
                     key={option.value}
@@ -15,10 +16,15 @@ const Segments = ({ options, value, onChange }) => (
                     aria-selected={chosen}
                     borderless
                     onPress={() => onChange(option.value)}
-                    style={[styles.segment, chosen && styles.chosen]}
+                    style={[styles.segment, text.includes(' ') && styles.wraps, chosen && styles.chosen]}
                 >
-                    <AppText kind="label" tone={chosen ? 'accent' : 'secondary'} centred>
-                        {option.count ? `${option.label} ${option.count}` : option.label}
+                    <AppText
+                        kind="label"
+                        tone={chosen ? 'accent' : 'secondary'}
+                        centred
+                        maxFontSizeMultiplier={options.length > 3 ? 1.15 : 1.4}
+                    >
+                        {text}
                     </AppText>
                 </TouchableRipple>
             );
@@ -30,7 +36,6 @@ const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: corner.lg, backgroundColor: hue.well },
     segment: {
         flexGrow: 1,
-        flexShrink: 1,
         minHeight: TOUCH,
         justifyContent: 'center',
         paddingHorizontal: gap.xs,
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
         borderWidth: 3,
         borderColor: hue.well,
     },
+    wraps: { flexShrink: 1 },
     chosen: { backgroundColor: hue.surface },
 });
 

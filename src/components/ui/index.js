@@ -17,6 +17,7 @@ export { default as Dropdown } from './Dropdown.js';
 export { default as Figures } from './Figures.js';
 export { default as Guidance } from './Guidance.js';
 export { default as Hairline } from './Hairline.js';
+export { default as HeaderButton } from './HeaderButton.js';
 export { default as Icon } from './Icon.js';
 export { default as IconButton } from './IconButton.js';
 export { default as Initials } from './Initials.js';

@@ -4,7 +4,8 @@ export default {
     statuses: { none: 'Not verified', pending: 'In review', verified: 'Verified', rejected: 'Rejected' },
     signIn: { title: 'Sign in', note: 'A new number gets a new account.' },
     support: {
-        call: 'Call Gongdao: {{phone}}',
+        title: 'Helpline',
+        call: 'Helpline {{phone}}',
         cannotDial: 'This phone cannot dial. Call {{phone}} from another.',
     },
     code: {

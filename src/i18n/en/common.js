@@ -21,7 +21,7 @@ export default {
     pending: 'Pending',
     history: 'History',
     openSettings: 'Open Settings',
-    offlineBanner: 'You are offline. Showing what was saved.',
+    offlineBanner: 'Offline. This is a saved copy.',
     read: {
         offline: { title: 'Not saved on this phone', message: 'This will load when you are back online.' },
         failed: { title: 'Could not load this', message: 'Check your signal, then try again.' },
@@ -56,19 +56,20 @@ export default {
         monthly: '{{fen, rate}}/month',
         piece: '{{fen, rate}}/piece',
     },
+    // A date, and a number with its unit, never break across lines.
     patterns: {
-        day: 'd MMM',
-        weekday: 'EEE, d MMM',
-        date: 'd MMM yyyy',
+        day: 'd\u00a0MMM',
+        weekday: 'EEE, d\u00a0MMM',
+        date: 'd\u00a0MMM\u00a0yyyy',
         month: 'MMMM yyyy',
         shortMonth: 'MMM',
     },
     units: {
-        minutes: '{{minutes}} min',
-        hours: '{{hours}} h',
-        hoursAndMinutes: '{{hours}} h {{minutes}} min',
-        metres: '{{metres}} m',
-        kilometres: '{{kilometres}} km',
+        minutes: '{{minutes}}\u00a0min',
+        hours: '{{hours}}\u00a0h',
+        hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+        metres: '{{metres}}\u00a0m',
+        kilometres: '{{kilometres}}\u00a0km',
     },
     refusals: {
         unexpected: 'Something went wrong. Try again.',

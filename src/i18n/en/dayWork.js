@@ -14,7 +14,7 @@ export default {
     },
     paidAtCheckOut: 'At check-out, after a full shift\nOtherwise: {{payday}}',
     days: {
-        title: 'Today and tomorrow',
+        title: 'Day work',
         today: 'Today · {{date, weekday}}',
         tomorrow: 'Tomorrow · {{date, weekday}}',
         allJobs: 'See all jobs',
@@ -70,7 +70,7 @@ export default {
         },
     },
     join: {
-        title: 'Enter a crew code',
+        title: 'Join a crew',
         code: 'Crew code',
         hint: 'The 9 digits that your employer gave you.',
         find: 'Find the job',
@@ -84,7 +84,7 @@ export default {
         make: 'Make a crew code',
         share: 'Share the code',
         message:
-            '{{companyName}} invites you to join as {{jobTitle}}. Open Gongdao, tap “Enter a crew code” under Jobs, and type: {{code}}',
+            '{{companyName}} invites you to join as {{jobTitle}}. Open Gongdao, tap “Join a crew” under Jobs, and type: {{code}}',
         stop: {
             open: 'Stop this code',
             title: 'Stop this code?',

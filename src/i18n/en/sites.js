@@ -41,7 +41,7 @@ export default {
         useMine: 'Use my position',
         notFound: 'Could not find you',
         rough: 'This position may be {{accuracyM, distance}} off. Try again outdoors, or paste coordinates.',
-        paste: 'Paste coordinates',
+        paste: 'Paste a position',
         place: 'Drop the pin',
         coordinates: 'Coordinates',
         example: 'Like 113.8831, 22.5553, in either order.',
@@ -69,8 +69,7 @@ export default {
         'too-many-sites': 'You can use up to {{max}} sites. Archive one first.',
         'coordinates-unreadable': 'Enter two numbers, like 113.8831, 22.5553.',
         'coordinates-abroad': 'That place is not in China. Check both numbers.',
-        'location-denied':
-            'Location is not allowed. In Settings, allow it while using the app.',
+        'location-denied': 'Location is not allowed. In Settings, allow it while using the app.',
         'location-off': 'The phone gives no position. Turn on Location in its quick settings.',
         'location-not-found': 'Your position was not found. Go outdoors or near a window.',
     },

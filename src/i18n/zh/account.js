@@ -3,7 +3,11 @@ export default {
     languages: { zh: '简体中文', en: 'English' },
     statuses: { none: '未认证', pending: '审核中', verified: '已认证', rejected: '未通过' },
     signIn: { title: '登录', note: '新手机号验证后会自动注册。' },
-    support: { call: '联系平台：{{phone}}', cannotDial: '本机无法拨号，请用别的电话拨打 {{phone}}。' },
+    support: {
+        title: '联系平台',
+        call: '联系平台：{{phone}}',
+        cannotDial: '本机无法拨号，请用别的电话拨打 {{phone}}。',
+    },
     code: {
         title: '输入验证码',
         label: '验证码',

@@ -68,7 +68,7 @@ export default {
     },
     request: {
         title: '更正申请',
-        waiting: '等企业处理',
+        waiting: '待答复',
         changed: '已更正',
         replied: '已回复',
         times: '申请的时间',

@@ -30,7 +30,7 @@ export default {
         hours: '工作时间',
         shiftStart: '上班时间',
         shiftEnd: '下班时间',
-        payType: '计薪方式',
+        payType: '工资怎么算',
         wage: { hourly: '每小时工资', daily: '每天工资', monthly: '每月工资', piece: '每件工资' },
         payCycle: '结算方式',
         payday: '发薪日',

@@ -67,7 +67,7 @@ export default {
     },
     refusals: {
         'dispute-closed': '这件事已经处理完或撤回了。',
-        'dispute-full': '每一方最多提交 {{max}} 条说明，请等待处理结果。',
-        'disputes-used-up': '每天最多提交 {{max}} 次申诉或举报，请明天再试。',
+        'dispute-full': '每一方最多提交{{max}}条说明，请等待处理结果。',
+        'disputes-used-up': '每天最多提交{{max}}次申诉或举报，请明天再试。',
     },
 };

@@ -6,7 +6,7 @@ export default {
         title: '今天',
         open: '看谁来了',
         came: '出勤',
-        stillIn: '在岗',
+        stillIn: '未下班',
         odd: '异常',
         openJobs: '在招岗位',
     },
@@ -16,7 +16,7 @@ export default {
         waitingPay: '下班未结的工资',
         failedAdvances: '有预支没到账',
         advances: '预支申请',
-        review: '考勤要核对',
+        review: '待审核的考勤',
         applicants: '新来的报名',
     },
     steps: {
@@ -28,7 +28,7 @@ export default {
         done: '做好了',
     },
     toSign: '等你签字',
-    earned: '已挣到，还没发',
+    earned: '已挣未发',
     groups: { hiring: '招工', work: '用工', pay: '工资', myWork: '我的工作' },
     menu: {
         jobs: '岗位和报名',

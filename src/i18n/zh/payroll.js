@@ -126,7 +126,7 @@ export default {
         pay: '确认发放 {{fen, money}}',
     },
     progress: {
-        paid: '已到账 {{paidCount}}/{{total}} 人 · {{fen, money}}',
+        paid: '已到账{{paidCount}}/{{total}}人 · {{fen, money}}',
         goesOn: '可以关掉应用，工资会继续发放。',
         issuing: '正在生成工资条',
         failed: '{{count}}人没有收到工资',

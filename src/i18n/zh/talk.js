@@ -152,7 +152,7 @@ export default {
     refusals: {
         'talk-blocked': '有一方拉黑了另一方，不能邀请面试。',
         'interview-past': '这个时间已经过了，请重选。',
-        'interview-too-far': '请选 {{days}} 天以内的时间。',
+        'interview-too-far': '请选{{days}}天以内的时间。',
         'interview-over': '这次面试已经结束或取消，请发消息另约。',
         'interview-not-wanted': '这份报名已有结果，不能再邀请面试。',
         'interview-under-way': '面试正在进行，不能更改。',

@@ -56,7 +56,7 @@ export default {
         after: '托管后余额',
         bill: '岗位工资总额',
         terms: '这个岗位的工资和预支先从托管款里发。岗位结束，且没有未发工资、待审考勤和争议后，余款退回。',
-        overtime: '每人每天多算了 1 小时，以备超时。',
+        overtime: '每人每天多算了1小时，以备超时。',
         confirm: '托管{{fen, money}}',
         done: '已托管',
         holdAndSave: '再托管{{fen, money}}并保存',
@@ -74,7 +74,7 @@ export default {
             unreviewed: '这个岗位还有考勤待审核，请先审核。',
             unpaid: '这个岗位还有工资没到工人手上，请先发放。',
             disputed: '这个岗位有争议还在处理，处理完才能退回。',
-            'may-dispute': '驳回、更正考勤或扣款后，工人有 3 天可以提出争议。到期后余款自动退回。',
+            'may-dispute': '驳回、更正考勤或扣款后，工人有3天可以申诉。到期后余款自动退回。',
         },
     },
     record: {

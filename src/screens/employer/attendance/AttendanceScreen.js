@@ -5,7 +5,15 @@ import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { FieldPair } from '../../../components/form/index.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
-import { Button, ButtonBar, Dropdown, Page, SearchBox, Section } from '../../../components/ui/index.js';
+import {
+    Button,
+    ButtonBar,
+    Dropdown,
+    HeaderButton,
+    Page,
+    SearchBox,
+    Section,
+} from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -34,9 +42,7 @@ const AttendanceScreen = ({ route, navigation }) => {
     useEffect(() => {
         const other = by === 'day' ? 'month' : 'day';
         const turn = () => navigation.setParams({ by: other });
-        const headerRight = () => (
-            <Button kind="text" label={t(`attendance.table.by.${other}`)} onPress={turn} />
-        );
+        const headerRight = () => <HeaderButton label={t(`attendance.table.by.${other}`)} onPress={turn} />;
         navigation.setOptions({ headerRight });
     }, [navigation, by, t]);
 

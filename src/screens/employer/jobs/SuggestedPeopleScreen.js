@@ -7,6 +7,7 @@ import {
     Initials,
     Item,
     LiveList,
+    Loaded,
     Page,
     StatusDot,
 } from '../../../components/ui/index.js';
@@ -43,14 +44,9 @@ const SuggestedPerson = ({ person, jobId }) => {
     );
 };
 
-const SuggestedPeopleScreen = ({
-    route: {
-        params: { jobId, firstId },
-    },
-}) => {
+const Suggestions = ({ job, firstId }) => {
     const { t, word } = useWords();
-    const { value: job } = useValue(jobById(jobId));
-    const list = useList(suggestedPeople(jobId, firstId));
+    const list = useList(suggestedPeople(job.id, firstId));
     // An alert may lead here after its job has closed.
     if (list.fault?.reason === 'job-not-open') {
         return (
@@ -64,11 +60,11 @@ const SuggestedPeopleScreen = ({
             <LiveList
                 list={list}
                 header={
-                    job && list.rows.length > 0 ? (
+                    list.rows.length > 0 ? (
                         <Callout message={t('jobs.suggested.about', { jobTitle: job.title })} />
                     ) : null
                 }
-                renderRow={(person) => <SuggestedPerson person={person} jobId={jobId} />}
+                renderRow={(person) => <SuggestedPerson person={person} jobId={job.id} />}
                 empty={{
                     icon: 'user-plus',
                     title: t('jobs.suggested.empty.title'),
@@ -78,5 +74,11 @@ const SuggestedPeopleScreen = ({
         </Page>
     );
 };
+
+const SuggestedPeopleScreen = ({ route: { params } }) => (
+    <Loaded page read={useValue(jobById(params.jobId))}>
+        {(job) => <Suggestions job={job} firstId={params.firstId} />}
+    </Loaded>
+);
 
 export default SuggestedPeopleScreen;

@@ -33,7 +33,7 @@ const FeedRow = ({ job, onPress }) => {
             <View style={styles.row}>
                 <Inline style={styles.top}>
                     <AppText kind="title">{job.title}</AppText>
-                    <AppText kind="headline" tone="accent">
+                    <AppText kind="headline" tone="accent" maxFontSizeMultiplier={1.1}>
                         {format.pay(job)}
                     </AppText>
                 </Inline>

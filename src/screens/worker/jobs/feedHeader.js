@@ -1,12 +1,12 @@
 // The two ways out of the feed's header.
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/ui/index.js';
+import { HeaderButton } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const HeaderLink = ({ to, label }) => {
     const { t } = useWords();
     const navigation = useNavigation();
-    return <Button kind="text" label={t(label)} onPress={() => navigation.navigate(to)} />;
+    return <HeaderButton label={t(label)} onPress={() => navigation.navigate(to)} />;
 };
 
 export const FEED_HEADER = {

@@ -7,7 +7,7 @@ const LessonScreen = ({ navigation, route }) => {
     const { courseId, lessonId } = route.params;
     const read = useCourseLessons(courseId);
     const lessons = read.value?.lessons;
-    const value = lessons && (lessons.find(({ id }) => id === lessonId) ?? null);
+    const value = read.value && (lessons.find(({ id }) => id === lessonId) ?? null);
     const next = lessons?.find(({ id, progress }) => id !== lessonId && !progress.completed);
     return (
         <Loaded read={{ ...read, value }} page>
