@@ -1,11 +1,11 @@
-// The app. Its entry point hands in the device and the backend.
+// The app. Its entry point hands in the device and the backend, and may take a ref to the navigation.
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { runTasks } from './background/runTasks.js';
 import Providers from './components/shell/Providers.js';
 import RootNavigator from './navigation/RootNavigator.js';
 
-const App = ({ device, backend }) => {
+const App = ({ device, backend, navigationRef }) => {
     useEffect(() => {
         device.background.schedule(() => runTasks({ device, backend }));
     }, [device, backend]);
@@ -13,7 +13,7 @@ const App = ({ device, backend }) => {
     return (
         <Providers device={device} backend={backend}>
             <StatusBar barStyle="dark-content" />
-            <RootNavigator />
+            <RootNavigator ref={navigationRef} />
         </Providers>
     );
 };

@@ -10,6 +10,11 @@ const [chosen, ...rest] = process.argv.slice(2);
 const options = rest.filter((argument) => argument.startsWith('-'));
 const words = rest.filter((argument) => !argument.startsWith('-'));
 
+// Asked for by name, the gallery takes every picture.
+if (words.includes('gallery')) {
+    process.env.E2E_GALLERY ??= '.';
+}
+
 const run = async (command, ...args) =>
     (await once(spawn(command, args, { stdio: 'inherit' }), 'exit'))[0] === 0;
 

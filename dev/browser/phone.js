@@ -1,6 +1,7 @@
 // The browser entry: the app, with a browser's versions of the device and a backend on the emulators.
 // Its address is phone.html?name=WHICH_PHONE&world=JSON.
 import { browserLocalPersistence } from 'firebase/auth';
+import { createRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import '../../backoffice/page.css';
 import App from '../../src/App.js';
@@ -14,10 +15,12 @@ import { handset } from './handset.js';
 
 const world = JSON.parse(new URLSearchParams(location.search).get('world'));
 const backend = createEmulatorBackend(world, { name: handset.name, persistence: browserLocalPersistence });
+const navigationRef = createRef();
 
 // The panel and the tests hold the phone by this handle.
 window.handset = {
     ...handset,
+    navigationRef,
     wake,
     tapNotification,
     uid: () => backend.auth.currentUser?.uid,
@@ -27,5 +30,7 @@ window.handset = {
 
 browserDevice.background.whenClosed(() => runTasks({ device: browserDevice, backend }));
 if (!handset.get().closed) {
-    createRoot(document.getElementById('root')).render(<App device={browserDevice} backend={backend} />);
+    createRoot(document.getElementById('root')).render(
+        <App device={browserDevice} backend={backend} navigationRef={navigationRef} />,
+    );
 }

@@ -1,4 +1,4 @@
-// A working week up to this moment, played through the real calls with the clock set back.
+// A working week up to the world's present moment, played through the real calls with the clock set back.
 import { crewIdOf } from '../../functions/domain/crew.js';
 import { addDays, chinaDate, chinaInstant, datesFrom, MINUTE_MS } from '../../functions/domain/dates.js';
 import { submitPerson } from '../actors/accounts.js';
@@ -129,7 +129,8 @@ const quarrel = ({ people: { 林晓梅: employer, 黄秀英: worker }, day, at }
 };
 
 export const makeSampleWeek = async (world) => {
-    const now = Date.now();
+    const now = world.clock.now();
+    const setting = world.clock.setting();
     const day = (daysAgo) => addDays(chinaDate(now), -daysAgo);
     const at = (daysAgo, time) => chinaInstant(day(daysAgo), time);
 
@@ -142,6 +143,7 @@ export const makeSampleWeek = async (world) => {
         world.clock.stopAt(when);
         await happen();
     }
-    world.clock.runFrom(Date.now());
+    world.clock.restore(setting);
     await comingInterview(stage);
+    return stage;
 };

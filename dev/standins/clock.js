@@ -21,6 +21,7 @@ export const createSettableClock = (dir) => {
     return {
         now,
         setting,
+        restore: save,
         stopAt,
         runFrom,
         advance: (ms) => (setting().stoppedAt ? stopAt : runFrom)(now() + ms),

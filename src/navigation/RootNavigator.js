@@ -1,6 +1,6 @@
 // Picks one stack by sign-in and role.
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useImperativeHandle } from 'react';
 import { useSelector } from 'react-redux';
 import SuspensionDialog from '../components/account/SuspensionDialog.js';
 import { AccountContext, useAccountRead } from '../hooks/useAccount.js';
@@ -27,10 +27,11 @@ const navigatorFor = ({ uid, role }) => {
     return <RouteStack routes={routesFor(uid ? 'newcomer' : 'signedOut')} />;
 };
 
-const RootNavigator = () => {
+const RootNavigator = ({ ref }) => {
     const known = useSelector((state) => state.session.known);
     const { account, profileRead } = useAccountRead();
     const container = useNavigationContainerRef();
+    useImperativeHandle(ref, () => container, [container]);
     const isShowing = useCallback(
         (alert) => isOnTop(container, targetOf(alert, account.role)),
         [container, account.role],

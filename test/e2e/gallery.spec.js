@@ -1,0 +1,29 @@
+// E2E_GALLERY is a pattern for the pictures to take, which are named as in "zh-390-full/worker-Wallet".
+// Without it, one variant of each screen is checked and no picture is taken.
+import pMap from 'p-map';
+import { SCREENS } from './gallery/screens.js';
+import { setStage } from './gallery/stage.js';
+import { putWorldIn } from './gallery/states.js';
+import { tour } from './gallery/tour.js';
+import { TIGHTEST, VARIANTS } from './gallery/variants.js';
+import { expect, test } from './support/fixtures.js';
+
+const { E2E_GALLERY } = process.env;
+const wanted = new RegExp(E2E_GALLERY);
+const pictures = E2E_GALLERY && 'test-results/gallery';
+
+test('every screen fits its phone, is worded, and can be used with a screen reader', async ({
+    browser,
+    world,
+}) => {
+    test.setTimeout(pictures ? 0 : 600_000);
+    const stage = await setStage(world);
+    const visits = [];
+    for (const variant of pictures ? VARIANTS : [TIGHTEST]) {
+        await putWorldIn(world, variant.state);
+        const tourOf = (who) => tour({ browser, world, stage }, { who, variant, wanted, pictures });
+        visits.push(...(await pMap(Object.keys(SCREENS), tourOf, { concurrency: 2 })).flat());
+    }
+    expect(visits.length, 'screens that match E2E_GALLERY').toBeGreaterThan(0);
+    expect(visits.flatMap(({ name, faults }) => faults.map((fault) => `${name}: ${fault}`))).toEqual([]);
+});
