@@ -14,7 +14,7 @@ export const createDevServer = (config) => {
     const clock = createSettableClock(config.dir);
     return {
         // The Auth emulator signs every client in to one project; Firestore keeps each world's apart.
-        auth: getAuth(initializeApp({ projectId: PROJECT_ID })),
+        auth: getAuth(initializeApp({ projectId: PROJECT_ID }, `auth of ${config.dir}`)),
         db: getFirestore(initializeApp({ projectId: config.projectId }, config.dir)),
         files: createFileStore(settings.STORAGE_PATH),
         settings,

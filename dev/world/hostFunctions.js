@@ -2,9 +2,13 @@
 // each function and each concurrent request, which is too heavy for race tests and benchmarks.
 import '../server/stayLocal.js';
 import express from 'express';
+import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '../../functions/src/createFunctions.js';
-import { REGION } from '../server/project.js';
+import { PROJECT_ID, REGION } from '../server/project.js';
 import { keepingRawBody } from './http.js';
+
+// The callable wrapper checks tokens with the default app.
+initializeApp({ projectId: PROJECT_ID });
 
 export const functionsRouter = (server) => {
     const router = express.Router();
