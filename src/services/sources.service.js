@@ -3,6 +3,7 @@
 //   unchanging  true: a fetched answer that no action outdates.
 //   freshFor  seconds for which a fetched answer is reused when its screen comes back into view.
 //   variant   text for whatever else the answer depends on, where the key leaves that out.
+import { unpacked } from '@gongdao/functions/domain/packed.js';
 import {
     collection,
     doc,
@@ -22,7 +23,7 @@ const plain = ([field, value]) => [field, value instanceof Timestamp ? Math.floo
 
 export const rowOf = (snapshot) =>
     snapshot.exists()
-        ? { ...Object.fromEntries(Object.entries(snapshot.data()).map(plain)), id: snapshot.id }
+        ? { ...Object.fromEntries(Object.entries(unpacked(snapshot.data())).map(plain)), id: snapshot.id }
         : null;
 
 // `shape` is { where: [[field, operator, value]], orderBy: [[field, direction]] }; a falsy filter is skipped.

@@ -1,4 +1,5 @@
 // A worker's month with one employer, and the fields by which the attendance table finds it.
+import { packed } from '../packed.js';
 import { searchTermsOf } from '../searchTerms.js';
 import { anomaliesOf, awaitsDecision } from './shifts.js';
 import { LONGEST_SHIFT_MS } from './suspicion.js';
@@ -53,12 +54,19 @@ const reviewAtOf = (shifts, requests) => {
     return open ? open.inAt + LONGEST_SHIFT_MS : null;
 };
 
-// Whoever sets or clears a shift's `payslipId` writes this with it, since paid work waits for nobody.
-export const reviewIndexOf = ({ shifts = {}, requests = {} }) => ({
+// The stored fields that change when work is marked as paid, since paid work waits for nobody.
+export const storedEntriesOf = ({ shifts, tallies, requests }) => ({
+    ...packed({ shifts, tallies, requests }),
     reviewAt: reviewAtOf(Object.values(shifts), Object.values(requests)),
 });
 
-export const timesheetIndexOf = (sheet) => {
+// The stored fields that change with any entry.
+export const storedWorkOf = (sheet) => {
     const marksIn = (kind) => Object.values(sheet[kind]).flatMap((entry) => marksOf(kind, entry));
-    return { ...reviewIndexOf(sheet), marks: [...new Set([...marksIn('shifts'), ...marksIn('tallies')])] };
+    return { ...storedEntriesOf(sheet), marks: [...new Set([...marksIn('shifts'), ...marksIn('tallies')])] };
+};
+
+export const storedTimesheetOf = (sheet) => {
+    const { shifts, tallies, requests, ...whose } = sheet;
+    return { ...whose, ...storedWorkOf(sheet) };
 };

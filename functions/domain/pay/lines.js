@@ -37,9 +37,7 @@ export const totalled = (line, crew) => {
     };
 };
 
-export const CARRIED_FIELDS = ['additions', 'deductions', 'netFen', 'payslipCount', 'paidSince'];
-
-// `previous` has those fields of the line that this one refreshes.
+// `previous` is the line that this one refreshes, whose edits it keeps.
 export const draftLineOf = (
     crew,
     timesheets,

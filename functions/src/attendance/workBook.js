@@ -1,7 +1,11 @@
 // One worker's crew record and timesheets inside a transaction. Every change to attendance goes through
 // here, so that the indexed fields, `unpaidMonths`, `lastWorkDate` and `payDue` always follow it.
-import { FieldPath } from 'firebase-admin/firestore';
-import { entriesOf, newTimesheet, timesheetIndexOf } from '../../domain/attendance/timesheet.js';
+import {
+    entriesOf,
+    newTimesheet,
+    storedTimesheetOf,
+    storedWorkOf,
+} from '../../domain/attendance/timesheet.js';
 import { timesheetIdOf } from '../../domain/crew.js';
 import { addDays, laterOf, monthOf } from '../../domain/dates.js';
 import { makesPayDue } from '../../domain/pay/checkOutPay.js';
@@ -27,7 +31,7 @@ export const workBookOf = (transaction, db, crew, read) => {
         sheets.set(month, {
             sheet: { ...newTimesheet(crew, month), ...stored },
             isNew: !stored,
-            changes: [],
+            changed: false,
         });
     Object.entries(read).forEach(([month, stored]) => keep(month, stored));
 
@@ -42,13 +46,12 @@ export const workBookOf = (transaction, db, crew, read) => {
         crewChanges.lastWorkDate = laterOf(lastWorkDate ?? date, date);
     };
 
-    const saveSheet = ({ sheet, isNew, changes }) => {
+    const saveSheet = ({ sheet, isNew }) => {
         const ref = sheetRef(db, crew.id, sheet.month);
-        const index = timesheetIndexOf(sheet);
         if (isNew) {
-            transaction.create(ref, { ...sheet, ...index });
+            transaction.create(ref, storedTimesheetOf(sheet));
         } else {
-            transaction.update(ref, ...[...changes, ...Object.entries(index)].flat());
+            transaction.update(ref, storedWorkOf(sheet));
         }
     };
 
@@ -69,9 +72,9 @@ export const workBookOf = (transaction, db, crew, read) => {
         },
 
         put(kind, { id, ...entry }) {
-            const { sheet, changes } = sheets.get(monthOf(entry.date));
-            sheet[kind][id] = entry;
-            changes.push([new FieldPath(kind, id), entry]);
+            const page = sheets.get(monthOf(entry.date));
+            page.sheet[kind][id] = entry;
+            page.changed = true;
             if (kind !== 'requests') {
                 noteWorkOn(entry.date);
             }
@@ -85,7 +88,7 @@ export const workBookOf = (transaction, db, crew, read) => {
         changeCrew: (changes) => Object.assign(crewChanges, changes),
 
         save() {
-            [...sheets.values()].filter(({ changes }) => changes.length > 0).forEach(saveSheet);
+            [...sheets.values()].filter(({ changed }) => changed).forEach(saveSheet);
             if (Object.keys(crewChanges).length > 0) {
                 transaction.update(crewRef(db, crew.id), crewChanges);
             }

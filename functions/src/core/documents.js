@@ -1,22 +1,12 @@
 // Reads that give plain objects with their id. `reader` is the database or a transaction.
 import { createHash } from 'node:crypto';
+import { unpacked } from '../../domain/packed.js';
 import { refuse } from '../../domain/refusal.js';
 
 export { chunksOf } from '../../domain/chunks.js';
 
-const updateTimes = new WeakMap();
-
-export const dataOf = (snapshot) => {
-    if (!snapshot?.exists) {
-        return null;
-    }
-    const data = { ...snapshot.data(), id: snapshot.id };
-    updateTimes.set(data, snapshot.updateTime);
-    return data;
-};
-
-// A text that changes whenever the document does. It takes what a read gave, and not a copy of that.
-export const versionOf = (data) => updateTimes.get(data).valueOf();
+export const dataOf = (snapshot) =>
+    snapshot?.exists ? Object.assign(unpacked(snapshot.data()), { id: snapshot.id }) : null;
 
 export const rowsOf = (querySnapshot) => querySnapshot.docs.map(dataOf);
 

@@ -59,7 +59,7 @@ const issuePayslip = (transaction, run, line, profile, server) => {
 const issuePart = async (run, { id, workerIds }, server) => {
     const { db } = server;
     const ref = partsOf(run, server).doc(id);
-    const lines = (await readLines(run, workerIds, [...PAY_FIELDS, 'payable'], server)).filter(
+    const lines = (await readLines(run, workerIds, server, ['packed', 'nameTerms'])).filter(
         ({ payable }) => payable,
     );
     const profiles = await readDocs(

@@ -1,5 +1,6 @@
 // A run's documents: the run, the draft that it points to, and that draft's parts and lines.
 import { LIMITS } from '../../domain/limits.js';
+import { packed } from '../../domain/packed.js';
 import { draftPathOf, linesPathOf } from '../../domain/pay/runs.js';
 import { refuse } from '../../domain/refusal.js';
 import { readDocs, readOwnDoc, rowsOf } from '../core/documents.js';
@@ -27,12 +28,22 @@ export const readParts = async (run, stage, server) =>
             .get(),
     );
 
-export const readLines = (run, workerIds, fields, server) =>
+export const readLines = (run, workerIds, server, fields = ['packed']) =>
     readDocs(
         server.db,
         workerIds.map((workerId) => lineRefOf(run, workerId, server)),
         fields,
     );
 
-export const addPart = (writer, run, { workerIds, basis = null }, server) =>
-    writer.create(partsOf(run, server).doc(), { workerIds, basis, stage: 'drafted', undo: null });
+// The draft's screen sorts, searches and filters by the fields that are left open.
+export const writeLine = (writer, run, { id, nameTerms, ...line }, server) =>
+    writer.set(lineRefOf(run, line.workerId, server), {
+        workerName: line.workerName,
+        payable: line.payable,
+        flags: line.flags,
+        nameTerms,
+        ...packed(line),
+    });
+
+export const addPart = (writer, run, workerIds, server) =>
+    writer.create(partsOf(run, server).doc(), { workerIds, stage: 'drafted', undo: null });

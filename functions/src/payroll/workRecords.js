@@ -3,7 +3,7 @@ import { crewIdOf, timesheetIdOf } from '../../domain/crew.js';
 import { refuse } from '../../domain/refusal.js';
 import { readDocs } from '../core/documents.js';
 
-const WORK_FIELDS = ['month', 'shifts', 'tallies', 'requests'];
+const WORK_FIELDS = ['month', 'packed'];
 
 export const timesheetRefOf = (crew, month, { db }) => db.doc(`timesheets/${timesheetIdOf(crew.id, month)}`);
 
@@ -16,10 +16,10 @@ export const readCrews = async (reader, employerId, workerIds, { db }) => {
 };
 
 // For each crew record, the timesheets of its unpaid months.
-export const readUnpaidTimesheets = async (reader, crews, server, fields = WORK_FIELDS) => {
+export const readUnpaidTimesheets = async (reader, crews, server) => {
     const refs = crews.flatMap((crew) =>
         crew.unpaidMonths.map((month) => timesheetRefOf(crew, month, server)),
     );
-    const timesheets = await readDocs(reader, refs, fields);
+    const timesheets = await readDocs(reader, refs, WORK_FIELDS);
     return crews.map(({ unpaidMonths }) => timesheets.splice(0, unpaidMonths.length).filter(Boolean));
 };

@@ -1,76 +1,62 @@
 // Claims a part of a draft, or releases it. A claim marks the work as paid and takes the advance
 // deductions, in one commit with a note of how to undo that.
 import { isDeepStrictEqual } from 'node:util';
-import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { reviewIndexOf } from '../../../domain/attendance/timesheet.js';
+import { FieldValue } from 'firebase-admin/firestore';
+import { storedEntriesOf } from '../../../domain/attendance/timesheet.js';
 import { crewIdOf } from '../../../domain/crew.js';
 import { chinaDate } from '../../../domain/dates.js';
 import { sumOf, sumsOf } from '../../../domain/numbers.js';
-import {
-    crewChangesForPayslip,
-    crewChangesForSelection,
-    recordsPaidBy,
-    withPayslipId,
-} from '../../../domain/pay/claim.js';
+import { crewChangesForPayslip, crewChangesForSelection, markPaid } from '../../../domain/pay/claim.js';
 import { crewChangesForDraws, drawsFor, holdsOf } from '../../../domain/pay/jobHolds.js';
+import { recheckLine } from '../../../domain/pay/lines.js';
 import { duesOf } from '../../../domain/pay/paydays.js';
 import { earningsIn, traceOf } from '../../../domain/pay/trace.js';
 import { idFrom, readDoc } from '../../core/documents.js';
 import { readWallet } from '../../wallet/ledger.js';
-import { lineRefOf, partsOf, readLines } from '../runRecords.js';
+import { partsOf, readLines, writeLine } from '../runRecords.js';
 import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
-import { readPay } from './basis.js';
 import { inTurn } from './turns.js';
-
-const CLAIMED_FIELDS = [
-    'workerId',
-    'payable',
-    'payslipCount',
-    'trace',
-    'workFen',
-    'additions',
-    'deductions',
-    'repayments',
-    'advanceDeductFen',
-    'netFen',
-];
 
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
 
-const markWork = (transaction, ref, { records, index }, payslipId) => {
-    if (records.length > 0) {
-        transaction.update(
-            ref,
-            ...records.flatMap(([kind, id]) => [new FieldPath(kind, id, 'payslipId'), payslipId]),
-            ...Object.entries(index).flat(),
-        );
+const markWork = (transaction, { crew, timesheets }, earnings, payslipId, server) => {
+    for (const timesheet of timesheets) {
+        if (markPaid(timesheet, earnings, payslipId)) {
+            transaction.update(timesheetRefOf(crew, timesheet.month, server), storedEntriesOf(timesheet));
+        }
     }
 };
 
 // The records may have changed without changing the figures, and the payslip traces them as they are.
-const retrace = (transaction, run, { line, pay }, server) => {
+const retrace = (transaction, run, { crew, line, pay }, server) => {
     const traced = { trace: traceOf(pay.earnings), repayments: pay.repayments };
     if (!isDeepStrictEqual(traced, { trace: line.trace, repayments: line.repayments })) {
-        transaction.update(lineRefOf(run, line.workerId, server), traced);
+        writeLine(transaction, run, { ...line, ...traced, nameTerms: crew.nameTerms }, server);
     }
 };
 
 // Returns the crew record's changes.
 const claimPay = (transaction, run, worker, server) => {
-    const { crew, line, pay } = worker;
-    if (pay.valuedAgain) {
-        retrace(transaction, run, worker, server);
-    }
-    for (const { month, index } of pay.sheets) {
-        const records = recordsPaidBy(pay.earnings, month);
-        markWork(
-            transaction,
-            timesheetRefOf(crew, month, server),
-            { records, index },
-            payslipIdOf(run, line),
-        );
-    }
-    return crewChangesForPayslip(crew, pay.sheets, pay);
+    const { crew, timesheets, line, pay } = worker;
+    retrace(transaction, run, worker, server);
+    markWork(transaction, worker, pay.earnings, payslipIdOf(run, line), server);
+    return crewChangesForPayslip(crew, timesheets, pay);
+};
+
+// Each line's { crew, line } and, if it is payable, its `timesheets` and its `pay` as they stand: null if stale.
+const readWorkers = async (transaction, crews, lines, server) => {
+    const workers = lines.map((line, index) => ({ line, crew: crews[index] }));
+    const payable = workers.filter(({ line }) => line.payable);
+    const unpaid = await readUnpaidTimesheets(
+        transaction,
+        payable.map(({ crew }) => crew),
+        server,
+    );
+    payable.forEach((worker, index) => {
+        worker.timesheets = unpaid[index];
+        worker.pay = recheckLine(worker.line, worker.crew, worker.timesheets);
+    });
+    return workers;
 };
 
 // What a line draws on held wages, and when its wages were due.
@@ -92,7 +78,7 @@ export const claimPart = async (turn, run, { id, workerIds }, server) => {
     const ref = partsOf(run, server).doc(id);
     // During a turn no line is edited and no hold shrinks, so they are read outside the transaction.
     const [lines, wallet] = await Promise.all([
-        readLines(run, workerIds, CLAIMED_FIELDS, server),
+        readLines(run, workerIds, server),
         readWallet(server.db, run.employerId, server),
     ]);
     return inTurn(turn, server, async (transaction) => {
@@ -103,8 +89,7 @@ export const claimPart = async (turn, run, { id, workerIds }, server) => {
         if (part.stage !== 'drafted') {
             return true;
         }
-        const pays = await readPay(transaction, { basis: part.basis, crews, lines }, server);
-        const workers = lines.map((line, index) => ({ crew: crews[index], line, pay: pays.get(line) }));
+        const workers = await readWorkers(transaction, crews, lines, server);
         if (workers.some(({ line, pay }) => line.payable && !pay)) {
             return false;
         }
@@ -134,23 +119,20 @@ export const releasePart = (turn, run, { id, workerIds }, server) =>
             return;
         }
         const undo = JSON.parse(part.undo);
-        const lines = await readLines(run, workerIds, ['trace'], server);
+        const lines = await readLines(run, workerIds, server);
         const crews = undo.map(({ unpaidMonths = [] }, index) => ({
             id: crewIdOf(run.employerId, workerIds[index]),
             unpaidMonths,
         }));
         const unpaid = await readUnpaidTimesheets(transaction, crews, server);
         crews.forEach((crew, index) => {
-            for (const timesheet of unpaid[index]) {
-                const records = recordsPaidBy(earningsIn(lines[index]), timesheet.month);
-                const marks = { records, index: reviewIndexOf(withPayslipId(timesheet, records, null)) };
-                markWork(
-                    transaction,
-                    timesheetRefOf(crew, timesheet.month, server),
-                    marks,
-                    FieldValue.delete(),
-                );
-            }
+            markWork(
+                transaction,
+                { crew, timesheets: unpaid[index] },
+                earningsIn(lines[index]),
+                undefined,
+                server,
+            );
             // Only a confirm changes the other fields, but a punch may have opened a new month meanwhile.
             const { unpaidMonths, ...fields } = undo[index];
             transaction.update(server.db.doc(`crew/${crew.id}`), {

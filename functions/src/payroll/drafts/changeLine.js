@@ -7,7 +7,7 @@ import { canMend } from '../../../domain/pay/unpaid.js';
 import { refuse } from '../../../domain/refusal.js';
 import { readDoc } from '../../core/documents.js';
 import { betweenConfirms } from '../confirming/turns.js';
-import { addPart, lineRefOf, readOwnDraft, runRefOf } from '../runRecords.js';
+import { addPart, lineRefOf, readOwnDraft, runRefOf, writeLine } from '../runRecords.js';
 import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
 import { checkRunSize } from './selection.js';
 import { readPeriod } from './writeDraft.js';
@@ -17,8 +17,7 @@ const changeLine = (target, server, change) =>
         const { employerId, workerId } = target;
         const run = await readOwnDraft(transaction, target, server);
         const [crew] = await readCrews(transaction, employerId, [workerId], server);
-        const ref = lineRefOf(run, workerId, server);
-        const previous = (await transaction.getAll(ref))[0].data();
+        const previous = await readDoc(transaction, lineRefOf(run, workerId, server));
         const redraft = async () => {
             const [timesheets] = await readUnpaidTimesheets(transaction, [crew], server);
             return draftLineOf(crew, timesheets, await readPeriod(run, server), previous);
@@ -31,9 +30,9 @@ const changeLine = (target, server, change) =>
         };
         checkRunSize(changes.lineCount);
         if (!previous) {
-            addPart(transaction, run, { workerIds: [workerId] }, server);
+            addPart(transaction, run, [workerId], server);
         }
-        transaction.set(ref, line);
+        writeLine(transaction, run, line, server);
         transaction.update(runRefOf(run.id, server), changes);
         return { ...run, ...changes };
     });

@@ -1,6 +1,5 @@
 // Which workers a draft selects.
 import { LIMITS } from '../../../domain/limits.js';
-import { CARRIED_FIELDS } from '../../../domain/pay/lines.js';
 import { refuse } from '../../../domain/refusal.js';
 import { chunksOf, pagesOf } from '../../core/documents.js';
 import { CHUNK_SIZE } from '../longWork.js';
@@ -71,7 +70,6 @@ export const reselectionOf = async (run, server) => {
         const lines = await readLines(
             run,
             crews.map(({ workerId }) => workerId),
-            CARRIED_FIELDS,
             server,
         );
         const previousLines = crews.map(

@@ -5,9 +5,8 @@ import { holdsOf } from '../../../domain/pay/jobHolds.js';
 import { draftLineOf } from '../../../domain/pay/lines.js';
 import { draftPathOf, totalsWith } from '../../../domain/pay/runs.js';
 import { readWallet } from '../../wallet/ledger.js';
-import { basisOf } from '../confirming/basis.js';
 import { inLanes } from '../longWork.js';
-import { addPart, lineRefOf } from '../runRecords.js';
+import { addPart, writeLine } from '../runRecords.js';
 import { readUnpaidTimesheets } from '../workRecords.js';
 import { checkRunSize } from './selection.js';
 
@@ -53,9 +52,9 @@ export const writeDraft = async (run, { chunks, load, selects = () => true }, se
         checkRunSize(totals.lineCount);
         if (lines.length > 0) {
             const batch = db.batch();
-            lines.forEach((line) => batch.set(lineRefOf(draft, line.workerId, server), line));
+            lines.forEach((line) => writeLine(batch, draft, line, server));
             const workerIds = lines.map(({ workerId }) => workerId);
-            addPart(batch, draft, { workerIds, basis: basisOf(workers) }, server);
+            addPart(batch, draft, workerIds, server);
             await batch.commit();
         }
     });

@@ -12,10 +12,10 @@ const alertsOf = ({ id, runId, employerId, workerId, workerName, companyName, am
     return { paid: toWorker('advance-paid'), failed: [toWorker('advance-failed'), toEmployer] };
 };
 
-export const alertOfStep = (transaction, { was, payout }, server) => {
+export const alertOfStep = (transaction, { before, payout }, server) => {
     const { status, failure } = payout;
     const { paid, failed } = alertsOf(payout);
-    if (was === 'failed') {
+    if (before.status === 'failed') {
         failed.forEach((alert) => dropAlert(transaction, alert, server));
     }
     if (status === 'failed') {

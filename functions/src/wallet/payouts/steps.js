@@ -51,7 +51,7 @@ export const takeSteps = async (transaction, steps, server) => {
 
     const taken = steps.map(({ payout, event, by, changes }) => {
         transaction.update(db.doc(`payouts/${payout.id}`), changes);
-        return { event, by, was: payout.status, payout: { ...payout, ...changes } };
+        return { event, by, before: payout, payout: { ...payout, ...changes } };
     });
     for (const [event, kind] of Object.entries(LEDGER_KINDS)) {
         const payouts = taken.filter((step) => step.event === event).map(({ payout }) => payout);
