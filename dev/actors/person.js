@@ -4,7 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import pRetry from 'p-retry';
 import { Refusal } from '../../functions/domain/refusal.js';
+import { followSignal } from '../../src/services/backend.service.js';
 import { fileAddress } from '../../src/services/files.service.js';
 import { createEmulatorBackend } from '../emulatorBackend.js';
 
@@ -28,6 +30,20 @@ const resultOf = async (response, what) => {
     }
     return error ? Promise.reject(new Error(`${what}: ${error.message}`)) : result;
 };
+
+// A busy emulator can leave a stream unanswered, and after ten seconds the SDK calls that offline. A screen
+// would wait for it to reconnect.
+const reconnecting = (backend) => ({
+    retries: 3,
+    minTimeout: 0,
+    async shouldRetry({ reason }) {
+        if (reason === 'unreachable') {
+            await followSignal(backend, false);
+            await followSignal(backend, true);
+        }
+        return reason === 'unreachable';
+    },
+});
 
 // Without an ID token, someone who has not signed in.
 export const callerIn = (world, idToken) => {
@@ -90,7 +106,8 @@ export const personWithToken = async (world, customToken) => {
             service(input, { backend: await backend(), uid, requestId: randomUUID() }),
         // Reads one of the app's own sources, as a screen would.
         async read(source, { limit = 200 } = {}) {
-            return (source.load ?? source.readOnce)({ backend: await backend(), limit });
+            const reader = { backend: await backend(), limit };
+            return pRetry(() => (source.load ?? source.readOnce)(reader), reconnecting(reader.backend));
         },
     };
 };
