@@ -9,6 +9,7 @@ import { panelApi } from './panel/panelApi.js';
 import { makeSampleWeek } from './sample/sampleWeek.js';
 import { DEV_PORTS, HOST } from './server/project.js';
 import { freePort } from './world/emulators.js';
+import { functionsRouter } from './world/hostFunctions.js';
 import { listen } from './world/http.js';
 import { startEmulatedWorld } from './world/world.js';
 
@@ -34,7 +35,10 @@ const settings = { BACK_OFFICE_URL: `http://${HOST}:${ports.web}/office.html` };
 const world = await startEmulatedWorld({ ports, settings, keepIn: DATA, onOutput: showFaults });
 if (!resuming) {
     console.log('Making a week of sample data…');
-    await makeSampleWeek(world);
+    // The same handlers, in this process: the Functions emulator would take several times as long.
+    const calls = await listen(express().use(functionsRouter(world.server)));
+    await makeSampleWeek({ ...world, functionsUrl: calls.url + new URL(world.functionsUrl).pathname });
+    calls.stop();
     fs.writeFileSync(SAMPLE_MADE, randomUUID());
 }
 

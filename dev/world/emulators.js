@@ -28,13 +28,15 @@ const writeConfig = async (file, ports) => {
 };
 
 // Keeps the CLI off the network, and apart from any other copy that is running.
-const privateEnvironment = (home) => {
+const privateEnvironment = (home, longRun) => {
     fs.mkdirSync(path.join(home, 'configstore'));
     const preferences = JSON.stringify({ motd: { fetched: Date.now() } });
     fs.writeFileSync(path.join(home, 'configstore/firebase-tools.json'), preferences);
     return {
         XDG_CONFIG_HOME: home,
         TMPDIR: home,
+        // In a short run, Java's optimising compiler takes more time than it saves.
+        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=${longRun ? 4 : 1} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
         NO_UPDATE_NOTIFIER: '1',
         npm_config_offline: 'true',
         FUNCTIONS_EMULATOR_PARALLEL: '4',
@@ -61,7 +63,7 @@ const untilReady = (cli, onOutput) =>
     });
 
 // The Functions emulator starts too when `ports.functions` is given. `keepIn` is a folder for the data.
-export const startEmulators = async ({ ports = {}, keepIn, environment, onOutput } = {}) => {
+export const startEmulators = async ({ ports = {}, keepIn, longRun, environment, onOutput } = {}) => {
     const home = fs.mkdtempSync(path.join(os.tmpdir(), 'emulators-'));
     const configFile = path.join(ROOT, `.${path.basename(home)}.json`);
     const { auth, firestore } = await writeConfig(configFile, ports);
@@ -74,7 +76,11 @@ export const startEmulators = async ({ ports = {}, keepIn, environment, onOutput
             ...(keepIn && fs.existsSync(keepIn) ? ['--import', keepIn] : []),
         ],
         // Detached, so that Ctrl-C reaches it once, from us: a second signal would cut its export short.
-        { cwd: home, detached: true, env: { ...process.env, ...privateEnvironment(home), ...environment } },
+        {
+            cwd: home,
+            detached: true,
+            env: { ...process.env, ...privateEnvironment(home, longRun), ...environment },
+        },
     );
     const closed = new Promise((resolve) => cli.on('close', resolve));
     const interrupt = () => {
@@ -104,7 +110,7 @@ export const withEmulators = async (work) => {
     if (process.env.FIRESTORE_EMULATOR_HOST && process.env.FIREBASE_AUTH_EMULATOR_HOST) {
         return work();
     }
-    const emulators = await startEmulators();
+    const emulators = await startEmulators({ longRun: true });
     try {
         return await work();
     } finally {
