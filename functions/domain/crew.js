@@ -1,4 +1,5 @@
 // The crew record: all that a punch or a payroll run needs to know of one employer and one worker.
+import { packed } from './packed.js';
 import { searchTermsOf } from './searchTerms.js';
 
 export const PAY_TYPES = ['hourly', 'daily', 'monthly', 'piece'];
@@ -30,6 +31,17 @@ export const newCrewRecord = ({ employerId, workerId, workerName, companyName })
     owedAdvances: [],
     openAdvanceId: null,
 });
+
+// What to store for changes to a crew record, or for a new one. The state of its punching is one text.
+export const storedCrewFields = (crew, changes = crew) => {
+    const punching = {};
+    const open = { ...changes };
+    for (const field of ['openShift', 'endedShift', 'lastPunch', 'lastOut', 'checkIns']) {
+        punching[field] = field in changes ? changes[field] : crew[field];
+        delete open[field];
+    }
+    return { ...open, ...packed(punching) };
+};
 
 // Terms never overlap, so at most one is in force.
 export const termsOn = (crew, date) =>

@@ -4,6 +4,7 @@ import { crewChangesOf, judgePunch, missedOutOf } from '../../domain/attendance/
 import { closedBy, newShift, outlasts } from '../../domain/attendance/shifts.js';
 import { crewIdOf, termsOn } from '../../domain/crew.js';
 import { addDays, chinaDate, monthOf } from '../../domain/dates.js';
+import { packed } from '../../domain/packed.js';
 import { refuse } from '../../domain/refusal.js';
 import { punchSchema } from '../../domain/schemas/attendance.js';
 import { idFrom } from '../core/documents.js';
@@ -11,14 +12,14 @@ import { callGatherer } from '../payroll/checkOut/callGatherer.js';
 import { deviceKeyOf, sharesDevice } from './sharedDevice.js';
 import { crewRef, monthOfSheet, sheetRef, workBookOf } from './workBook.js';
 
-const recordOf = (crew, { id, ...punch }, receivedAt) => ({
+const recordOf = (crew, { id, site, shiftId, reasons, held, ...punch }, receivedAt) => ({
     employerId: crew.employerId,
     workerId: crew.workerId,
     employmentId: termsOn(crew, punch.date)?.employmentId ?? null,
-    siteId: punch.site.id,
+    siteId: site.id,
     byServer: false,
-    receivedAt,
     ...punch,
+    ...packed({ site, shiftId, reasons, held, receivedAt }),
 });
 
 const replyOf = ({ id, type, at, date, shiftId, site, distanceM, status, reasons, held }) => ({

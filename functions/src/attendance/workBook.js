@@ -6,7 +6,7 @@ import {
     storedTimesheetOf,
     storedWorkOf,
 } from '../../domain/attendance/timesheet.js';
-import { timesheetIdOf } from '../../domain/crew.js';
+import { storedCrewFields, timesheetIdOf } from '../../domain/crew.js';
 import { addDays, laterOf, monthOf } from '../../domain/dates.js';
 import { makesPayDue } from '../../domain/pay/checkOutPay.js';
 import { refuse } from '../../domain/refusal.js';
@@ -90,7 +90,7 @@ export const workBookOf = (transaction, db, crew, read) => {
         save() {
             [...sheets.values()].filter(({ changed }) => changed).forEach(saveSheet);
             if (Object.keys(crewChanges).length > 0) {
-                transaction.update(crewRef(db, crew.id), crewChanges);
+                transaction.update(crewRef(db, crew.id), storedCrewFields(crew, crewChanges));
             }
         },
     };

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { mayPunchAt } from '../../domain/attendance/circles.js';
 import { termsAfterSigning } from '../../domain/contracts/terms.js';
-import { newCrewRecord } from '../../domain/crew.js';
+import { newCrewRecord, storedCrewFields } from '../../domain/crew.js';
 import { addDays, chinaDate } from '../../domain/dates.js';
 import { isFull } from '../../domain/jobs/places.js';
 import { Refusal, refuse } from '../../domain/refusal.js';
@@ -42,7 +42,7 @@ const joinCrew = (transaction, contract, { crew, job }, server) => {
     if (crew) {
         transaction.update(ref, { ...fields, ...sitesFor(crew, job?.siteId) });
     } else {
-        transaction.create(ref, { ...record, ...fields });
+        transaction.create(ref, storedCrewFields({ ...record, ...fields }));
     }
     startEmployment(transaction, contract, server);
     const replaced = record.terms.find(({ employmentId }) => employmentId === replaces);
