@@ -3,8 +3,6 @@ export const PAYOUT_CHANNELS = ['alipay', 'wechat'];
 
 export const PROVIDER_FAILURES = ['no-account', 'name-mismatch', 'account-limit', 'declined'];
 
-export const PAYOUT_FAILURES = ['unverified', ...PROVIDER_FAILURES];
-
 // Until a worker chooses otherwise, the Alipay wallet of the sign-in number.
 export const payoutAccountOf = (profile) =>
     profile.payoutAccount ?? { channel: 'alipay', phone: profile.phone };
