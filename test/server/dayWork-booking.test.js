@@ -43,6 +43,15 @@ test('30 seekers booking 10 places at once make 10 offers, and all 30 can join b
     );
     expect(await latest(world, job)).toMatchObject({ offeredCount: 10, hiredCount: 0 });
 
+    // On one instance they share rounds, and each taps twice.
+    const popular = await post([2], { headcount: 10 });
+    const taps = await Promise.all(
+        seekers.flatMap((seeker) => [1, 2].map(() => reasonOf(book(seeker, popular)))),
+    );
+    expect(taps.filter(Boolean)).toEqual(Array(40).fill('places-held'));
+    expect(await storedRows(world, 'contracts')).toHaveLength(20);
+    expect(await latest(world, popular)).toMatchObject({ offeredCount: 10 });
+
     const steady = await postJob(employer, { headcount: 30, unlisted: true });
     const { code } = await employer.call('dayWork.makeCode', { jobId: steady.id });
     await Promise.all(seekers.map((seeker) => joinByCode(world, seeker, code)));

@@ -38,10 +38,10 @@ export const drawUpOffers = async (reader, { offer, job, applications }, server)
 
 // Reads, then writes. `offer` comes from prepareOffer, which sets the lapse. The job and the
 // applications must have been read in this transaction, unless the caller is about to merge one in.
+// The caller counts the offers on the job.
 export const makeOffers = async (transaction, { offer, job, applications, sendingId }, server) => {
     const { db } = server;
     const contracts = await drawUpOffers(transaction, { offer, job, applications }, server);
-    transaction.update(db.doc(`jobs/${job.id}`), { offeredCount: job.offeredCount + contracts.length });
     for (const contract of contracts) {
         const id = offerIdOf(sendingId, contract.applicationId);
         sendContract(transaction, { ...contract, id }, server);

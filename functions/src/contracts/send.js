@@ -40,6 +40,9 @@ export const send = {
             const { exists: repeated } = await transaction.get(db.doc(`contracts/${contractIds[0]}`));
             if (!repeated) {
                 await makeOffers(transaction, { offer, ...applicants, sendingId }, server);
+                transaction.update(db.doc(`jobs/${input.jobId}`), {
+                    offeredCount: applicants.job.offeredCount + contractIds.length,
+                });
             }
             return { contractIds };
         });

@@ -20,11 +20,9 @@ const countHire = (transaction, { applicationId }, job, { db, clock }) => {
     if (!job || job.takenDown) {
         refuse('job-removed');
     }
-    const hiredCount = job.hiredCount + 1;
-    transaction.update(db.doc(`jobs/${job.id}`), {
-        hiredCount,
-        offeredCount: job.offeredCount - 1,
-        ...(isFull({ ...job, hiredCount }) && { status: 'closed' }),
+    transaction.changeJob((latest) => {
+        const counts = { hiredCount: latest.hiredCount + 1, offeredCount: latest.offeredCount - 1 };
+        return { ...counts, ...(isFull({ ...latest, ...counts }) && { status: 'closed' }) };
     });
     transaction.update(db.doc(`applications/${applicationId}`), { status: 'hired', updatedAt: clock.now() });
 };
@@ -53,7 +51,7 @@ const joinCrew = (transaction, contract, { crew, job }, server) => {
 };
 
 // Resolves to the file key of the signature that stands, which is an earlier one on a repeat.
-const signOnce = async (transaction, { contractId, docHash, workerId, workerSignatureUrl }, server) => {
+const signOnce = async (transaction, job, { contractId, docHash, workerId, workerSignatureUrl }, server) => {
     const { db, clock } = server;
     const contract = await readOwnDoc(transaction, db.doc(`contracts/${contractId}`), workerId, 'workerId');
     if (docHash !== hashOfText(contract.text)) {
@@ -69,7 +67,6 @@ const signOnce = async (transaction, { contractId, docHash, workerId, workerSign
     if ((await readDoc(db, db.doc(`profiles/${contract.employerId}`))).suspended) {
         refuse('employer-suspended');
     }
-    const job = contract.applicationId && (await readDoc(transaction, db.doc(`jobs/${contract.jobId}`)));
     const crew = await readDoc(transaction, db.doc(`crew/${contract.crewId}`));
     if (contract.applicationId) {
         countHire(transaction, contract, job, server);
@@ -91,14 +88,14 @@ export const sign = {
     input: signInput,
     async run({ input: { contractId, docHash, signature }, caller }, server) {
         const { db, files } = server;
-        const { jobId } = await readOwnDoc(db, db.doc(`contracts/${contractId}`), caller.uid, 'workerId');
+        const contract = await readOwnDoc(db, db.doc(`contracts/${contractId}`), caller.uid, 'workerId');
         // The file comes first, under a name of its own, so that no signed contract lacks one or has it replaced.
         const workerSignatureUrl = `signatures/${caller.uid}/${randomUUID()}.png`;
         await files.write(workerSignatureUrl, readSignature(signature));
         const signing = { contractId, docHash, workerId: caller.uid, workerSignatureUrl };
         try {
-            const standing = await inTurnOnJob(jobId, server, (transaction) =>
-                signOnce(transaction, signing, server),
+            const standing = await inTurnOnJob(contract, server, (transaction, job) =>
+                signOnce(transaction, job, signing, server),
             );
             if (standing !== workerSignatureUrl) {
                 await files.remove(workerSignatureUrl);

@@ -1,30 +1,33 @@
 // What time alone brings about: offers lapse, and employments end with their term.
+import pMap from 'p-map';
 import { chinaDate } from '../../domain/dates.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { pagesOf, readDoc } from '../core/documents.js';
 import { closeOffer, voided } from './closeOffer.js';
 import { alertAbout } from './drafting.js';
+import { inTurnOnJob } from './jobTurns.js';
 
 const PAGE_ROWS = 200;
 
-const lapse = (contractId, server) =>
-    server.db.runTransaction(async (transaction) => {
-        const contract = await readDoc(transaction, server.db.doc(`contracts/${contractId}`));
+const lapse = (due, server) =>
+    inTurnOnJob(due, server, async (transaction, job) => {
+        const contract = await readDoc(transaction, server.db.doc(`contracts/${due.id}`));
         if (contract?.status === 'sent') {
-            await closeOffer(transaction, contract, voided('lapsed'), server);
+            await closeOffer(transaction, { contract, job }, voided('lapsed'), server);
             for (const party of [contract.employerId, contract.workerId]) {
                 addAlert(transaction, alertAbout(contract, 'contract-lapsed', party), server);
             }
         }
     });
 
-// One at a time, since offers that lapse together mostly share a job.
 export const lapseOffers = async (server) => {
-    const due = server.db.collection('contracts').where('lapsesAt', '<=', server.clock.now());
-    for await (const contracts of pagesOf(due.orderBy('lapsesAt').select('lapsesAt'), PAGE_ROWS)) {
-        for (const { id } of contracts) {
-            await lapse(id, server);
-        }
+    const due = server.db
+        .collection('contracts')
+        .where('lapsesAt', '<=', server.clock.now())
+        .orderBy('lapsesAt')
+        .select('lapsesAt', 'jobId', 'workerId');
+    for await (const contracts of pagesOf(due, PAGE_ROWS)) {
+        await pMap(contracts, (contract) => lapse(contract, server), { stopOnError: false });
     }
 };
 

@@ -5,22 +5,25 @@ import { addAlert } from '../alerts/addAlert.js';
 import { readOwnDoc } from '../core/documents.js';
 import { closeOffer, voided } from './closeOffer.js';
 import { alertAbout } from './drafting.js';
+import { inTurnOnJob } from './jobTurns.js';
 
 const turnDown =
     ({ party, otherParty, alertKind, outcomeOf }) =>
-    ({ input, caller }, server) =>
-        server.db.runTransaction(async (transaction) => {
-            const ref = server.db.doc(`contracts/${input.contractId}`);
-            const contract = await readOwnDoc(transaction, ref, caller.uid, party);
+    async ({ input, caller }, server) => {
+        const readContract = (reader) =>
+            readOwnDoc(reader, server.db.doc(`contracts/${input.contractId}`), caller.uid, party);
+        return inTurnOnJob(await readContract(server.db), server, async (transaction, job) => {
+            const contract = await readContract(transaction);
             const outcome = outcomeOf(input);
             if (contract.status === 'sent') {
-                await closeOffer(transaction, contract, outcome, server);
+                await closeOffer(transaction, { contract, job }, outcome, server);
                 addAlert(transaction, alertAbout(contract, alertKind, contract[otherParty]), server);
             } else if (contract.status !== outcome.status) {
                 refuse(contract.status === 'signed' ? 'already-signed' : 'offer-closed');
             }
             return { status: outcome.status };
         });
+    };
 
 export const decline = {
     who: 'seeker',

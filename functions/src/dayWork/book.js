@@ -2,6 +2,7 @@
 import { crewIdOf } from '../../domain/crew.js';
 import { BOOKING_LAPSE_MS, bookingFor } from '../../domain/dayWork/booking.js';
 import { applicationIdOf, WAITING } from '../../domain/jobs/applications.js';
+import { placesTaken } from '../../domain/jobs/places.js';
 import { refuse } from '../../domain/refusal.js';
 import { bookInput } from '../../domain/schemas/dayWork.js';
 import { blockIdOf } from '../../domain/talk/parties.js';
@@ -10,7 +11,7 @@ import { prepareOffer } from '../contracts/drafting.js';
 import { inTurnOnJob } from '../contracts/jobTurns.js';
 import { makeOffers, offerIdOf } from '../contracts/makeOffers.js';
 import { readDoc, readDocs } from '../core/documents.js';
-import { newApplication, notePayType, readOpenJob } from '../hiring/newApplication.js';
+import { checkJobOpen, newApplication, notePayType } from '../hiring/newApplication.js';
 import { holdsPass } from './passes.js';
 import { withFreshRecord } from './workRecord.js';
 
@@ -51,7 +52,7 @@ const offerFor = async (transaction, { job, seeker, language, fromTomorrow }, se
     );
 };
 
-const takePlace = async (transaction, { jobId, seeker, sendingId, ...wishes }, server) => {
+const takePlace = async (transaction, { jobId, job, seeker, sendingId, ...wishes }, server) => {
     const ref = server.db.doc(`applications/${applicationIdOf(jobId, seeker.id)}`);
     const contractId = offerIdOf(sendingId, ref.id);
     const [earlier, repeated] = await readDocs(transaction, [ref, server.db.doc(`contracts/${contractId}`)]);
@@ -61,7 +62,7 @@ const takePlace = async (transaction, { jobId, seeker, sendingId, ...wishes }, s
     if (earlier?.status === 'rejected') {
         refuse('application-rejected');
     }
-    const job = await readOpenJob(transaction, jobId, server);
+    await checkJobOpen(job, server);
     const offer = await offerFor(transaction, { job, seeker, ...wishes }, server);
     const application = newApplication(job, seeker, server);
     if (!WAITING.includes(earlier?.status)) {
@@ -73,6 +74,11 @@ const takePlace = async (transaction, { jobId, seeker, sendingId, ...wishes }, s
         { offer, job, applications: [{ ...application, id: ref.id }], sendingId },
         server,
     );
+    transaction.changeJob((latest) =>
+        placesTaken(latest) < latest.headcount
+            ? { offeredCount: latest.offeredCount + 1 }
+            : refuse('places-held'),
+    );
     return { contractId };
 };
 
@@ -82,8 +88,8 @@ export const book = {
     input: bookInput,
     async run({ input, caller, newId: sendingId }, server) {
         const seeker = await withFreshRecord(caller.profile, server);
-        return inTurnOnJob(input.jobId, server, (transaction) =>
-            takePlace(transaction, { ...input, seeker, sendingId }, server),
+        return inTurnOnJob({ jobId: input.jobId, workerId: seeker.id }, server, (transaction, job) =>
+            takePlace(transaction, { ...input, job, seeker, sendingId }, server),
         );
     },
 };

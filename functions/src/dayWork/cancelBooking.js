@@ -12,7 +12,7 @@ import { alertAbout } from '../contracts/drafting.js';
 import { crewFieldsFor, endEarly } from '../contracts/employments.js';
 import { inTurnOnJob } from '../contracts/jobTurns.js';
 import { readOpenNewTerms } from '../contracts/newTerms.js';
-import { readDocs, readOwnDoc } from '../core/documents.js';
+import { readDoc, readDocs, readOwnDoc } from '../core/documents.js';
 import { isEmployerActive } from '../hiring/newApplication.js';
 
 const BY_ROLE = {
@@ -24,21 +24,20 @@ const BY_ROLE = {
     },
 };
 
-const givePlaceBack = async (transaction, { contract, role, reason }, server) => {
-    const refs = [`jobs/${contract.jobId}`, `applications/${contract.applicationId}`].map((path) =>
-        server.db.doc(path),
-    );
-    // Either may have gone with its owner's account.
-    const [job, application] = await readDocs(transaction, refs);
+const givePlaceBack = async (transaction, { contract, job, role, reason }, server) => {
+    const ref = server.db.doc(`applications/${contract.applicationId}`);
+    // It and the job may each have gone with their owner's account.
+    const application = await readDoc(transaction, ref);
     if (job) {
-        const reopens =
-            role === 'seeker' &&
-            vacancyOf(job, chinaDate(server.clock.now())) === 'filled' &&
-            (await isEmployerActive(job, server));
-        transaction.update(refs[0], { hiredCount: job.hiredCount - 1, ...(reopens && { status: 'open' }) });
+        const mayReopen = role === 'seeker' && (await isEmployerActive(job, server));
+        const today = chinaDate(server.clock.now());
+        transaction.changeJob((latest) => ({
+            hiredCount: latest.hiredCount - 1,
+            ...(mayReopen && vacancyOf(latest, today) === 'filled' && { status: 'open' }),
+        }));
     }
     if (application) {
-        transaction.update(refs[1], {
+        transaction.update(ref, {
             ...BY_ROLE[role].ending(reason),
             contractId: null,
             updatedAt: server.clock.now(),
@@ -46,7 +45,7 @@ const givePlaceBack = async (transaction, { contract, role, reason }, server) =>
     }
 };
 
-const cancel = async (transaction, { contract, role, reason }, server) => {
+const cancel = async (transaction, { contract, job, role, reason }, server) => {
     const { db, clock } = server;
     const crewRef = db.doc(`crew/${contract.crewId}`);
     const [crew, employment] = await readDocs(transaction, [crewRef, db.doc(`employments/${contract.id}`)]);
@@ -74,7 +73,7 @@ const cancel = async (transaction, { contract, role, reason }, server) => {
         { endDate, by: role, reason, cancelled: true },
         server,
     );
-    await givePlaceBack(transaction, { contract, role, reason }, server);
+    await givePlaceBack(transaction, { contract, job, role, reason }, server);
     const { params, ...alert } = alertAbout(contract, BY_ROLE[role].kind, contract[BY_ROLE[role].told]);
     addAlert(
         transaction,
@@ -96,8 +95,8 @@ export const cancelBooking = {
             'employerId',
             'workerId',
         );
-        return inTurnOnJob(contract.jobId, server, (transaction) =>
-            cancel(transaction, { contract, role, reason }, server),
+        return inTurnOnJob(contract, server, (transaction, job) =>
+            cancel(transaction, { contract, job, role, reason }, server),
         );
     },
 };

@@ -11,8 +11,7 @@ export const isEmployerActive = async ({ employerId }, { db }) => {
     return Boolean(owner) && !owner.suspended;
 };
 
-export const readOpenJob = async (reader, jobId, server) => {
-    const job = await readDoc(reader, server.db.doc(`jobs/${jobId}`));
+export const checkJobOpen = async (job, server) => {
     if (!job || job.status === 'draft') {
         refuse('not-found');
     }
@@ -20,6 +19,9 @@ export const readOpenJob = async (reader, jobId, server) => {
         takesApplications(job, chinaDate(server.clock.now())) && (await isEmployerActive(job, server));
     return open ? job : refuse('job-not-open');
 };
+
+export const readOpenJob = async (reader, jobId, server) =>
+    checkJobOpen(await readDoc(reader, server.db.doc(`jobs/${jobId}`)), server);
 
 export const newApplication = (job, seeker, { clock }) => ({
     jobId: job.id,
