@@ -36,7 +36,7 @@ const Item = ({
 }) => {
     const ticks = checked !== undefined;
     const content = (
-        <View style={styles.row}>
+        <View testID="item" style={styles.row}>
             {ticks ? (
                 <Icon name={tickOf(radio, checked)} size={22} tone={checked ? 'accent' : 'caption'} />
             ) : null}
