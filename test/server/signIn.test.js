@@ -76,10 +76,10 @@ test('a number gets one code a minute and ten a day', async (t) => {
         world.clock.advance(1);
         expect(await ask()).toBe('done');
     }
-    world.clock.advance(HOUR_MS);
+    world.clock.advance(DAY_MS - 9 * MINUTE_MS - 1);
     expect(await ask()).toBe('codes-used-up');
     expect(world.sms.texts).toHaveLength(10);
-    world.clock.advance(DAY_MS);
+    world.clock.advance(1);
     expect(await ask()).toBe('done');
 });
 

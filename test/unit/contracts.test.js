@@ -248,8 +248,21 @@ test('a signature is cropped to its ink, and anything that is no signature is re
         [SIGNATURE.slice(0, 200), 'signature-unreadable'],
         [SIGNATURE.replace('png', 'svg+xml'), 'signature-unreadable'],
         [drawing((x, y) => x === y, { width: 3000, height: 2700 }), 'signature-unreadable'],
-        [PNG_ADDRESS + 'A'.repeat(700_000), 'signature-too-large'],
     ]) {
         expect(refusalOf(() => readSignature(address))).toEqual({ reason });
     }
+});
+
+test('a signature may take 500 kB, and not a byte more', () => {
+    const png = Buffer.from(SIGNATURE.slice(PNG_ADDRESS.length), 'base64');
+    // Grown by a chunk that readers skip, before the last one. A chunk has 12 bytes besides its content.
+    const ofSize = (bytes) => {
+        const filling = Buffer.alloc(bytes - png.length);
+        filling.write('fiLl', filling.writeUInt32BE(filling.length - 12));
+        return (
+            PNG_ADDRESS + Buffer.concat([png.subarray(0, -12), filling, png.subarray(-12)]).toString('base64')
+        );
+    };
+    expect(readSignature(ofSize(512_000))).toEqual(readSignature(SIGNATURE));
+    expect(refusalOf(() => readSignature(ofSize(512_001)))).toEqual({ reason: 'signature-too-large' });
 });

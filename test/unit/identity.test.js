@@ -63,6 +63,7 @@ const REFUSED = [
     [readPhone, '0755 8888 8888', 'phone-unreadable'],
     [readPhone, '+44 7400 123456', 'phone-foreign'],
     [readCode, '42917', 'code-incomplete'],
+    [readCode, '0429175', 'code-incomplete'],
     [readIdNumber, '110105194912310021', 'id-mistyped'],
     [readIdNumber, '110105491231002', 'id-old-style'],
     [readIdNumber, '11010519491231002', 'id-length'],
