@@ -53,3 +53,26 @@ test('the indexes and exemptions are within Firestore’s limits, and none is th
         expect(names).toEqual([...new Set(names)]);
     }
 });
+
+// An index that starts with a date or a status would send every check-in of the morning to one place.
+test('no index starts with a field that a check-in writes, but for its employer or its worker', () => {
+    const { indexes, fieldOverrides } = JSON.parse(fs.readFileSync('firestore.indexes.json'));
+    const WRITTEN = {
+        attendance: ['*'],
+        timesheets: ['*'],
+        crew: ['packed', 'lastWorkDate', 'unpaidMonths'],
+    };
+    for (const [name, written] of Object.entries(WRITTEN)) {
+        const own = ({ collectionGroup }) => collectionGroup === name;
+        const overrides = fieldOverrides.filter(own);
+        const firstFields = [
+            ...written.filter((field) => !overrides.some(({ fieldPath }) => fieldPath === field)),
+            ...overrides.filter((override) => override.indexes.length > 0).map(({ fieldPath }) => fieldPath),
+            ...indexes.filter(own).map(({ fields }) => fields[0].fieldPath),
+        ];
+        const hot = firstFields
+            .filter((field) => written.includes('*') || written.includes(field))
+            .filter((field) => !['employerId', 'workerId'].includes(field));
+        expect({ name, hot }).toEqual({ name, hot: [] });
+    }
+});

@@ -6,7 +6,7 @@ import { advancesOf } from '../../../src/services/advances.service.js';
 import { employersOf } from '../../../src/services/crew.service.js';
 import { linesOf, payslipsIn, runById } from '../../../src/services/payroll.service.js';
 import { ownCompany } from '../../../src/services/session.service.js';
-import { countOf } from '../../../src/services/sources.service.js';
+import { liveQuery } from '../../../src/services/sources.service.js';
 import { unpaidTimesheetsOf } from '../../../src/services/wallet.service.js';
 
 const EVERY_ROW = { limit: LIMITS.workersPerRun };
@@ -30,13 +30,10 @@ export const readAdvances = async ({ advanceIds }, worker) =>
         (one, other) => advanceIds.indexOf(one.id) - advanceIds.indexOf(other.id),
     );
 
-const ownPunchCount = ({ uid }) =>
-    countOf('attendance', {
-        where: [
-            ['workerId', '==', uid],
-            ['byServer', '==', false],
-        ],
-    });
+const countOwnPunches = async (worker) => {
+    const punches = liveQuery('attendance', { where: [['workerId', '==', worker.uid]] });
+    return (await worker.read(punches, EVERY_ROW)).filter(({ byServer }) => !byServer).length;
+};
 
 const readWorker = async (stage, worker) => {
     const { clock, payouts } = stage.world;
@@ -44,7 +41,7 @@ const readWorker = async (stage, worker) => {
     const unpaid = unpaidTimesheetsOf([crew]);
     const [timesheets, punches, advances] = await Promise.all([
         unpaid ? worker.read(unpaid) : [],
-        worker.read(ownPunchCount(worker)),
+        countOwnPunches(worker),
         readAdvances(stage, worker),
     ]);
     const { earnedFen, owedFen, capFen } = figuresOf(crew, timesheets, chinaDate(clock.now()));
