@@ -31,6 +31,8 @@ test('punches made offline outlast a restart, and arrive with the phone’s time
     await phone.look('work-punches-waiting');
     await openCheckIn(phone);
     await phone.sees('checkIn.queue.out', { at: at('17:00') });
+    await phone.sees('checkIn.earned.unsent');
+    await phone.sees('¥225.00');
     await phone.look('check-in-offline');
     await phone.back();
     expect(await punchRecords(world)).toEqual([]);
@@ -48,6 +50,7 @@ test('punches made offline outlast a restart, and arrive with the phone’s time
         .toMatchObject({ locationConsentAt: at('08:00') });
     await openCheckIn(phone);
     await phone.sees('checkIn.queue.sent');
+    await phone.sees('checkIn.earned.review');
     await phone.sees('¥225.00');
     await phone.look('check-in-sent');
 

@@ -33,7 +33,14 @@ export default {
         mocked: '手机开着模拟定位，请先关掉，否则这次打卡要等企业审核。',
         rough: '定位信号弱，最好到室外再打卡，否则要等企业审核。',
     },
-    earned: { shift: '这个班挣了', day: '这一天挣了', untallied: '等企业录入件数', review: '等企业审核' },
+    earned: {
+        shift: '这个班挣了',
+        day: '这一天挣了',
+        untallied: '等企业录入件数',
+        review: '等企业审核',
+        unsent: '联网后确认',
+    },
+    expected: { shift: '这个班预计挣', day: '这一天预计挣' },
     waitingCount: '{{count}}次打卡等待上传',
     refusedCount: '{{count}}次打卡没有记上，点这里查看',
     queue: {

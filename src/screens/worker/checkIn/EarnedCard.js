@@ -1,6 +1,6 @@
 // What the shift that has just ended earned. Only hourly pay goes by the shift; the rest go by the day.
 import { lengthOf } from '@gongdao/functions/domain/attendance/shifts.js';
-import { awaitsReview } from '@gongdao/functions/domain/attendance/standing.js';
+import { awaitsReview, standingOf } from '@gongdao/functions/domain/attendance/standing.js';
 import { entriesOf } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { HOUR_MS } from '@gongdao/functions/domain/dates.js';
@@ -19,15 +19,20 @@ const EarnedCard = ({ crew, sheet, today: { state, date, at }, now }) => {
         return null;
     }
     const hourly = terms.payType === 'hourly';
-    const { amountFen } = earnedOn(crew, hourly ? { shifts: { [shift.id]: shift } } : sheet, date);
+    // Punches that waited for a signal make a suspect shift, which is valued here as if approved.
+    const doubted = awaitsReview(shift) && standingOf(shift) === 'suspect';
+    const expected = doubted || shift.unsent;
+    const own = { [shift.id]: doubted ? { ...shift, verdict: 'approve' } : shift };
+    const valued = hourly ? { shifts: own } : { ...sheet, shifts: { ...sheet.shifts, ...own } };
+    const { amountFen } = earnedOn(crew, valued, date);
     const untallied = terms.payType === 'piece' && amountFen === 0;
     const unknown = untallied || (amountFen === 0 && awaitsReview(shift));
     const earned = (
         <Section padded>
             <BigFigure
-                label={t(hourly ? 'checkIn.earned.shift' : 'checkIn.earned.day')}
+                label={t(`checkIn.${expected ? 'expected' : 'earned'}.${hourly ? 'shift' : 'day'}`)}
                 value={unknown ? null : format.money(amountFen)}
-                tone={unknown ? 'caption' : 'good'}
+                tone={unknown || expected ? 'caption' : 'good'}
             >
                 <AppText
                     tone="secondary"
@@ -35,10 +40,11 @@ const EarnedCard = ({ crew, sheet, today: { state, date, at }, now }) => {
                 >{`${format.duration(lengthOf(shift))} · ${format.pay(terms)}`}</AppText>
                 {untallied ? <StatusDot tone="info" label={t('checkIn.earned.untallied')} /> : null}
                 {awaitsReview(shift) ? <StatusDot tone="wait" label={t('checkIn.earned.review')} /> : null}
+                {shift.unsent ? <StatusDot tone="wait" label={t('checkIn.earned.unsent')} /> : null}
             </BigFigure>
         </Section>
     );
-    return terms.payAtCheckOut ? (
+    return terms.payAtCheckOut && !shift.unsent ? (
         <CheckOutPay crew={crew} sheet={sheet} date={date}>
             {earned}
         </CheckOutPay>

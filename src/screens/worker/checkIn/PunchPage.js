@@ -10,6 +10,7 @@ import { usePosition } from '../../../hooks/usePosition.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { siteListOf, sitesIn } from '../../../services/sites.service.js';
 import { timesheetOf } from '../../../services/timesheets.service.js';
+import { shiftsWithPunches } from '../../../store/punchQueue.js';
 import { adviceFor } from './advice.js';
 import DistanceCard from './DistanceCard.js';
 import EarnedCard from './EarnedCard.js';
@@ -42,7 +43,12 @@ const PunchPage = ({ header, ...latest }) => {
     return (
         <Page header={header} footer={<PunchButton action={action} input={input} advice={advice} />}>
             <RefusedPunches punches={punches} />
-            <EarnedCard crew={crew} sheet={sheet} today={today} now={now} />
+            <EarnedCard
+                crew={crew}
+                sheet={{ ...sheet, shifts: shiftsWithPunches(sheet, crew, punches) }}
+                today={today}
+                now={now}
+            />
             <DistanceCard circles={circles} place={place} position={located.position} />
             <QueuedPunches punches={punches} now={now} />
             <TodayShifts
