@@ -59,7 +59,7 @@ test('a worker gets verified in spite of slips, a blocked camera and a lost sign
     await decideWaiting(world, 'person', { uid, verdict: 'reject', reason: '人像面反光，看不清号码' });
     await phone.sees('人像面反光，看不清号码');
     await phone.look('verification-rejected');
-    await sendForReview(phone, { idNumber }, ['front', 'back']);
+    await sendForReview(phone, { idNumber }, ['front']);
     await phone.sees('account.verify.pending.title');
     await decideWaiting(world, 'person', { uid, idNumber });
     await phone.sees('account.me.export');
@@ -80,7 +80,7 @@ test('an employer is verified only when both the owner and the company are', asy
     await phone.hasStored('国徽面不清楚');
     await sendForReview(phone, { address, creditCode: creditCode.toLowerCase() }, ['licence']);
     await phone.sees('国徽面不清楚');
-    await sendForReview(phone, { legalName: name, idNumber }, ['front', 'back']);
+    await sendForReview(phone, { legalName: name, idNumber }, ['back']);
     await phone.sees('account.verify.pending.title');
 
     await decideWaiting(world, 'person', { uid, idNumber });

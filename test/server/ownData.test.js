@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { strFromU8, unzipSync } from 'fflate';
@@ -9,8 +10,9 @@ import { decideAdvance, requestAdvance, retry, runPayroll, topUp } from '../../d
 import { addSite } from '../../dev/actors/sites.js';
 import { say } from '../../dev/actors/talk.js';
 import { addCourse, addLesson } from '../../dev/actors/training.js';
-import { MINUTE_MS } from '../../functions/domain/dates.js';
+import { DAY_MS, MINUTE_MS } from '../../functions/domain/dates.js';
 import { refuse } from '../../functions/domain/refusal.js';
+import { clearOldExports } from '../../functions/src/accounts/data/exportParts.js';
 import { openDispute } from '../support/everyRecord.js';
 import { eventually, refusalOf } from '../support/outcomes.js';
 import { everythingStored, storedRows } from '../support/stored.js';
@@ -59,7 +61,7 @@ test('a worker can leave only once paid, takes their data along, and the employe
     await retry(world, employer);
     const raised = [
         [{ kind: 'contract', id: contractId }, ['dispute']],
-        [{ kind: 'job', id: job.id }, []],
+        [{ kind: 'job', id: job.id }, ['review']],
     ];
     for (const [subject, ofEmployer] of raised) {
         const disputeId = await openDispute(worker, subject);
@@ -143,6 +145,28 @@ test('a seeker who was never hired leaves their name nowhere', async (t) => {
 
     expect(await deleting(world, seeker)).toBe(null);
     expect([await placesOf(world, seeker.name), await placesOf(world, '幸福路')]).toEqual([[], []]);
+});
+
+test('an export too large for one reply comes in parts, which are not kept', async (t) => {
+    const world = await testWorld(t, { triggers: false });
+    const { files } = world.server;
+    const seeker = await newSeeker(world, { verified: false });
+    for (const name of ['a', 'b', 'c']) {
+        await files.write(`signatures/${seeker.uid}/${name}.png`, randomBytes(11_000_000));
+    }
+    expect(await refusalOf(seeker.download('myData'))).toEqual({ reason: 'data-in-parts', parts: 2 });
+    const namesIn = async (part) => Object.keys(unzipSync(await seeker.download('myData', { part })));
+    expect([await namesIn(1), await namesIn(2)]).toEqual([
+        ['account.json', 'signatures/a.png', 'signatures/b.png'],
+        ['signatures/c.png'],
+    ]);
+
+    const keptAfterADay = async () => {
+        world.clock.advance(DAY_MS);
+        await clearOldExports(world.server);
+        return files.list('exports');
+    };
+    expect([await keptAfterADay(), await keptAfterADay()]).toEqual([[seeker.uid], []]);
 });
 
 test('a suspended account can export its data but not delete itself', async (t) => {

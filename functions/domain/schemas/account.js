@@ -49,4 +49,6 @@ export const displayNameChange = v.object({ displayName: personName });
 
 export const numberChange = v.object({ phone: typedPhone, oldCode: oneTimeCode, newCode: oneTimeCode });
 
+export const exportRequest = v.object({ part: v.optional(v.number()) });
+
 export const accountDeletion = v.object({ code: oneTimeCode });

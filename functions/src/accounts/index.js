@@ -3,6 +3,7 @@ import { chooseRole } from './chooseRole.js';
 import { deleteAccount, deletionObstacles } from './data/deleteAccount.js';
 import { finishErasures } from './data/erase.js';
 import { exportData } from './data/exportData.js';
+import { clearOldExports } from './data/exportParts.js';
 import { sendCode, sendNewNumberCode, sendOwnCode } from './sendCodes.js';
 import { signIn } from './signIn.js';
 import { submitCompany, submitPerson } from './verification/submit.js';
@@ -23,5 +24,5 @@ export default {
     },
     uploads: { verificationPhoto: uploadPhoto },
     downloads: { myData: exportData },
-    sweeps: [finishErasures],
+    sweeps: [finishErasures, clearOldExports],
 };

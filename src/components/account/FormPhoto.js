@@ -58,6 +58,9 @@ const FormPhoto = ({ name }) => {
                     <PhotoSketch slot={name} />
                 )}
             </View>
+            {state === 'sent' && !upload.file ? (
+                <AppText kind="detail">{t('account.photo.kept')}</AppText>
+            ) : null}
             {state === 'failed' && !pick.error ? (
                 <Callout tone="bad" title={t('account.photo.failed')} message={upload.error} link={retry} />
             ) : (

@@ -92,6 +92,7 @@ export default {
         library: 'Album',
         sending: 'Uploading {{percent}}%',
         sent: 'Uploaded',
+        kept: 'We still have the one you sent. Replace it only if it was the problem.',
         failed: 'The upload did not finish',
         retry: 'Upload again',
     },
@@ -108,6 +109,8 @@ export default {
         language: 'Language',
         languageNote: 'Our texts to you use it too.',
         export: 'Export my data',
+        exported: 'Exported',
+        exportPart: 'File {{part}} of {{parts}}',
     },
     location: {
         label: 'Stop using my location',
@@ -175,6 +178,10 @@ export default {
             dispute: {
                 title: 'A dispute or report is still open',
                 detail: 'It must be settled, or withdrawn by whoever raised it.',
+            },
+            review: {
+                title: 'Gongdao is checking this account',
+                detail: 'Try again in a few days, or call the helpline.',
             },
             hold: {
                 title: 'Wages are still held for a job',
@@ -261,7 +268,7 @@ export default {
         'photo-camera-failed': 'The camera gave no photo. Try again, or pick from your album.',
         'verification-sent': 'This was already sent for review.',
         'verification-decided': 'This was decided or changed meanwhile. Open it again.',
-        'data-too-large': 'Your data is too large for one file. Ask Gongdao’s staff for it.',
+        'data-in-parts': 'Your data fills {{parts}} files. Save each of them.',
         'account-unsettled': 'Work or money is still outstanding. Settle it first.',
     },
 };

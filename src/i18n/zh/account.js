@@ -78,6 +78,7 @@ export default {
         library: '相册',
         sending: '上传中 {{percent}}%',
         sent: '已上传',
+        kept: '上次传的照片还在，这张没问题就不用重拍。',
         failed: '照片没有传完',
         retry: '重新上传',
     },
@@ -94,6 +95,8 @@ export default {
         language: '语言',
         languageNote: '发给你的短信也用这种语言。',
         export: '导出我的数据',
+        exported: '已导出',
+        exportPart: '第{{part}}个文件，共{{parts}}个',
     },
     location: {
         label: '停止使用我的位置',
@@ -143,6 +146,7 @@ export default {
             wages: { title: '还有工资没有结清', detail: '所有班次都处理完、工资都到账后才行。' },
             advance: { title: '还有预支没有结清', detail: '需要先撤回或拒绝，或等钱到账。' },
             dispute: { title: '还有申诉或举报在处理', detail: '请等平台处理完，或由发起的一方撤回。' },
+            review: { title: '平台正在核查这个账号', detail: '请过几天再试，或拨打客服电话。' },
             hold: { title: '还有岗位的工资在托管', detail: '岗位结束并结清后会退回。' },
             wallet: { title: '企业钱包里还有钱', detail: '请联系平台退回。' },
         },
@@ -215,7 +219,7 @@ export default {
         'photo-camera-failed': '没有拍到照片，请重试，或从相册选择。',
         'verification-sent': '已经提交过审核了。',
         'verification-decided': '这份资料已被处理或修改，请重新打开。',
-        'data-too-large': '数据太多，一个文件装不下，请联系平台导出。',
+        'data-in-parts': '你的数据分成了{{parts}}个文件，请逐个保存。',
         'account-unsettled': '还有工作或钱款没有结清，请先处理。',
     },
 };

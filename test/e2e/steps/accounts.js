@@ -45,6 +45,7 @@ export const pickPhoto = async (phone, slot, { source = 'library', bytes } = {})
 
 export const addPhoto = async (phone, slot, options) => {
     await pickPhoto(phone, slot, options);
+    await expect(photoField(phone, slot)).not.toContainText(phone.t('account.photo.kept'));
     await expect(photoField(phone, slot)).toContainText(phone.t('account.photo.sent'));
 };
 

@@ -1,8 +1,10 @@
 // All that is held on the caller, as a zip of JSON files and their own pictures.
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { sumOf } from '../../../domain/numbers.js';
 import { refuse } from '../../../domain/refusal.js';
-import { v } from '../../../domain/schemas/fields.js';
+import { exportRequest } from '../../../domain/schemas/account.js';
 import { pagesOf } from '../../core/documents.js';
+import { keepPart, readPart } from './exportParts.js';
 import { FOLDERS, holdingsOf } from './holdings.js';
 
 const ROWS_A_FILE = 1000;
@@ -27,29 +29,53 @@ async function* filesOf({ uid, profile, employer }, { db, files }) {
     }
 }
 
+const newZip = () => {
+    const chunks = [];
+    const zip = new Zip((error, chunk) => {
+        if (error) {
+            throw error;
+        }
+        chunks.push(chunk);
+    });
+    return {
+        hasRoomFor: (bytes) => sumOf([...chunks, bytes], ({ length }) => length) <= MOST_BYTES,
+        add(name, bytes) {
+            const entry = name.endsWith('.json') ? new ZipDeflate(name) : new ZipPassThrough(name);
+            zip.add(entry);
+            entry.push(bytes, true);
+        },
+        finish() {
+            zip.end();
+            return Buffer.concat(chunks);
+        },
+    };
+};
+
+// Resolves to the zip if one is enough. Otherwise it keeps them all, and says how many there are to fetch.
+const pack = async (caller, server) => {
+    let zip = newZip();
+    let parts = 0;
+    const keep = () => keepPart(caller.uid, ++parts, zip.finish(), server);
+    for await (const [name, bytes] of filesOf(caller, server)) {
+        if (!zip.hasRoomFor(bytes)) {
+            await keep();
+            zip = newZip();
+        }
+        zip.add(name, bytes);
+    }
+    if (parts === 0) {
+        return zip.finish();
+    }
+    await keep();
+    return refuse('data-in-parts', { parts });
+};
+
 export const exportData = {
     who: 'member',
     whileSuspended: true,
-    input: v.object({}),
-    async run({ caller }, server) {
-        const chunks = [];
-        let size = 0;
-        const zip = new Zip((error, chunk) => {
-            if (error) {
-                throw error;
-            }
-            chunks.push(chunk);
-            size += chunk.length;
-        });
-        for await (const [name, bytes] of filesOf(caller, server)) {
-            const entry = new ZipDeflate(name);
-            zip.add(entry);
-            entry.push(bytes, true);
-            if (size > MOST_BYTES) {
-                refuse('data-too-large');
-            }
-        }
-        zip.end();
-        return { type: 'application/zip', body: Buffer.concat(chunks) };
-    },
+    input: exportRequest,
+    run: async ({ input: { part }, caller }, server) => ({
+        type: 'application/zip',
+        body: await (part ? readPart(caller.uid, part, server) : pack(caller, server)),
+    }),
 };

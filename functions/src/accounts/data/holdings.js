@@ -42,6 +42,7 @@ export const FOLDERS = {
     'id-photos': { exported: true },
     signatures: { exported: true, stays: true },
     lessons: {},
+    exports: {},
 };
 
 // Resolves to [{ path, query, stays }].

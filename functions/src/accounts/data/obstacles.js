@@ -1,5 +1,6 @@
 // What must be settled before an account can be deleted.
 import { chinaDate } from '../../../domain/dates.js';
+import { partyFieldOf } from '../../../domain/disputes.js';
 import { sumOf } from '../../../domain/numbers.js';
 import { figuresOf } from '../../../domain/pay/figures.js';
 import { holdsOf } from '../../../domain/pay/jobHolds.js';
@@ -33,6 +34,16 @@ const owesWages = async ({ own, today }, server) => {
     return issued < claimed || any(own('payouts').where('status', 'in', ['pending', 'failed']));
 };
 
+// Deleting frees the ID, so someone who is reported could come back clean before the operator has looked.
+const isReported = ({ uid, role }, { db }) =>
+    any(
+        db
+            .collection('disputes')
+            .where(`sides.${role}`, '==', uid)
+            .where(partyFieldOf(role), '==', null)
+            .where('status', '==', 'open'),
+    );
+
 // In the order in which one turns into the next, so that nothing slips between two checks.
 const CHECKS = {
     offer: ({ own }) => any(own('contracts').where('status', '==', 'sent')),
@@ -40,15 +51,16 @@ const CHECKS = {
         any(own('crew').where('lastDate', '>=', today).orderBy('lastDate', 'desc')),
     wages: owesWages,
     advance: ({ own }) => any(own('advances').where('status', 'in', ['requested', 'approved'])),
-    // A report names only its maker here, so this tells the reported side nothing.
+    // A report names only its maker here.
     dispute: ({ own }) => any(own('disputes').where('status', '==', 'open')),
+    review: isReported,
     hold: ({ employer }) => holdsOf(employer).length > 0,
     wallet: ({ employer }) => employer && employer.walletBalanceFen + employer.heldFen > 0,
 };
 
-export const obstaclesFor = async ({ uid, employer }, server) => {
+export const obstaclesFor = async ({ uid, role, employer }, server) => {
     const own = (name) => server.db.collection(name).where(employer ? 'employerId' : 'workerId', '==', uid);
-    const account = { own, employer, today: chinaDate(server.clock.now()) };
+    const account = { uid, role, own, employer, today: chinaDate(server.clock.now()) };
     const found = [];
     for (const [name, check] of Object.entries(CHECKS)) {
         if (await check(account, server)) {

@@ -1,28 +1,22 @@
 // The account, for both roles: who this is, their settings and their data.
-import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { overallStatus } from '@gongdao/functions/domain/identity/verification.js';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import SupportButton from '../../../components/account/SupportButton.js';
 import SuspensionCallout from '../../../components/account/SuspensionCallout.js';
 import VerifyStatus from '../../../components/account/VerifyStatus.js';
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Item, Page, Section } from '../../../components/ui/index.js';
-import { useDevice } from '../../../context/OutsideContext.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useAction } from '../../../hooks/useAction.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { exportMyData } from '../../../services/account.service.js';
 import { spacedPhone } from '../../../utils/spacedPhone.js';
+import ExportItem from './ExportItem.js';
 import MeDialogs from './MeDialogs.js';
 import MeHeading from './MeHeading.js';
 
 const MeScreen = () => {
     const { t, language } = useWords();
-    const { clock } = useDevice();
     const { profile, employer, role } = useAccount();
     const [dialog, setDialog] = useState(null);
-    const exporting = useAction(exportMyData);
     const { suspended } = profile;
     return (
         <Page>
@@ -75,17 +69,7 @@ const MeScreen = () => {
                         onPress={() => setDialog('location')}
                     />
                 ) : null}
-                <Item
-                    icon="download"
-                    title={t('account.me.export')}
-                    trailing={
-                        exporting.busy ? (
-                            <ActivityIndicator size={18} aria-label={t('common.loading')} />
-                        ) : null
-                    }
-                    disabled={exporting.disabled}
-                    onPress={() => exporting.run({ fileName: `gongdao-${chinaDate(clock.now())}.zip` })}
-                />
+                <ExportItem />
                 <MenuItem
                     to="DeleteAccount"
                     icon="user-x"

@@ -13,12 +13,17 @@ const SubmissionForm = ({ kind, rejectReason, initialValues, children, ...form }
     const { employer } = useAccount();
     const slots = PHOTO_SLOTS[kind];
     const part = t(`account.verify.${kind}`);
+    // The server keeps the photos of a rejected try.
+    const photoState = rejectReason ? 'sent' : 'none';
     return (
         <FormPage
             {...form}
             label={t('account.verify.submit')}
             options={{ success: t('account.verify.submitted') }}
-            initialValues={{ ...initialValues, ...Object.fromEntries(slots.map((slot) => [slot, 'none'])) }}
+            initialValues={{
+                ...initialValues,
+                ...Object.fromEntries(slots.map((slot) => [slot, photoState])),
+            }}
         >
             {rejectReason ? (
                 <Callout tone="bad" title={t('account.verify.rejected')} message={rejectReason} />
