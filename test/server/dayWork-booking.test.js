@@ -14,7 +14,7 @@ import { alertKindsOf, storedDoc, storedRows } from '../support/stored.js';
 import { day, dayWorld, manySeekers, reasonOf } from './support/dayWorld.js';
 
 const latest = (world, job) => storedDoc(world, `jobs/${job.id}`);
-const cancel = (party, { contractId }) => party.call('dayWork.cancelBooking', { contractId });
+const cancel = (party, { contractId }, from) => party.call('dayWork.cancelBooking', { contractId, from });
 
 test('30 seekers booking 10 places at once make 10 offers, and all 30 can join by one code', async (t) => {
     const { world, employer, post } = await dayWorld(t, { triggers: false });
@@ -107,7 +107,8 @@ test('a worker books several days, cancels one, and is reminded of the others', 
         workerIds: [worker.uid],
         assigned: true,
     });
-    const last = await bookAndSign(world, worker, await post([3, 5], { siteId: elsewhere.id }));
+    const longest = await post([3, 5], { siteId: elsewhere.id });
+    const last = await bookAndSign(world, worker, longest);
     const lastDays = async () =>
         (await storedDoc(world, `crew/${first.crewId}`)).terms.map(({ endDate }) => endDate);
     const remindersAt = async (when) => {
@@ -129,8 +130,11 @@ test('a worker books several days, cancels one, and is reminded of the others', 
     await bookAndSign(world, worker, middle);
     expect(await remindersAt(`${day(3)}T05:59`)).toBe(0);
     expect(await remindersAt(`${day(3)}T06:00`)).toBe(1);
+    await cancel(worker, last, day(5));
+    expect(await lastDays()).toEqual([day(1), day(2), day(4)]);
     await cancel(employer, last);
     expect(await lastDays()).toEqual([day(1), day(2), day(3)]);
+    expect(await latest(world, longest)).toMatchObject({ hiredCount: 0, freedFrom: [day(4)] });
     await work(world, worker, elsewhere, { dates: [day(3)] });
     expect(await remindersAt(`${day(4)}T06:00`)).toBe(1);
 });

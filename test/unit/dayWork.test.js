@@ -54,6 +54,8 @@ test('a booking takes the job’s days from the first that is still open', () =>
         [{}, holding([3, 3]), 'already-booked'],
         [{}, holding([5, 5]), day(2)],
         [{ hiredCount: 4, offeredCount: 6 }, {}, 'places-held'],
+        [{ hiredCount: 8, freedFrom: [day(3)] }, {}, day(2)],
+        [{ hiredCount: 8, offeredCount: 1, freedFrom: [day(3)] }, {}, day(3)],
         [{ instantBooking: false }, {}, 'booking-closed'],
         [{ unlisted: true }, {}, 'booking-closed'],
         [steady, { invited: true, ...holding([1, 2]) }, day(3)],

@@ -31,6 +31,10 @@ export const earliestEndFor = (crew, today) => latestOf([today, crew.lastPaidDat
 export const termsReplacedFrom = (crew, date) =>
     crew.terms.filter(({ startDate }) => startDate <= date).pop() ?? crew.terms[0];
 
+// New terms keep the place on the job of those that they replace. A cancelled booking gave its place back.
+const placeAfter = ({ cancelled, placeless, placeFrom } = {}) =>
+    cancelled || placeless ? { placeless: true } : placeFrom && { placeFrom };
+
 // `replaces` is the id of the employment that ends the day before, if any.
 export const termsAfterSigning = (crew, added, { replaces, today }) => {
     const { workerName } = crew;
@@ -50,9 +54,10 @@ export const termsAfterSigning = (crew, added, { replaces, today }) => {
     if (earliest && added.startDate < earliest) {
         refuse('start-too-early', { field: 'startDate', workerName, earliest });
     }
-    // A cancelled booking gave its place on the job back, so new terms after it have none.
-    const replaced = crew.terms.find(({ employmentId }) => employmentId === replaces);
-    const signed = replaced?.cancelled || replaced?.placeless ? { ...added, placeless: true } : added;
+    const signed = {
+        ...added,
+        ...placeAfter(crew.terms.find(({ employmentId }) => employmentId === replaces)),
+    };
     return [...kept, signed].sort((one, other) => (one.startDate < other.startDate ? -1 : 1));
 };
 

@@ -2,6 +2,7 @@
 import { valuesForJob } from '../contracts/prefill.js';
 import { nextTermsOf, termsOn } from '../crew.js';
 import { addDays, chinaDate, laterOf, MINUTE_MS } from '../dates.js';
+import { nextPlaceFrom } from '../jobs/freedPlaces.js';
 import { placesTaken } from '../jobs/places.js';
 import { shiftOn } from '../jobs/shiftHours.js';
 
@@ -17,7 +18,7 @@ export const isDayOpen = (job, date, { now, invited }) =>
 const firstDayFor = (job, { now, invited, fromTomorrow }) => {
     const today = chinaDate(now);
     const soonest = !fromTomorrow && isDayOpen(job, today, { now, invited }) ? today : addDays(today, 1);
-    return laterOf(job.firstDate ?? soonest, soonest);
+    return [soonest, job.firstDate, nextPlaceFrom(job)].filter(Boolean).reduce(laterOf);
 };
 
 const firstFreeDay = (crew, date) => {

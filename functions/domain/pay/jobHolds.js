@@ -1,5 +1,5 @@
 // Wages held for jobs, and what a payslip or an advance draws on them. Draws are { jobId: fen }.
-import { daysBetween, earlierOf } from '../dates.js';
+import { daysBetween, earlierOf, laterOf } from '../dates.js';
 import { sumOf, sumsOf } from '../numbers.js';
 import { within } from './spans.js';
 
@@ -26,7 +26,10 @@ const workByJob = (crew, earnings) =>
 const shareLeftFor = (crew, { jobId, dayFen, firstDate, lastDate }, today) => {
     const engaged = crew.terms
         .filter((terms) => terms.jobId === jobId && !terms.placeless)
-        .map(({ startDate, endDate }) => ({ first: startDate, last: endDate }));
+        .map(({ startDate, placeFrom = startDate, endDate }) => ({
+            first: laterOf(startDate, placeFrom),
+            last: endDate,
+        }));
     const spans = within(engaged, { first: firstDate, last: earlierOf(lastDate, today) });
     return (
         dayFen * sumOf(spans, ({ first, last }) => daysBetween(first, last) + 1) - fenFor(jobId, crew.drawn)

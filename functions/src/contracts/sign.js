@@ -4,6 +4,7 @@ import { mayPunchAt } from '../../domain/attendance/circles.js';
 import { termsAfterSigning } from '../../domain/contracts/terms.js';
 import { newCrewRecord, storedCrewFields } from '../../domain/crew.js';
 import { addDays, chinaDate } from '../../domain/dates.js';
+import { placeFor } from '../../domain/jobs/freedPlaces.js';
 import { isFull } from '../../domain/jobs/places.js';
 import { Refusal, refuse } from '../../domain/refusal.js';
 import { signInput } from '../../domain/schemas/contracts.js';
@@ -16,13 +17,20 @@ import { crewFieldsFor, endEarly, startEmployment, termsOf } from './employments
 import { inTurnOnJob } from './jobTurns.js';
 import { readSignature } from './signature.js';
 
-const countHire = (transaction, { applicationId }, job, { db, clock }) => {
+// `join` hears the date from which the hire has its place, if not from the start.
+const countHire = (transaction, { applicationId, values }, { job, join }, { db, clock }) => {
     if (!job || job.takenDown) {
         refuse('job-removed');
     }
     transaction.changeJob((latest) => {
+        const { placeFrom, freedFrom } = placeFor(latest, values.startDate);
+        join(placeFrom);
         const counts = { hiredCount: latest.hiredCount + 1, offeredCount: latest.offeredCount - 1 };
-        return { ...counts, ...(isFull({ ...latest, ...counts }) && { status: 'closed' }) };
+        return {
+            ...counts,
+            ...(placeFrom && { freedFrom }),
+            ...(isFull({ ...latest, ...counts }) && { status: 'closed' }),
+        };
     });
     transaction.update(db.doc(`applications/${applicationId}`), { status: 'hired', updatedAt: clock.now() });
 };
@@ -31,12 +39,13 @@ const countHire = (transaction, { applicationId }, job, { db, clock }) => {
 const sitesFor = (crew, siteId) =>
     siteId && !mayPunchAt(crew, siteId) && { siteIds: [...crew.siteIds, siteId] };
 
-const joinCrew = (transaction, contract, { crew, job }, server) => {
+const joinCrew = (transaction, contract, { crew, job, placeFrom }, server) => {
     const { replaces, values } = contract;
     const ref = server.db.doc(`crew/${contract.crewId}`);
     const record = crew ?? newCrewRecord(contract);
     const today = chinaDate(server.clock.now());
-    const fields = crewFieldsFor(termsAfterSigning(record, termsOf(contract), { replaces, today }));
+    const terms = { ...termsOf(contract), ...(placeFrom && { placeFrom }) };
+    const fields = crewFieldsFor(termsAfterSigning(record, terms, { replaces, today }));
     if (crew) {
         transaction.update(ref, { ...fields, ...sitesFor(crew, job?.siteId) });
     } else {
@@ -68,10 +77,12 @@ const signOnce = async (transaction, job, { contractId, docHash, workerId, worke
         refuse('employer-suspended');
     }
     const crew = await readDoc(transaction, db.doc(`crew/${contract.crewId}`));
+    const join = (placeFrom) => joinCrew(transaction, contract, { crew, job, placeFrom }, server);
     if (contract.applicationId) {
-        countHire(transaction, contract, job, server);
+        countHire(transaction, contract, { job, join }, server);
+    } else {
+        join();
     }
-    joinCrew(transaction, contract, { crew, job }, server);
     settleContract(
         transaction,
         contract,

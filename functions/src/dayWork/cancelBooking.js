@@ -1,9 +1,10 @@
-// Either party cancels the days of one booking that are still to come. Its place goes back to the job,
+// Either party cancels one booking from a day that is still to come. Its place goes back to the job,
 // and the pair's other contracts stay.
 import { termsAfterCancelling } from '../../domain/contracts/terms.js';
 import { addDays, chinaDate, laterOf } from '../../domain/dates.js';
 import { canCancel, firstDayToCancel } from '../../domain/dayWork/cancelling.js';
 import { vacancyOf } from '../../domain/jobs/applications.js';
+import { freedAfterCancelling } from '../../domain/jobs/freedPlaces.js';
 import { refuse } from '../../domain/refusal.js';
 import { cancelBookingInput } from '../../domain/schemas/dayWork.js';
 import { addAlert } from '../alerts/addAlert.js';
@@ -24,7 +25,7 @@ const BY_ROLE = {
     },
 };
 
-const givePlaceBack = async (transaction, { contract, job, role, reason }, server) => {
+const givePlaceBack = async (transaction, { contract, job, role, reason, freed }, server) => {
     const ref = server.db.doc(`applications/${contract.applicationId}`);
     // It and the job may each have gone with their owner's account.
     const application = await readDoc(transaction, ref);
@@ -32,6 +33,7 @@ const givePlaceBack = async (transaction, { contract, job, role, reason }, serve
         const mayReopen = role === 'seeker' && (await isEmployerActive(job, server));
         const today = chinaDate(server.clock.now());
         transaction.changeJob((latest) => ({
+            ...freed(latest),
             hiredCount: latest.hiredCount - 1,
             ...(mayReopen && vacancyOf(latest, today) === 'filled' && { status: 'open' }),
         }));
@@ -45,19 +47,16 @@ const givePlaceBack = async (transaction, { contract, job, role, reason }, serve
     }
 };
 
-const cancel = async (transaction, { contract, job, role, reason }, server) => {
+const cancel = async (transaction, { contract, job, role, from, reason }, server) => {
     const { db, clock } = server;
     const crewRef = db.doc(`crew/${contract.crewId}`);
     const [crew, employment] = await readDocs(transaction, [crewRef, db.doc(`employments/${contract.id}`)]);
     if (!employment) {
         refuse('not-signed');
     }
-    if (employment.ending?.cancelled) {
-        return {};
-    }
-    const who = { role, now: clock.now() };
+    const who = { role, from, now: clock.now() };
     if (!canCancel(crew, employment, who)) {
-        refuse('nothing-to-cancel');
+        return employment.ending?.cancelled ? {} : refuse('nothing-to-cancel');
     }
     const firstDay = firstDayToCancel(crew, employment, who);
     const endDate = addDays(firstDay, -1);
@@ -73,20 +72,24 @@ const cancel = async (transaction, { contract, job, role, reason }, server) => {
         { endDate, by: role, reason, cancelled: true },
         server,
     );
-    await givePlaceBack(transaction, { contract, job, role, reason }, server);
+    const terms = crew.terms.find(({ employmentId }) => employmentId === contract.id);
+    const freed = (latest) => ({ freedFrom: freedAfterCancelling(latest, terms, endDate) });
+    // A second cancellation only takes more days off.
+    if (!terms.cancelled) {
+        await givePlaceBack(transaction, { contract, job, role, reason, freed }, server);
+    } else if (job) {
+        transaction.changeJob(freed);
+    }
     const { params, ...alert } = alertAbout(contract, BY_ROLE[role].kind, contract[BY_ROLE[role].told]);
-    addAlert(
-        transaction,
-        { ...alert, params: { ...params, date: laterOf(firstDay, employment.startDate) } },
-        server,
-    );
+    const date = laterOf(firstDay, employment.startDate);
+    addAlert(transaction, { ...alert, key: `${contract.id} ${date}`, params: { ...params, date } }, server);
     return {};
 };
 
 export const cancelBooking = {
     who: 'member',
     input: cancelBookingInput,
-    async run({ input: { contractId, reason }, caller: { uid, role } }, server) {
+    async run({ input: { contractId, ...asked }, caller: { uid, role } }, server) {
         const { db } = server;
         const contract = await readOwnDoc(
             db,
@@ -96,7 +99,7 @@ export const cancelBooking = {
             'workerId',
         );
         return inTurnOnJob(contract, server, (transaction, job) =>
-            cancel(transaction, { contract, job, role, reason }, server),
+            cancel(transaction, { ...asked, contract, job, role }, server),
         );
     },
 };

@@ -38,7 +38,9 @@ export default {
     },
     cancel: {
         open: 'Cancel this booking',
-        title: 'Cancel {{days}}?',
+        title: 'Cancel {{date, day}}?',
+        from: 'First day to cancel',
+        fromHint: 'From this day to {{date, day}} is cancelled. Earlier days stay booked.',
         message: {
             seeker: 'The employer is told, and your place is freed. Your other bookings stay, and work you have done is still owed.',
             employer:
@@ -119,7 +121,7 @@ export default {
         },
         'booking-given-up': {
             title: 'A worker cancelled',
-            body: '{{workerName}} cancelled {{jobTitle}} from {{date, day}}. The place is free again.',
+            body: '{{workerName}} cancelled {{jobTitle}} from {{date, day}}. The place is free from then.',
         },
     },
     refusals: {

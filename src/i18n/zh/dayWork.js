@@ -26,7 +26,9 @@ export default {
     },
     cancel: {
         open: '取消这次预订',
-        title: '取消{{days}}的预订？',
+        title: '取消{{date, day}}的预订？',
+        from: '从哪天起取消',
+        fromHint: '这一天到{{date, day}}都取消，之前的日子照常上班。',
         message: {
             seeker: '企业会收到通知，名额让给别人。你的其他预订不受影响，已经干的活照样算工资。',
             employer: '工人会收到通知，不能再预订这个岗位。对方的其他预订不受影响，已经干的活照样要发工资。',

@@ -16,6 +16,7 @@ import { readFeed } from '../../../src/services/feed.service.js';
 import { closeJob, jobById } from '../../../src/services/jobs.service.js';
 import { saveHeldJob } from '../../../src/services/wages.service.js';
 import { refusalOf } from '../../support/outcomes.js';
+import { storedDoc } from '../../support/stored.js';
 
 // Two places for two days at ¥200: a bill of ¥800.
 const JOB = { flexible: true, firstDate: '2027-03-01', lastDate: '2027-03-02', headcount: 2, payFen: 20000 };
@@ -207,4 +208,22 @@ test('new terms after a cancelled booking have no place, and draw nothing', asyn
         reason: 'insufficient-balance',
         shortFen: 20000,
     });
+});
+
+test('a place that is cancelled from tomorrow is neither booked nor drawn on again today', async (t) => {
+    const pay = await holdWorld(t, { headcount: 1 });
+    const { world, employer, job, site } = pay;
+    await holdWages(employer, job);
+    await postJob(employer, { ...JOB, headcount: 1, jobId: job.id, siteId: site.id, instantBooking: true });
+    const [first, second] = await Promise.all([newSeeker(world), newSeeker(world)]);
+    const giveUpTomorrow = (worker, { contractId }) =>
+        worker.call('dayWork.cancelBooking', { contractId, from: JOB.lastDate });
+    await giveUpTomorrow(first, await bookAndSign(world, first, job));
+    const booking = await bookAndSign(world, second, job);
+    expect((await storedDoc(world, `employments/${booking.contractId}`)).startDate).toBe(JOB.lastDate);
+
+    await giveUpTomorrow(second, booking);
+    await work(world, [first, await pay.hired()], site, { dates: march(1) });
+    await runPayroll(world, employer, { period: march(1) });
+    expect(await pay.money()).toEqual({ balance: 20000, left: 20000 });
 });

@@ -43,6 +43,7 @@ export default [
             forgeries: [
                 { hiredCount: 1 },
                 { offeredCount: 1 },
+                { freedFrom: [] },
                 { takenDown: true },
                 { takedownReason: '' },
                 { titleTerms: [] },
