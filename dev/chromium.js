@@ -11,6 +11,16 @@ if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 }
 
+// Chromium heeds only the last such list, so this one repeats Playwright's.
+const FEATURES_OFF = [
+    'AimEnabled,AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose,HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,LensOverlay,MediaRouter',
+    'NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,PreconnectToSearch',
+    'SuppressFullscreenFromUnfocusedView,ThirdPartyStoragePartitioning',
+    // The address bar's pop-ups are web pages, which cost a second for each phone that is opened.
+    'WebUIOmniboxAimPopup,WebUIOmniboxPopup',
+];
+
 export const launchOptions = {
     executablePath,
     args: [
@@ -19,6 +29,7 @@ export const launchOptions = {
         '--disable-sync',
         '--disable-quic',
         '--disable-gpu',
+        `--disable-features=${FEATURES_OFF}`,
         // Nothing under test has any business off this machine.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         '--use-fake-device-for-media-stream',
