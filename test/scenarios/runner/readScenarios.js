@@ -1,6 +1,7 @@
 // Reads a file into entries of { name, where, scenario }. What cannot be played has `faults` instead.
 import fs from 'node:fs';
 import path from 'node:path';
+import * as v from 'valibot';
 import { LineCounter, parseDocument, stringify } from 'yaml';
 import { scenarioSchema } from './grammar.js';
 
@@ -19,20 +20,25 @@ const strangersIn = (steps, workers, above) =>
         return [
             ...namesIn(step)
                 .filter((name) => !Object.hasOwn(workers, name))
-                .map((name) => ({ path: here, message: `"${name}" is not among the scenario's workers` })),
+                .map((name) => ({ keys: here, message: `"${name}" is not among the scenario's workers` })),
             ...strangersIn(step.steps ?? [], workers, here),
         ];
     });
 
-const worded = ({ code, keys, path: keyPath, input, message }) => {
-    if (code === 'unrecognized_keys') {
-        return `unknown key ${keys.map((key) => `"${key}"`).join(', ')}`;
+const worded = ({ expected, input, message }, key) => {
+    if (expected === 'never') {
+        return `unknown key "${key}"`;
     }
-    const key = keyPath.findLast((part) => typeof part === 'string');
-    if (!code || !key || key === 'do') {
+    if (!key || key === 'do') {
         return message;
     }
     return input === undefined ? `"${key}" is missing` : `${key}: ${JSON.stringify(input)}: ${message}`;
+};
+
+const faultOf = (issue) => {
+    const keys = issue.path?.map(({ key }) => key) ?? [];
+    const lastName = keys.findLast((key) => typeof key === 'string');
+    return { keys, message: worded(issue, lastName) };
 };
 
 const parse = (file) => {
@@ -58,10 +64,10 @@ const parse = (file) => {
 
 const entryOf = (written, index, placeOf) => {
     const entry = { name: String(written?.name ?? `Scenario ${index + 1}`), where: placeOf([]) };
-    const { data, error } = scenarioSchema.safeParse(written, { reportInput: true });
-    const issues = error?.issues ?? strangersIn(data.steps, data.workers, []);
-    if (issues.length > 0) {
-        return { ...entry, faults: issues.map((issue) => `${placeOf(issue.path)}: ${worded(issue)}`) };
+    const { output: data, issues } = v.safeParse(scenarioSchema, written);
+    const faults = issues?.map(faultOf) ?? strangersIn(data.steps, data.workers, []);
+    if (faults.length > 0) {
+        return { ...entry, faults: faults.map(({ keys, message }) => `${placeOf(keys)}: ${message}`) };
     }
     const steps = data.steps.map((step, number) => {
         const text = stringify(written.steps[number], { collectionStyle: 'flow', lineWidth: 0 }).trim();
