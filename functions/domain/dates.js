@@ -40,3 +40,6 @@ export const weekdayOf = (date) => (new Date(`${date}T00:00Z`).getUTCDay() + 6) 
 export const earlierOf = (one, other) => (one < other ? one : other);
 
 export const laterOf = (one, other) => (one > other ? one : other);
+
+// Of those that are there; null if none is.
+export const latestOf = (dates) => dates.filter(Boolean).reduce(laterOf, '') || null;

@@ -1,8 +1,6 @@
 // How signing and ending change a crew record's terms, which never overlap.
-import { addDays, laterOf } from '../dates.js';
+import { addDays, latestOf } from '../dates.js';
 import { refuse } from '../refusal.js';
-
-const latestOf = (dates) => dates.filter(Boolean).reduce(laterOf, '') || null;
 
 const hasDays = ({ startDate, endDate }) => startDate <= endDate;
 

@@ -1,12 +1,10 @@
 // What paying a draft line changes in a worker's records.
-import { laterOf, monthOf } from '../dates.js';
+import { latestOf, monthOf } from '../dates.js';
 import { waitingDaysOf, waitingFieldsFor } from './checkOutPay.js';
 import { spanOf, workIn } from './lines.js';
 import { owedAfter } from './net.js';
 import { covers, joined } from './spans.js';
 import { mayStillEarn } from './unpaid.js';
-
-const latestOf = (dates) => dates.filter(Boolean).reduce(laterOf, '') || null;
 
 // Sets `payslipId`, in place, on the timesheet's shifts and tallies that these earnings pay; undefined
 // takes it off again. Returns whether there were any.

@@ -2,8 +2,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates.js';
+import { wentThrough } from '../core/clashes.js';
 import { idFrom, readDoc } from '../core/documents.js';
-import { wentThrough } from '../hiring/conflicts.js';
 
 const PAGE_ROWS = 200;
 const AT_ONCE = 10;

@@ -2,17 +2,7 @@
 // runs again. A function that dies inside Firestore's own leaves its locks until they time out, and
 // payroll's would keep a hundred workers from checking in.
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
-import pRetry from 'p-retry';
-
-const { ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND } = GrpcStatus;
-
-const AFTER_A_CLASH = {
-    retries: 25,
-    minTimeout: 10,
-    maxTimeout: 1000,
-    randomize: true,
-    shouldRetry: ({ code }) => [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(code),
-};
+import { untilUnopposed } from './clashes.js';
 
 const commit = (db, { seen, reliedOn }, writes) => {
     const batch = db.batch();
@@ -40,7 +30,7 @@ const checkUnchanged = async (db, { seen, reliedOn }) => {
     if (
         now.some(({ ref, updateTime }) => updateTime?.valueOf() !== seen.get(ref.path).updateTime?.valueOf())
     ) {
-        throw Object.assign(new Error('What a transaction read has changed.'), { code: ABORTED });
+        throw Object.assign(new Error('What a transaction read has changed.'), { code: GrpcStatus.ABORTED });
     }
 };
 
@@ -79,4 +69,4 @@ const attempt = async (db, work) => {
 
 // `work` gets a transaction with `getAll`, `create`, `set`, `update` and `delete`, and writes each document once.
 // Guarding a document that is only read costs a write. `mayChange` spares that; what is written stays guarded.
-export const withoutLocks = (db, work) => pRetry(() => attempt(db, work), AFTER_A_CLASH);
+export const withoutLocks = (db, work) => untilUnopposed(() => attempt(db, work));

@@ -3,8 +3,8 @@ import { applicationIdOf } from '../../domain/jobs/applications.js';
 import { refuse } from '../../domain/refusal.js';
 import { applySchema } from '../../domain/schemas/jobs.js';
 import { addAlert } from '../alerts/addAlert.js';
+import { untilUnopposed, writeIfUnchanged } from '../core/clashes.js';
 import { withFreshRecord } from '../dayWork/workRecord.js';
-import { untilUnopposed, writeIfUnchanged } from './conflicts.js';
 import { newApplication, notePayType, readOpenJob } from './newApplication.js';
 
 const fileApplication = (transaction, { earlier, job, seeker }, server) => {

@@ -1,6 +1,6 @@
 // How often something has happened to a person today. `counter` is a snapshot of dailyCounterOf().
 import { laterOf } from '../../domain/dates.js';
-import { writeIfUnchanged } from './conflicts.js';
+import { writeIfUnchanged } from '../core/clashes.js';
 
 export const dailyCounterOf = (db, uid, name) => db.doc(`profiles/${uid}/counters/${name}`);
 

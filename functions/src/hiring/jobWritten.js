@@ -4,7 +4,7 @@ import { chinaDate } from '../../domain/dates.js';
 import { vacancyOf } from '../../domain/jobs/applications.js';
 import { isFull } from '../../domain/jobs/places.js';
 import { titleTermsOf } from '../../domain/jobs/titleSearch.js';
-import { untilUnopposed, writeIfUnchanged } from './conflicts.js';
+import { untilUnopposed, writeIfUnchanged } from '../core/clashes.js';
 import { runMatching } from './matchRuns.js';
 import { tellApplicants } from './tellApplicants.js';
 

@@ -2,8 +2,8 @@
 import { chinaDate } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
 import { addAlert, alertRefOf } from '../alerts/addAlert.js';
+import { untilUnopposed } from '../core/clashes.js';
 import { readDocs } from '../core/documents.js';
-import { untilUnopposed } from './conflicts.js';
 import { countOneMore, countToday, dailyCounterOf } from './dailyCounters.js';
 
 // An alert is committed with its reader's counter, and only if that is still as it was read. So a

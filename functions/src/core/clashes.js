@@ -1,7 +1,10 @@
 // Writes that hold only if the document is still as it was read. Unlike a transaction's, such reads lock nothing.
 import { GrpcStatus } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
 
 const { ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND } = GrpcStatus;
+
+const isClash = ({ code }) => [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(code);
 
 export const writeIfUnchanged = (writer, snapshot, fields) =>
     snapshot.exists
@@ -12,20 +15,9 @@ export const writeIfUnchanged = (writer, snapshot, fields) =>
 export const wentThrough = (commit) =>
     commit.then(
         () => true,
-        (error) =>
-            [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(error.code)
-                ? false
-                : Promise.reject(error),
+        (error) => (isClash(error) ? false : Promise.reject(error)),
     );
 
-const MOST_ATTEMPTS = 20;
-
-// Each conflict means that another writer got through, so a few attempts are enough.
-export const untilUnopposed = async (attempt) => {
-    for (let made = 1; made < MOST_ATTEMPTS; made += 1) {
-        if (await wentThrough(attempt())) {
-            return;
-        }
-    }
-    await attempt();
-};
+// Each clash means that another writer got through.
+export const untilUnopposed = (attempt) =>
+    pRetry(attempt, { retries: 25, minTimeout: 10, maxTimeout: 1000, randomize: true, shouldRetry: isClash });
