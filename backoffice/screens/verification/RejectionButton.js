@@ -1,6 +1,5 @@
 // Rejects a submission, with one of the usual reasons or a typed one.
-import { FormText } from '../../../src/components/form/index.js';
-import { ChoiceChip, Inline } from '../../../src/components/ui/index.js';
+import { FormText, UsualAnswers } from '../../../src/components/form/index.js';
 import { useWords } from '../../../src/hooks/useWords.js';
 import FormButton from '../../components/FormButton.js';
 
@@ -17,20 +16,8 @@ const RejectionButton = ({ submission: { uid, submissionId, legalName, companyNa
             about={legalName ?? companyName}
             input={{ uid, submissionId, verdict: 'reject' }}
         >
-            {({ form: { change } }) => (
-                <>
-                    <FormText multiline name="reason" label={t('common.reason')} />
-                    <Inline>
-                        {reasons.map((reason) => (
-                            <ChoiceChip
-                                key={reason}
-                                label={reason}
-                                onPress={() => change('reason', reason)}
-                            />
-                        ))}
-                    </Inline>
-                </>
-            )}
+            <FormText multiline name="reason" label={t('common.reason')} />
+            <UsualAnswers name="reason" answers={reasons} />
         </FormButton>
     );
 };

@@ -9,3 +9,4 @@ export { default as FormText } from './FormText.js';
 export { default as Labelled } from './Labelled.js';
 export { default as TextBox } from './TextBox.js';
 export { useFormField } from './useFormField.js';
+export { default as UsualAnswers } from './UsualAnswers.js';

@@ -1,11 +1,10 @@
 // What the reader can do about an open interview: answer it, move it, call it off, or join.
 import { canJoin } from '@gongdao/functions/domain/talk/interviews.js';
-import { useState } from 'react';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useWords } from '../../hooks/useWords.js';
 import { acceptInterview, cancelInterview, declineInterview } from '../../services/interviews.service.js';
-import { ActionButton, Button, ButtonBar, Callout, ConfirmDialog } from '../ui/index.js';
+import { ActionButton, Button, ButtonBar, Callout, ConfirmButton } from '../ui/index.js';
 import InviteButton from './InviteButton.js';
 import { useOpenCall } from './useOpenCall.js';
 
@@ -14,28 +13,17 @@ const CALL_OFF = { seeker: declineInterview, employer: cancelInterview };
 const CallOffButton = ({ input, style }) => {
     const { t } = useWords();
     const { role } = useAccount();
-    const [asking, setAsking] = useState(false);
     const words = (name) => t(`talk.callOff.${role}.${name}`);
     return (
-        <>
-            <Button
-                kind="outlined"
-                tone="bad"
-                label={words('button')}
-                onPress={() => setAsking(true)}
-                style={style}
-            />
-            <ConfirmDialog
-                open={asking}
-                onClose={() => setAsking(false)}
-                title={words('title')}
-                message={words('message')}
-                label={words('confirm')}
-                tone="bad"
-                service={CALL_OFF[role]}
-                input={input}
-            />
-        </>
+        <ConfirmButton
+            buttonLabel={words('button')}
+            style={style}
+            title={words('title')}
+            message={words('message')}
+            label={words('confirm')}
+            service={CALL_OFF[role]}
+            input={input}
+        />
     );
 };
 

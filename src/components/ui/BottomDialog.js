@@ -10,6 +10,7 @@ import { corner, gap, hue } from '../../theme/look.js';
 import AppText from './AppText.js';
 import { OnTurn, useDialogTurn } from './dialogTurns.js';
 import IconButton from './IconButton.js';
+import { SCROLLING } from './scrolling.js';
 
 const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
     const { t } = useWords();
@@ -57,11 +58,7 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
                                 onPress={dismiss}
                             />
                         </View>
-                        <ScrollView
-                            overScrollMode="never"
-                            contentContainerStyle={styles.content}
-                            keyboardShouldPersistTaps="handled"
-                        >
+                        <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
                             {children}
                         </ScrollView>
                         {footer ? <View style={styles.footer}>{footer}</View> : null}

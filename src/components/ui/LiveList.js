@@ -11,6 +11,7 @@ import AppText from './AppText.js';
 import Guidance from './Guidance.js';
 import Hairline from './Hairline.js';
 import ReadState from './ReadState.js';
+import { SCROLLING } from './scrolling.js';
 
 const SCREENFUL = 12;
 
@@ -78,10 +79,9 @@ const LiveList = ({
             refreshing={false}
             initialNumToRender={SCREENFUL}
             windowSize={7}
-            // On Android, clipping takes the keyboard from a field, and the stretch crashes with a map.
+            // On Android, clipping takes the keyboard from a field.
             removeClippedSubviews={false}
-            overScrollMode="never"
-            keyboardShouldPersistTaps="handled"
+            {...SCROLLING}
             contentContainerStyle={styles.content}
         />
     );

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, hue } from '../../theme/look.js';
 import OfflineBanner from './OfflineBanner.js';
+import { SCROLLING } from './scrolling.js';
 
 const Page = ({ header, footer, fixed, white, children }) => {
     const { bottom } = useSafeAreaInsets();
@@ -18,12 +19,7 @@ const Page = ({ header, footer, fixed, white, children }) => {
             {fixed ? (
                 <View style={styles.fill}>{children}</View>
             ) : (
-                <ScrollView
-                    // Android’s stretch at either end crashes with a web view in the content.
-                    overScrollMode="never"
-                    contentContainerStyle={styles.content}
-                    keyboardShouldPersistTaps="handled"
-                >
+                <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
                     {children}
                 </ScrollView>
             )}

@@ -10,6 +10,7 @@ export { default as ButtonBar } from './ButtonBar.js';
 export { default as Callout } from './Callout.js';
 export { default as ChoiceBox } from './ChoiceBox.js';
 export { default as ChoiceChip } from './ChoiceChip.js';
+export { default as ConfirmButton } from './ConfirmButton.js';
 export { default as ConfirmDialog } from './ConfirmDialog.js';
 export { default as CountBadge } from './CountBadge.js';
 export { default as DateBox } from './DateBox.js';

@@ -2,8 +2,8 @@
 import { declineInput } from '@gongdao/functions/domain/schemas/contracts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FormDialog, FormText } from '../../../components/form/index.js';
-import { AppText, Button, ButtonBar, ChoiceChip, Inline } from '../../../components/ui/index.js';
+import { FormDialog, FormText, UsualAnswers } from '../../../components/form/index.js';
+import { AppText, Button, ButtonBar } from '../../../components/ui/index.js';
 import { useOnline } from '../../../hooks/useOnline.js';
 import { useVerifiedGate } from '../../../hooks/useVerifiedGate.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -47,28 +47,16 @@ const SignOrDecline = ({ contract: { id: contractId, docHash, workerName } }) =>
                 initialValues={{ contractId }}
                 options={{ success: t('contracts.decline.done') }}
             >
-                {({ form, values }) => (
-                    <>
-                        <Inline>
-                            {USUAL_REASONS.map((name) => t(`contracts.decline.reasons.${name}`)).map(
-                                (reason) => (
-                                    <ChoiceChip
-                                        key={reason}
-                                        label={reason}
-                                        chosen={values.reason === reason}
-                                        onPress={() => form.change('reason', reason)}
-                                    />
-                                ),
-                            )}
-                        </Inline>
-                        <FormText
-                            name="reason"
-                            label={t('common.reason')}
-                            hint={t('contracts.decline.hint')}
-                            multiline
-                        />
-                    </>
-                )}
+                <UsualAnswers
+                    name="reason"
+                    answers={USUAL_REASONS.map((name) => t(`contracts.decline.reasons.${name}`))}
+                />
+                <FormText
+                    name="reason"
+                    label={t('common.reason')}
+                    hint={t('contracts.decline.hint')}
+                    multiline
+                />
             </FormDialog>
         </>
     );

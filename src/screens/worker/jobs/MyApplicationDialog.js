@@ -1,7 +1,6 @@
 // One of a seeker's applications, and what can be done with it.
 import { UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import ApplicationTalk from '../../../components/talk/ApplicationTalk.js';
 import {
     ActionButton,
@@ -9,7 +8,7 @@ import {
     Button,
     ButtonBar,
     Callout,
-    ConfirmDialog,
+    ConfirmButton,
     Item,
     Section,
 } from '../../../components/ui/index.js';
@@ -20,32 +19,21 @@ import NextStep from './NextStep.js';
 
 const WithdrawButton = ({ application, onDone, style }) => {
     const { t } = useWords();
-    const [asking, setAsking] = useState(false);
     return (
-        <>
-            <Button
-                kind="outlined"
-                tone="bad"
-                label={t('jobs.withdraw.button')}
-                onPress={() => setAsking(true)}
-                style={style}
-            />
-            <ConfirmDialog
-                open={asking}
-                onClose={() => setAsking(false)}
-                title={t('jobs.withdraw.title')}
-                message={t('jobs.withdraw.message')}
-                label={t('jobs.withdraw.confirm')}
-                tone="bad"
-                service={withdrawApplication}
-                input={{ applicationId: application.id }}
-                options={{ success: t('jobs.withdraw.done'), onDone }}
-            >
-                {application.status === 'offered' ? (
-                    <Callout tone="wait" message={t('jobs.offerWillBeVoid')} />
-                ) : null}
-            </ConfirmDialog>
-        </>
+        <ConfirmButton
+            buttonLabel={t('jobs.withdraw.button')}
+            style={style}
+            title={t('jobs.withdraw.title')}
+            message={t('jobs.withdraw.message')}
+            label={t('jobs.withdraw.confirm')}
+            service={withdrawApplication}
+            input={{ applicationId: application.id }}
+            options={{ success: t('jobs.withdraw.done'), onDone }}
+        >
+            {application.status === 'offered' ? (
+                <Callout tone="wait" message={t('jobs.offerWillBeVoid')} />
+            ) : null}
+        </ConfirmButton>
     );
 };
 

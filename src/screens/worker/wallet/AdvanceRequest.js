@@ -1,9 +1,15 @@
 // The Wallet's pinned button, and the form that it opens with the available amount on top.
 import { advanceRequestInput } from '@gongdao/functions/domain/schemas/wallet.js';
 import { useState } from 'react';
-import { FormAmount, FormDialog, FormDropdown, FormText } from '../../../components/form/index.js';
+import {
+    FormAmount,
+    FormDialog,
+    FormDropdown,
+    FormText,
+    UsualAnswers,
+} from '../../../components/form/index.js';
 import AmountCard from '../../../components/money/AmountCard.js';
-import { AppText, Button, ChoiceChip, Inline, Section } from '../../../components/ui/index.js';
+import { AppText, Button, Section } from '../../../components/ui/index.js';
 import { useOnline } from '../../../hooks/useOnline.js';
 import { useVerifiedGate } from '../../../hooks/useVerifiedGate.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -37,7 +43,7 @@ const AdvanceRequest = ({ earned, onSent }) => {
             earned.filter(canAsk).map(({ crew }) => ({ value: crew.employerId, label: crew.companyName })),
         );
 
-    const renderFields = ({ values, form }) => {
+    const renderFields = ({ values }) => {
         const figures = earned?.find(({ crew }) => crew.employerId === values.employerId);
         return (
             <>
@@ -56,16 +62,10 @@ const AdvanceRequest = ({ earned, onSent }) => {
                     ) : null}
                     <FormAmount name="amountFen" label={t('wallet.amount')} />
                     <FormText name="reason" label={t('wallet.advances.reason')} />
-                    <Inline>
-                        {USUAL_REASONS.map((key) => t(`wallet.request.reasons.${key}`)).map((reason) => (
-                            <ChoiceChip
-                                key={reason}
-                                label={reason}
-                                chosen={values.reason === reason}
-                                onPress={() => form.change('reason', reason)}
-                            />
-                        ))}
-                    </Inline>
+                    <UsualAnswers
+                        name="reason"
+                        answers={USUAL_REASONS.map((name) => t(`wallet.request.reasons.${name}`))}
+                    />
                 </Section>
             </>
         );

@@ -1,0 +1,21 @@
+// Chips that fill in a text field, for those who would rather not type.
+import { ChoiceChip, Inline } from '../ui/index.js';
+import { useFormField } from './useFormField.js';
+
+const UsualAnswers = ({ name, answers }) => {
+    const { value, onChange } = useFormField(name);
+    return (
+        <Inline>
+            {answers.map((answer) => (
+                <ChoiceChip
+                    key={answer}
+                    label={answer}
+                    chosen={value === answer}
+                    onPress={() => onChange(answer)}
+                />
+            ))}
+        </Inline>
+    );
+};
+
+export default UsualAnswers;
