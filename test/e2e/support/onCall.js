@@ -1,12 +1,15 @@
 // A phone with a camera and a microphone, and ways to see what its call really carries.
 import { expect } from '@playwright/test';
 
-// Runs in the page. The picture is small, to spare the processor, and only loopback routes are tried.
+// Runs in the page. A small picture and unfiltered sound spare the processor, and only loopback routes are tried.
 const watchWebRtc = () => {
     window.call = { peers: [], tracks: [] };
     const capture = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async ({ audio, video }) => {
-        const stream = await capture({ audio, video: { ...video, width: 160, height: 120, frameRate: 5 } });
+        const stream = await capture({
+            audio: audio && { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+            video: { ...video, width: 160, height: 120, frameRate: 5 },
+        });
         window.call.tracks.push(...stream.getTracks());
         return stream;
     };
