@@ -5,6 +5,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import express from 'express';
+import { areas } from '../../functions/src/areas.js';
 import { runUpkeep } from '../../functions/src/core/upkeep.js';
 import { VOLUME_MARK } from '../../functions/src/files/fileStore.js';
 import { createDevServer } from '../server/devServer.js';
@@ -65,12 +66,12 @@ export const startWorld = async ({ settings, triggers = true } = {}) => {
     const projectId = `${PROJECT_ID}-${randomBytes(4).toString('hex')}`;
     const { config, assemble } = await prepare({ projectId, functionsPort: http.port, settings });
     const server = createDevServer(config);
-    const hosted = triggers ? await hostTriggers(server) : { stop: async () => {} };
+    const hosted = await hostTriggers(server, triggers ? areas : {});
     app.use(functionsRouter(server));
     const world = assemble(server, () => hosted.stop().finally(http.stop));
     await loadRules(projectId);
     world.onStop(() => dropData(projectId));
-    return world;
+    return { ...world, triggersDone: hosted.done };
 };
 
 // A world on emulators of its own, the Functions emulator among them.

@@ -6,6 +6,7 @@ import { readPdf, unspaced } from '../support/paper.js';
 import { storedDoc, storedRows } from '../support/stored.js';
 import {
     contractFrame,
+    contractsThatAre,
     drawOnPad,
     issueContract,
     openContract,
@@ -57,6 +58,7 @@ test('each template is issued and signed, its hash recomputes, and its PDF has t
         await expect(contractFrame(own).getByText(kind === 'part-time' ? TYPED : capitals)).toBeVisible();
         await own.look('contract-new-terms-to-sign');
         await signOpenContract(own);
+        await expect(contractsThatAre(boss, 'sent')).toHaveCount(0);
         await openContract(boss, 'signed');
 
         const contract = (await storedRows(world, 'contracts')).find(

@@ -184,6 +184,7 @@ test('an employer shares an unlisted job’s code, and invites a past worker bac
     await phone.sees('dayWork.book.days.button');
     await submitPerson(newcomer);
     await decideWaiting(world, 'person', { uid: newcomer.uid, idNumber: newcomer.idNumber });
+    await phone.hasStored(String.raw`legalName\":\"${newcomer.name}`);
     await phone.restart();
     await phone.tap('dayWork.join.title');
     await phone.sees('dayWork.join.yours');

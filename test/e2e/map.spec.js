@@ -9,6 +9,8 @@ import GeoJSONVT from 'geojson-vt';
 import { PNG } from 'pngjs';
 import { SHENZHEN } from '../../dev/actors/places.js';
 
+// The suite's own copy, since `npm run dev` builds the page afresh while another test runs it.
+const BUILT_MAP = 'dist/browser/map';
 const [WATER, URBAN, BUILDING] = ['c5dcf2', 'e7e6e3', 'd9d8d5'];
 
 test.use({ viewport: { width: 360, height: 260 }, offline: true });
@@ -26,7 +28,7 @@ const colourAt = (page, x, y) =>
     });
 
 test('the bundled tiles draw the coast, with their credits', async ({ page }) => {
-    await show(page, 'map/assets/map', SHENZHEN);
+    await show(page, BUILT_MAP, SHENZHEN);
     await colourAt(page, 40, 180).toBe(WATER);
     await colourAt(page, 240, 30).toBe(URBAN);
     await expect(page.locator('.leaflet-control-attribution')).toHaveText('Natural Earth · GeoNames (CC BY)');
@@ -57,7 +59,7 @@ test('one command adds street tiles, and a folder without any changes nothing', 
             gzipSync(fromGeojsonVt({ building: index.getTile(z, x, y) ?? { features: [] } })),
         );
     }
-    fs.cpSync('map/assets/map', folder, { recursive: true });
+    fs.cpSync(BUILT_MAP, folder, { recursive: true });
 
     const pack = (from) => spawnSync('npm', ['run', 'map:streets', '--', from, `--into=${folder}`]).status;
     expect([pack(input), pack(`${outputDir}/missing`)]).toEqual([0, 1]);

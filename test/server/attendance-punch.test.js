@@ -7,13 +7,11 @@ import { endEmployment, hire } from '../../dev/actors/contracts.js';
 import { runPayroll, topUp } from '../../dev/actors/money.js';
 import { addSite, editSite, retireSite } from '../../dev/actors/sites.js';
 import { anomaliesOf } from '../../functions/domain/attendance/shifts.js';
-import { refusalOf } from '../support/outcomes.js';
+import { reasonOf, refusalOf } from '../support/outcomes.js';
 import { stallAfter } from '../support/stall.js';
 import { storedDoc, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
 import { unpaidFenOf, workplace } from '../support/workplace.js';
-
-const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 test('a punch needs a real position, a verified worker and a site that is open to them', async (t) => {
     const world = await testWorld(t);
@@ -87,6 +85,7 @@ test('a punch that a correction or a payroll overtakes is judged again', async (
     const world = await testWorld(t);
     const { employer, site, worker } = await workplace(world, {});
     const overtaken = async (type, overtake) => {
+        await world.triggersDone();
         const stalling = stallAfter(t, world, 0);
         const punching = reasonOf(punch(worker, site, type));
         const wake = await stalling;

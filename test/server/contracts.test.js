@@ -17,11 +17,9 @@ import { addSite } from '../../dev/actors/sites.js';
 import { valuesForJob } from '../../functions/domain/contracts/prefill.js';
 import { applicationIdOf } from '../../functions/domain/jobs/applications.js';
 import { contractsToSign } from '../../src/services/contracts.service.js';
-import { refusalOf } from '../support/outcomes.js';
+import { reasonOf, refusalOf } from '../support/outcomes.js';
 import { alertKindsOf, storedDoc, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
-
-const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 const begin = async (t, headcount = 1) => {
     const world = await testWorld(t);

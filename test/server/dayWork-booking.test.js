@@ -10,8 +10,9 @@ import { HOUR_MS } from '../../functions/domain/dates.js';
 import { book as bookCall } from '../../functions/src/dayWork/book.js';
 import { jobWritten } from '../../functions/src/hiring/jobWritten.js';
 import { jobsOn } from '../../src/services/dayWork.service.js';
+import { reasonOf } from '../support/outcomes.js';
 import { alertKindsOf, storedDoc, storedRows } from '../support/stored.js';
-import { day, dayWorld, manySeekers, reasonOf } from './support/dayWorld.js';
+import { day, dayWorld, manySeekers } from './support/dayWorld.js';
 
 const latest = (world, job) => storedDoc(world, `jobs/${job.id}`);
 const cancel = (party, { contractId }, from) => party.call('dayWork.cancelBooking', { contractId, from });

@@ -6,10 +6,10 @@ import { bookAndSign } from '../../dev/actors/dayWork.js';
 import { apply, postJob } from '../../dev/actors/hiring.js';
 import { decideAdvance, requestAdvance, runPayroll, settled, topUp } from '../../dev/actors/money.js';
 import { hashOfText } from '../../functions/src/contracts/contractText.js';
-import { eventually } from '../support/outcomes.js';
+import { eventually, reasonOf } from '../support/outcomes.js';
 import { readPdf, unspaced } from '../support/paper.js';
 import { storedDoc } from '../support/stored.js';
-import { day, dayWorld, reasonOf } from './support/dayWorld.js';
+import { day, dayWorld } from './support/dayWorld.js';
 
 test('a work record is on a worker’s card only while they choose', async (t) => {
     const { world, worker, site, post } = await dayWorld(t);

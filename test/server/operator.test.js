@@ -15,11 +15,9 @@ import { revokeOperator } from '../../functions/src/operator/role.js';
 import { reconcileDaily } from '../../functions/src/wallet/reconciliation/daily.js';
 import { jobById } from '../../src/services/jobs.service.js';
 import { everyRecord } from '../support/everyRecord.js';
-import { refusalOf } from '../support/outcomes.js';
+import { reasonOf, refusalOf } from '../support/outcomes.js';
 import { storedDoc, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
-
-const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 test('a passcode works once and for ten minutes, a session for twelve hours, and revoking ends it at once', async (t) => {
     // The hour's codes are used up, which must not shut an operator out.

@@ -16,7 +16,7 @@ import {
     unreadConversationCount,
 } from '../../src/services/messages.service.js';
 import { withApplicant } from '../support/applicant.js';
-import { eventually, refusalOf } from '../support/outcomes.js';
+import { eventually, reasonOf } from '../support/outcomes.js';
 import { alertKindsOf, everythingStored, storedDoc, storedRows } from '../support/stored.js';
 import { testWorld } from '../support/testWorld.js';
 
@@ -36,8 +36,6 @@ const talkWorld = async (t, options) => {
         },
     };
 };
-
-const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 test('unread counts are exact through repeats, and messages leave with their writer', async (t) => {
     const { world, employer, seeker, applicationId, alertsOf } = await talkWorld(t);

@@ -16,13 +16,11 @@ import { HOUR_MS } from '../../functions/domain/dates.js';
 import { LIMITS } from '../../functions/domain/limits.js';
 import { PART_BYTES } from '../../functions/domain/training/parts.js';
 import { archiveCourse, courseById, removeLesson, uploadsOf } from '../../src/services/training.service.js';
-import { eventually, refusalOf } from '../support/outcomes.js';
+import { eventually, reasonOf, refusalOf } from '../support/outcomes.js';
 import { storedRows } from '../support/stored.js';
 import { trainingWorld } from './support/trainingWorld.js';
 
 const VIDEO = videoOfSize(2 * PART_BYTES + 1000);
-
-const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 const videosOf = (world, boss) => world.server.files.list(`lessons/${boss.uid}`);
 

@@ -21,6 +21,8 @@ export const refusalOf = (attempt) => {
     }
 };
 
+export const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
+
 // Repeats `check` until it stops throwing, for what a trigger does in its own time.
 export const eventually = async (check, patienceMs = 60_000) => {
     const deadline = performance.now() + patienceMs;

@@ -1,4 +1,5 @@
 // Lets `count` commits through, and stops the function that makes the next, as if it had died.
+// A trigger's commits count too, so wait for world.triggersDone() first.
 // Resolves then, to a function that wakes it again, as if it had only been slow.
 export const stallAfter = (t, { db }, count) =>
     new Promise((stalled) => {

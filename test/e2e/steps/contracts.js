@@ -34,17 +34,17 @@ export const issueContract = async (phone) => {
     await phone.sees('contracts.issue.done');
 };
 
-// From the Contracts list, opens the newest with this status.
-export const openContract = (phone, status) =>
+// In the Contracts list, newest first.
+export const contractsThatAre = (phone, status) =>
     phone
         .text(`contracts.statuses.${status}`)
         .and(
             phone.page
                 .getByTestId('list-row')
                 .getByText(phone.t(`contracts.statuses.${status}`), { exact: true }),
-        )
-        .first()
-        .click();
+        );
+
+export const openContract = (phone, status) => contractsThatAre(phone, status).first().click();
 
 // From any of the worker's tabs.
 export const openOwnContract = async (phone, status = 'sent') => {

@@ -27,6 +27,11 @@ export const lookAt = (page, folder) => async (what) => {
     }
 };
 
+// Runs in the page. A finger's tap stays with what it touched, while a mouse's is lost if that moves
+// between the press and the release, as a row does when something loads above it.
+const tapAsAFinger = () =>
+    addEventListener('pointerdown', ({ target, pointerId }) => target.setPointerCapture(pointerId), true);
+
 export const openPhone = async (browser, world, options = {}) => {
     const {
         as: person,
@@ -47,6 +52,7 @@ export const openPhone = async (browser, world, options = {}) => {
     const page = await context.newPage();
     const errors = errorsOn(page);
 
+    await page.addInitScript(tapAsAFinger);
     await page.addInitScript(
         ([key, state]) =>
             window === window.top && !localStorage.getItem(key) && localStorage.setItem(key, state),

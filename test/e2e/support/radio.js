@@ -1,12 +1,27 @@
 // A phone's own line to the emulators, which a test can really cut.
 import { once } from 'node:events';
 import net from 'node:net';
+import { Transform } from 'node:stream';
+import { lagOf } from '../../../dev/world/lag.js';
+
+const delayBy = (ms) =>
+    new Transform({
+        transform(bytes, encoding, next) {
+            setTimeout(() => this.push(bytes), ms);
+            next();
+        },
+        flush: (end) => setTimeout(end, ms),
+    });
+
+let radioCount = 0;
 
 export const startRadio = async (address) => {
     const sockets = new Set();
+    const turn = radioCount++;
+    const lags = { authPort: 0, firestorePort: lagOf('reads', turn), functionsPort: lagOf('calls', turn) };
     let up = true;
 
-    const relay = async (port) => {
+    const relay = async (port, lagMs) => {
         const server = net.createServer({ noDelay: true }, (near) => {
             if (!up) {
                 return near.destroy();
@@ -17,17 +32,16 @@ export const startRadio = async (address) => {
                 [far, near],
             ]) {
                 sockets.add(from);
-                from.on('error', () => to.destroy())
-                    .on('close', () => sockets.delete(from))
-                    .pipe(to);
+                from.on('error', () => to.destroy()).on('close', () => sockets.delete(from));
+                (from === far && lagMs ? from.pipe(delayBy(lagMs)) : from).pipe(to);
             }
         });
         await once(server.listen(0, address.host), 'listening');
         return server;
     };
 
-    const names = ['authPort', 'firestorePort', 'functionsPort'];
-    const servers = await Promise.all(names.map((name) => relay(address[name])));
+    const names = Object.keys(lags);
+    const servers = await Promise.all(names.map((name) => relay(address[name], lags[name])));
     const set = (connected) => {
         up = connected;
         if (!up) {

@@ -38,6 +38,7 @@ test('a run that stops at any commit is finished by the sweep, and pays no more 
     world.clock.stopAt('2027-03-20T09:00');
     for (const index of COMMITS.keys()) {
         const run = await draftInTwoParts(employer, workers, march(index + 1));
+        await world.triggersDone();
         const stalling = stallAfter(t, world, index);
         const confirming = refusalOf(confirm(employer, run));
         const wake = await stalling;
@@ -76,6 +77,7 @@ test('a confirm that is refused halfway puts back all that it had claimed', asyn
 
     await review(employer, workers[1], { date: '2027-03-01', verdict: 'reject' });
     const whenStale = await records();
+    await world.triggersDone();
     const stalling = stallAfter(t, world, 1);
     const confirming = refusalOf(confirm(employer, run));
     const wake = await stalling;
@@ -119,6 +121,7 @@ test('a write-off between a confirm and its payslips gives up only what that run
         edits: [{ worker, deductions: [{ amountFen: 7000 }] }],
     });
 
+    await world.triggersDone();
     const beforeIssue = stallAfter(t, world, 2);
     await confirm(employer, run);
     const wake = await beforeIssue;

@@ -4,12 +4,9 @@ import { newEmployer, newSeeker } from '../../../dev/actors/accounts.js';
 import { postDayJob } from '../../../dev/actors/dayWork.js';
 import { addSite } from '../../../dev/actors/sites.js';
 import { seededRandom } from '../../../dev/seededRandom.js';
-import { refusalOf } from '../../support/outcomes.js';
 import { testWorld } from '../../support/testWorld.js';
 
 export const day = (number) => `2027-03-0${number}`;
-
-export const reasonOf = async (attempt) => (await refusalOf(attempt))?.reason;
 
 // Signing so many up takes long, so they are written as another employer's crew.
 export const manySeekers = async (world, count) =>
