@@ -14,7 +14,7 @@ test('what cannot be played is named with its place, and fails the command', () 
             withStep('{ do: together, steps: [{ do: retry, worker: a }] }'),
             'inner.yaml:4, step 1: unknown key "worker"',
         ],
-        'top.yaml': [`${withStep('{ do: check }')}  balance: 5\n`, 'top.yaml:1: unknown key "balance"'],
+        'top.yaml': [`${withStep('{ do: check }')}  balance: 5\n`, 'top.yaml:5: unknown key "balance"'],
         'missing.yaml': [withStep('{ do: advance, worker: a }'), '"amountFen" is missing'],
         'stranger.yaml': [withStep('{ do: advance, worker: b, amountFen: 1 }'), '"b" is not among'],
         'time.yaml': [
