@@ -31,8 +31,8 @@ const resultOf = async (response, what) => {
     return error ? Promise.reject(new Error(`${what}: ${error.message}`)) : result;
 };
 
-// A busy emulator can leave a stream unanswered, and after ten seconds the SDK calls that offline. A screen
-// would wait for it to reconnect.
+// The emulator can garble a gRPC stream when a read starts during a commit. The SDK then calls itself
+// offline, and would wait a minute to reconnect.
 const reconnecting = (backend) => ({
     retries: 3,
     minTimeout: 0,

@@ -12,6 +12,7 @@ export const hostTriggers = async (server, hosted = areas) => {
     const running = new Set();
     const errors = [];
     let begun = 0;
+    let stopping = false;
 
     const begin = (run) => {
         const work = (LAG_MS ? pause(LAG_MS).then(run) : run())
@@ -32,7 +33,7 @@ export const hostTriggers = async (server, hosted = areas) => {
                 const before = dataOf(seen.get(doc.ref.path));
                 const after = type === 'removed' ? null : doc;
                 seen.set(doc.ref.path, after);
-                if (heard && params && (on === 'written' || type === 'added')) {
+                if (heard && !stopping && params && (on === 'written' || type === 'added')) {
                     begin(() => run({ before, after: dataOf(after), params }, server));
                 }
             };
@@ -59,8 +60,10 @@ export const hostTriggers = async (server, hosted = areas) => {
         },
         // A trigger that threw fails whoever stops the world, so that no test passes over it.
         async stop() {
-            listeners.forEach(({ unsubscribe }) => unsubscribe());
+            stopping = true;
+            // In this order, because the emulator fails a commit during which a listener's stream ends.
             await Promise.all(running);
+            listeners.forEach(({ unsubscribe }) => unsubscribe());
             if (errors.length > 0) {
                 throw errors[0];
             }

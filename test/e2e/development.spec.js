@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { expect, test } from '@playwright/test';
 import { OFFICE_STRINGS } from '../../backoffice/i18n/strings.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
+import { catchUpListeners } from './support/catchUp.js';
 import { fingersOn } from './support/fingers.js';
 
 // Runs `work` with the address that the command prints, then presses Ctrl-C.
@@ -42,6 +43,7 @@ test('the sample week opens on two phones, obeys the panel and survives a restar
     const report = async (address) => (await fetch(`${address}/panel/world`)).json();
 
     const before = await whileRunning(outputDir, async (address) => {
+        catchUpListeners(page);
         await page.goto(address);
         const boss = await phoneIn(page, 'Left phone', '陈志远');
         const worker = await phoneIn(page, 'Right phone', '王建国');

@@ -2,6 +2,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startWorld } from '../../../dev/world/world.js';
 import { stopNotingIndexes } from '../../support/indexes/usedIndexes.js';
+import { catchUpListeners } from './catchUp.js';
 import { openPhone } from './phone.js';
 
 export { expect };
@@ -28,6 +29,7 @@ export const test = base.extend({
     newPhone: ({ browser, world, phones }, use) =>
         use(async (options) => {
             const phone = await openPhone(browser, world, options);
+            catchUpListeners(phone.page);
             phones.push(phone);
             return phone;
         }),

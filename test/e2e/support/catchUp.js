@@ -1,0 +1,40 @@
+// The Firestore emulator can lose a write that commits just as a listener starts. That listener then stays
+// stale until the next write to its document or collection, so each gets one that changes nothing.
+const AFTER_MS = 3000;
+
+const AS_OWNER = { headers: { Authorization: 'Bearer owner' } };
+
+const nudge = async (document) => {
+    const { ok: exists } = await fetch(
+        `${document}?updateMask.fieldPaths=noSuchField&currentDocument.exists=true`,
+        { ...AS_OWNER, method: 'PATCH', body: '{}' },
+    );
+    if (!exists) {
+        await fetch(`${document}?currentDocument.exists=false`, { ...AS_OWNER, method: 'DELETE' });
+    }
+};
+
+const pathOf = ({ documents, query }) =>
+    documents?.documents[0] ?? `${query.parent}/${query.structuredQuery.from[0].collectionId}/none`;
+
+const messagesIn = (request) =>
+    [...new URLSearchParams(request.postData() ?? '')]
+        .filter(([name]) => name.endsWith('__data__'))
+        .map(([, json]) => JSON.parse(json));
+
+export const catchUpListeners = (page) => {
+    const timers = new Map();
+    page.on('requestfinished', (request) => {
+        const { origin, pathname, searchParams } = new URL(request.url());
+        for (const { addTarget, removeTarget } of pathname.includes('/Listen/') ? messagesIn(request) : []) {
+            const listener = `${searchParams.get('SID')} ${addTarget?.targetId ?? removeTarget}`;
+            clearTimeout(timers.get(listener));
+            if (addTarget) {
+                // It fails if the phone's line has been cut meanwhile, and the listener with it.
+                const send = () => nudge(`${origin}/v1/${pathOf(addTarget)}`).catch(() => null);
+                timers.set(listener, setTimeout(send, AFTER_MS));
+            }
+        }
+    });
+    page.on('close', () => timers.forEach((timer) => clearTimeout(timer)));
+};
