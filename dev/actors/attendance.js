@@ -2,11 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { entriesOf } from '../../functions/domain/attendance/timesheet.js';
 import { crewIdOf } from '../../functions/domain/crew.js';
-import { addDays, chinaInstant, datesFrom, monthOf } from '../../functions/domain/dates.js';
+import { addDays, datesFrom, monthOf } from '../../functions/domain/dates.js';
 import { timesheetOf } from '../../src/services/timesheets.service.js';
+import { instantOf } from '../standins/clockSetting.js';
 import { metresNorthOf } from './places.js';
-
-const instantOf = (when) => (typeof when === 'string' ? chinaInstant(...when.split('T')) : when);
 
 // `metres` is how far north of the site's pin the worker stands; the rest is the call's own input.
 export const punch = (worker, site, type, { metres = 0, queuedAt, ...input } = {}) =>

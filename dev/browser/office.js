@@ -3,6 +3,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { showBackOffice } from '../../backoffice/showBackOffice.js';
 import { startSession } from '../../src/services/session.service.js';
 import { createEmulatorBackend } from '../emulatorBackend.js';
+import { timeBy } from '../standins/clockSetting.js';
 
 const query = new URLSearchParams(location.search);
 const fromPanel = async (path, method) => (await fetch(`/panel/${path}`, { method })).json();
@@ -12,4 +13,4 @@ const backend = createEmulatorBackend(address, { persistence: inMemoryPersistenc
 if (query.has('sample')) {
     await startSession(await fromPanel('operator-token', 'POST'), { backend });
 }
-showBackOffice({ backend, clock: { now: () => clock.stoppedAt ?? Date.now() + clock.offsetMs } });
+showBackOffice({ backend, clock: { now: () => timeBy(clock) } });

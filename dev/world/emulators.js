@@ -10,11 +10,12 @@ import { HOST, PROJECT_ID } from '../server/project.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 
-// Below the range that the system gives to outgoing connections, which could take a port before the CLI binds it.
+// Below the range that the system gives to outgoing connections, which could take a port before the CLI binds it,
+// and above 10080, which browsers refuse.
 export const freePort = (...wanted) =>
     getPort({
         host: HOST,
-        port: [...wanted, ...Array.from({ length: 20 }, () => randomInt(10_000, 32_000))],
+        port: [...wanted, ...Array.from({ length: 20 }, () => randomInt(10_100, 32_000))],
     });
 
 const writeConfig = async (file, ports) => {

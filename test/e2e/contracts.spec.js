@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { newEmployer, newSeeker } from '../../dev/actors/accounts.js';
 import { hire, offer } from '../../dev/actors/contracts.js';
 import { postJob } from '../../dev/actors/hiring.js';
+import { sha256Of } from '../../dev/actors/training.js';
 import { readPdf, unspaced } from '../support/paper.js';
 import { storedDoc, storedRows } from '../support/stored.js';
 import {
@@ -17,8 +17,6 @@ import { savePaper } from './steps/paper.js';
 import { expect, test } from './support/fixtures.js';
 
 const TYPED = '<img src=x onerror=alert(1)> {{wage}} =1+1';
-
-const sha256 = (text) => createHash('sha256').update(text).digest('hex');
 
 test('each template is issued and signed, its hash recomputes, and its PDF has the name, signature and hash', async ({
     world,
@@ -67,7 +65,7 @@ test('each template is issued and signed, its hash recomputes, and its PDF has t
         expect(contract).toMatchObject({
             status: 'signed',
             templateId: `${kind}-zh`,
-            docHash: sha256(contract.text),
+            docHash: sha256Of(contract.text),
         });
         await downloader.sees(contract.docHash.slice(0, 8));
         const pdf = await readPdf(await savePaper(downloader, 'contract'));
@@ -81,7 +79,7 @@ test('each template is issued and signed, its hash recomputes, and its PDF has t
             expect(pdf.text).toContain(unspaced(fact));
         }
         expect(pdf.lastImages).toHaveLength(1);
-        expect(sha256(pdf.attached)).toBe(contract.docHash);
+        expect(sha256Of(pdf.attached)).toBe(contract.docHash);
         await Promise.all([boss.back(), own.back()]);
     }
     await boss.look('contracts-employer');

@@ -1,4 +1,5 @@
 // A browser's versions of the abilities in src/device.
+import { timeBy } from '../../standins/clockSetting.js';
 import { handset } from '../handset.js';
 import { background } from './background.js';
 import { calls } from './calls.js';
@@ -15,7 +16,7 @@ import { storage } from './storage.js';
 import VideoPlayer from './VideoPlayer.js';
 import { videos } from './videos.js';
 
-const now = () => handset.get().clock.stoppedAt ?? Date.now() + handset.get().clock.offsetMs;
+const now = () => timeBy(handset.get().clock);
 
 export const browserDevice = {
     clock: { now },
