@@ -8,6 +8,9 @@ export const crewIdOf = (employerId, workerId) => `${employerId}_${workerId}`;
 
 export const timesheetIdOf = (crewId, month) => `${crewId}_${month}`;
 
+// The field that names this side in a record of two parties.
+export const partyFieldOf = (role) => (role === 'employer' ? 'employerId' : 'workerId');
+
 export const newCrewRecord = ({ employerId, workerId, workerName, companyName }) => ({
     employerId,
     workerId,

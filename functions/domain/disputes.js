@@ -10,5 +10,3 @@ export const VERDICTS = ['upheld', 'partly', 'dismissed', 'agreed'];
 export const natureOf = ({ kind }) => (REPORT_KINDS.includes(kind) ? 'report' : 'dispute');
 
 export const subjectKeyOf = ({ kind, crewId = '', id }) => `${kind} ${crewId} ${id}`;
-
-export const partyFieldOf = (role) => (role === 'employer' ? 'employerId' : 'workerId');

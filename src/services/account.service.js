@@ -1,5 +1,5 @@
 // Signing in, and the account itself.
-import { commitWrites, serverCall } from './calls.service.js';
+import { changeDoc, serverCall } from './calls.service.js';
 import { sharedDownload } from './files.service.js';
 import { endSession, startSession } from './session.service.js';
 import { answerOf } from './sources.service.js';
@@ -21,5 +21,4 @@ export const deleteAccount = async (confirmation, context) => {
     await endSession(null, context);
 };
 
-export const changeProfile = (changes, { backend, uid }) =>
-    commitWrites(backend, (transaction, at) => void transaction.update(at(`profiles/${uid}`), changes));
+export const changeProfile = (changes, context) => changeDoc(`profiles/${context.uid}`, changes, context);

@@ -46,3 +46,6 @@ export const commitWrites = ({ db }, write) =>
     runTransaction(db, async (transaction) => write(transaction, (path) => doc(db, path)), {
         maxAttempts: 3,
     }).catch(throwRefusal);
+
+export const changeDoc = (path, changes, { backend }) =>
+    commitWrites(backend, (transaction, at) => void transaction.update(at(path), changes));

@@ -1,4 +1,5 @@
 // Contracts and employments, which the server writes and their two parties read.
+import { partyFieldOf } from '@gongdao/functions/domain/crew.js';
 import { serverCall } from './calls.service.js';
 import { answerOf, liveDoc, liveQuery } from './sources.service.js';
 
@@ -6,7 +7,7 @@ const NEWEST_FIRST = [['sentAt', 'desc']];
 
 // A row holds the whole text, so a worker's stored list is what lets each contract open offline.
 export const contractsOf = ({ uid, role }, { statuses, nameFilter } = {}) => {
-    const party = role === 'employer' ? 'employerId' : 'workerId';
+    const party = partyFieldOf(role);
     const where = [[party, '==', uid], statuses && ['status', 'in', statuses], nameFilter].filter(Boolean);
     const kept = role === 'seeker' && !statuses;
     return liveQuery('contracts', { where, orderBy: NEWEST_FIRST }, kept ? { stored: 'always' } : {});

@@ -1,5 +1,6 @@
 // Disputes and reports.
-import { partyFieldOf, subjectKeyOf } from '@gongdao/functions/domain/disputes.js';
+import { partyFieldOf } from '@gongdao/functions/domain/crew.js';
+import { subjectKeyOf } from '@gongdao/functions/domain/disputes.js';
 import { serverCall } from './calls.service.js';
 import { liveDoc, liveQuery } from './sources.service.js';
 

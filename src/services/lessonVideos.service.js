@@ -1,5 +1,6 @@
 // A lesson's video, up and down, a part at a time. A `transfer` is { signal, onProgress(fraction),
 // insist(step) }, where `insist` repeats a step for as long as the server may yet answer.
+import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { checkVideoSize } from '@gongdao/functions/domain/schemas/training.js';
 import { isOuterPart, partsOf } from '@gongdao/functions/domain/training/parts.js';
@@ -26,7 +27,7 @@ export const beginUpload = async ({ courseId, title, file }, context) => {
 export const sendVideo = async ({ lessonId, file, parts }, { signal, onProgress, insist }, context) => {
     const { videos } = context.device;
     const outerFirst = (one, other) => isOuterPart(other, file.size) - isOuterPart(one, file.size);
-    let left = parts.reduce((sum, { start, end }) => sum + end - start, 0);
+    let left = sumOf(parts, ({ start, end }) => end - start);
 
     for (const { start, end } of [...parts].sort(outerFirst)) {
         const report = (share) => onProgress(1 - (left - share * (end - start)) / file.size);

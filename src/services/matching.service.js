@@ -1,11 +1,11 @@
 // What a seeker is looking for, and the people suggested to an employer.
 import { LIMITS } from '@gongdao/functions/domain/limits.js';
-import { commitWrites, serverCall } from './calls.service.js';
+import { changeProfile } from './account.service.js';
+import { serverCall } from './calls.service.js';
 import { fetched } from './sources.service.js';
 
 // Any of city, trades, prefersFlexible, jobAlerts and findable. The city comes first.
-export const saveJobPreferences = (preferences, { backend, uid }) =>
-    commitWrites(backend, (transaction, at) => void transaction.update(at(`profiles/${uid}`), preferences));
+export const saveJobPreferences = changeProfile;
 
 export const suggestedPeople = (jobId, firstId) =>
     fetched(['suggestedPeople', jobId, firstId], ({ backend, limit }) =>

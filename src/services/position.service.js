@@ -1,11 +1,11 @@
 // A position fit to punch with, and the consent that comes before any is read.
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { isPin } from '@gongdao/functions/domain/schemas/sites.js';
-import { commitWrites } from './calls.service.js';
+import { changeProfile } from './account.service.js';
 
 const PATIENCE_MS = 8000;
 
-export const mayLocate = (permission) => permission === 'granted' || permission === 'approximate';
+const mayLocate = (permission) => permission === 'granted' || permission === 'approximate';
 
 // iOS marks a position that it cannot vouch for with a negative accuracy.
 export const isFix = (found) => isPin(found) && Number.isFinite(found.accuracyM) && found.accuracyM >= 0;
@@ -34,8 +34,4 @@ export const askForPosition = async (_, { device }) => {
     return freshPosition(device);
 };
 
-export const saveLocationConsent = ({ at }, { backend, uid }) =>
-    commitWrites(
-        backend,
-        (transaction, path) => void transaction.update(path(`profiles/${uid}`), { locationConsentAt: at }),
-    );
+export const saveLocationConsent = ({ at }, context) => changeProfile({ locationConsentAt: at }, context);

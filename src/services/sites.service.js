@@ -4,6 +4,7 @@ import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { MOST_AT_ONCE } from '@gongdao/functions/domain/schemas/attendance.js';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { chunksOf } from '@gongdao/functions/domain/chunks.js';
 import { commitWrites } from './calls.service.js';
 import { liveDoc, liveQuery } from './sources.service.js';
 import { assignWorkers } from './timesheets.service.js';
@@ -57,9 +58,9 @@ export const archiveSite = ({ id }, context) => changeSite(id, { archived: true 
 // `ticks` says, by worker id, who is to be assigned to the site and who is not.
 export const changeAssignments = async ({ siteId, ticks }, context) => {
     for (const assigned of [true, false]) {
-        const left = Object.keys(ticks).filter((workerId) => ticks[workerId] === assigned);
-        while (left.length > 0) {
-            await assignWorkers({ siteId, assigned, workerIds: left.splice(0, MOST_AT_ONCE) }, context);
+        const ticked = Object.keys(ticks).filter((workerId) => ticks[workerId] === assigned);
+        for (const workerIds of chunksOf(ticked, MOST_AT_ONCE)) {
+            await assignWorkers({ siteId, assigned, workerIds }, context);
         }
     }
 };

@@ -2,7 +2,7 @@
 import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { arrayRemove, serverTimestamp } from 'firebase/firestore';
-import { commitWrites, serverCall } from './calls.service.js';
+import { changeDoc, commitWrites, serverCall } from './calls.service.js';
 import { countOf, liveDoc, liveQuery } from './sources.service.js';
 
 const FOR_A_WHOLE_CREW = { timeoutMs: 300_000 };
@@ -60,9 +60,6 @@ export const traineeProgressOf = (course, workerId) =>
         { stored: false },
     );
 
-const change = (path, changes, { backend }) =>
-    commitWrites(backend, (transaction, at) => void transaction.update(at(path), changes));
-
 // Without a `courseId` it makes a new course. Resolves to the id.
 export const saveCourse = ({ courseId, title, description }, { backend, uid, requestId }) =>
     commitWrites(backend, async (transaction, at) => {
@@ -74,13 +71,13 @@ export const saveCourse = ({ courseId, title, description }, { backend, uid, req
     });
 
 export const archiveCourse = ({ courseId, archived }, context) =>
-    change(`courses/${courseId}`, { archived }, context);
+    changeDoc(`courses/${courseId}`, { archived }, context);
 
 export const renameLesson = ({ lessonId, title }, context) =>
-    change(`lessons/${lessonId}`, { title }, context);
+    changeDoc(`lessons/${lessonId}`, { title }, context);
 
 export const removeLesson = ({ courseId, lessonId }, context) =>
-    change(`courses/${courseId}`, { lessonIds: arrayRemove(lessonId) }, context);
+    changeDoc(`courses/${courseId}`, { lessonIds: arrayRemove(lessonId) }, context);
 
 export const moveLesson = ({ courseId, lessonId, place }, { backend }) =>
     commitWrites(backend, async (transaction, at) => {

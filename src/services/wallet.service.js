@@ -1,9 +1,9 @@
 // The company's wallet, and what a worker's Wallet is worked out from.
+import { IDS_PER_QUERY } from '@gongdao/functions/domain/chunks.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { serverCall } from './calls.service.js';
 import { liveDoc, liveQuery } from './sources.service.js';
 
-const MOST_IN_A_FILTER = 30;
 const MOST_TIMESHEETS = 300;
 
 export const statementOf = (employerId) =>
@@ -26,7 +26,7 @@ export const unpaidTimesheetsOf = (crews) => {
         where: [
             crews.length === 1 && ['employerId', '==', crews[0].employerId],
             ['workerId', '==', crews[0].workerId],
-            months.length <= MOST_IN_A_FILTER && ['month', 'in', months],
+            months.length <= IDS_PER_QUERY && ['month', 'in', months],
         ],
         limit: MOST_TIMESHEETS,
     });

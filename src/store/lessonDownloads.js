@@ -1,6 +1,7 @@
 // The lessons on this phone, by user and lesson: { id, title, sizeBytes, keptBytes }. They outlast a
 // sign-out, for that user alone.
 import { createSlice } from '@reduxjs/toolkit';
+import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import { fetchVideo } from '../services/lessonVideos.service.js';
 import { startTransfer, stopTransfer } from './lessonTransfers.js';
 
@@ -21,6 +22,9 @@ const lessonDownloads = createSlice({
 });
 
 export const selectDownloads = (state) => state.lessonDownloads.byUser[state.session.uid] ?? NONE;
+
+export const selectKeptBytes = (state) =>
+    sumOf(Object.values(selectDownloads(state)), ({ keptBytes }) => keptBytes);
 
 // The disk is the truth: the app may have died in mid-download, or been restored without its videos.
 export const measureDownload =

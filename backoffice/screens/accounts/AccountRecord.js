@@ -3,6 +3,7 @@ import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { PHOTO_SLOTS } from '@gongdao/functions/domain/identity/verification.js';
 import { numberRebinding, suspension } from '@gongdao/functions/domain/schemas/operator.js';
 import { useState } from 'react';
+import FormIdNumber from '../../../src/components/account/FormIdNumber.js';
 import VerifyStatus from '../../../src/components/account/VerifyStatus.js';
 import { FormText } from '../../../src/components/form/index.js';
 import MenuItem from '../../../src/components/home/MenuItem.js';
@@ -36,7 +37,7 @@ const Measures = ({ profile: { id: uid, name, suspended, verifyStatus } }) => {
                     service={rebindNumber}
                     input={{ uid }}
                 >
-                    <FormText name="idNumber" label={t('account.verify.idNumber')} autoComplete="off" />
+                    <FormIdNumber />
                     <FormText name="phone" label={t('account.number.new')} prefix="+86" autoComplete="off" />
                     <FormText multiline name="reason" label={t('office.rebind.how')} />
                 </FormButton>

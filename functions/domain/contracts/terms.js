@@ -17,6 +17,9 @@ export const lastDateOfTerms = (allTerms) => latestOf(allTerms.map(({ endDate })
 // In force, or still to come.
 export const isActive = (terms, today) => hasDays(terms) && terms.endDate >= today;
 
+// On the last day there is nothing left to cut short.
+export const canEndEarly = (crew, terms, today) => isActive(terms, today) && crew.lastDate > today;
+
 // Work that is done or paid keeps its rate. Null when there is none.
 export const earliestStartFor = (crew) => {
     const settled = latestOf([crew.lastWorkDate, crew.openShift?.date, crew.lastPaidDate]);

@@ -20,7 +20,7 @@ const WAITS = {
 // Only the server knows of the last two: too little money, and an employer who may not pay.
 export const WAIT_REASONS = [...Object.keys(WAITS), 'wallet', 'account'];
 
-export const paysAtCheckOut = (crew, date) => Boolean(termsOn(crew, date)?.payAtCheckOut);
+const paysAtCheckOut = (crew, date) => Boolean(termsOn(crew, date)?.payAtCheckOut);
 
 export const waitingDaysOf = (crew) => crew.waitingDays ?? [];
 

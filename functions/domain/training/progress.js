@@ -1,4 +1,6 @@
 // A worker's progress in one lesson. `spans` are the stretches really played, in milliseconds.
+import { sumOf } from '../numbers.js';
+
 export const COMPLETE_PERCENT = 90;
 
 const MOST_SPANS = 100;
@@ -41,7 +43,7 @@ export const combinedProgress = (durationS, ...maybeRecords) => {
     const records = [{ spans: [], positionS: 0, playedAt: 0 }, ...maybeRecords.filter(Boolean)];
     const latest = records.reduce((one, other) => (other.playedAt >= one.playedAt ? other : one));
     const spans = joined(records.flatMap((record) => record.spans));
-    const playedMs = spans.reduce((sum, span) => sum + lengthOf(span), 0);
+    const playedMs = sumOf(spans, lengthOf);
     return {
         spans,
         playedMs,

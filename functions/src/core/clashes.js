@@ -4,7 +4,7 @@ import pRetry from 'p-retry';
 
 const { ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND } = GrpcStatus;
 
-const isClash = ({ code }) => [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(code);
+export const isClash = ({ code }) => [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(code);
 
 export const writeIfUnchanged = (writer, snapshot, fields) =>
     snapshot.exists

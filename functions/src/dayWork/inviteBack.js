@@ -2,14 +2,13 @@
 import { addDays, chinaDate, laterOf } from '../../domain/dates.js';
 import { applicationIdOf } from '../../domain/jobs/applications.js';
 import { LIMITS } from '../../domain/limits.js';
-import { refuse } from '../../domain/refusal.js';
 import { oneJobInput } from '../../domain/schemas/dayWork.js';
 import { blockIdOf } from '../../domain/talk/parties.js';
 import { isVerified } from '../../domain/verified.js';
 import { addAlert } from '../alerts/addAlert.js';
-import { untilUnopposed } from '../core/clashes.js';
+import { takeOneOfToday } from '../core/dailyCounters.js';
 import { chunksOf, readDocs, rowsOf } from '../core/documents.js';
-import { countOneMore, countToday, dailyCounterOf } from '../hiring/dailyCounters.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { jobInAlerts } from '../hiring/jobInAlerts.js';
 import { readOwnOpenJob } from '../hiring/ownOpenJob.js';
 import { newPass, passRefOf } from './passes.js';
@@ -51,15 +50,7 @@ const welcomeAmong = async (crews, job, { db }) => {
     );
 };
 
-const countRound = (employerId, { db, clock }) =>
-    untilUnopposed(async () => {
-        const counter = await dailyCounterOf(db, employerId, 'jobsInvitedBack').get();
-        const today = chinaDate(clock.now());
-        if (countToday(counter, today) >= LIMITS.jobsInvitedBackPerDay) {
-            refuse('invited-back-enough', { max: LIMITS.jobsInvitedBackPerDay });
-        }
-        await countOneMore(db.batch(), counter, today).commit();
-    });
+const ROUNDS = { name: 'jobsInvitedBack', max: LIMITS.jobsInvitedBackPerDay, reason: 'invited-back-enough' };
 
 export const inviteBack = {
     who: 'employer',
@@ -69,7 +60,9 @@ export const inviteBack = {
         const job = await readOwnOpenJob(jobId, caller.uid, server);
         const workers = await welcomeAmong(await pastCrews(job, server), job, server);
         if (workers.length > 0) {
-            await countRound(caller.uid, server);
+            await withoutLocks(server.db, (transaction) =>
+                takeOneOfToday(transaction, { uid: caller.uid, ...ROUNDS }, server),
+            );
         }
         for (const some of chunksOf(workers, AT_A_TIME)) {
             const batch = server.db.batch();

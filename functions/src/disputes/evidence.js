@@ -1,6 +1,7 @@
 // The records that the operator weighs: the disputed one as it is now, or the copy of what was reported.
 import { timesheetIdOf } from '../../domain/crew.js';
 import { monthOf } from '../../domain/dates.js';
+import { PNG_ADDRESS } from '../contracts/signature.js';
 import { readDoc, rowsOf } from '../core/documents.js';
 import { copyRef } from './record.js';
 
@@ -32,7 +33,7 @@ const READERS = {
         // The text and its hash still serve while the volume is away.
         const drawn =
             contract.workerSignatureUrl && (await files.read(contract.workerSignatureUrl).catch(() => null));
-        return { contract, signature: drawn ? `data:image/png;base64,${drawn.toString('base64')}` : null };
+        return { contract, signature: drawn ? PNG_ADDRESS + drawn.toString('base64') : null };
     },
     async job({ id, subject }, { db }) {
         const [{ job }, now] = await Promise.all([

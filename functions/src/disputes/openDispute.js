@@ -1,12 +1,11 @@
 // Opens a dispute or makes a report. A subject has one open dispute, which a second opening adds to.
-import { chinaDate } from '../../domain/dates.js';
-import { natureOf, partyFieldOf, subjectKeyOf } from '../../domain/disputes.js';
+import { partyFieldOf } from '../../domain/crew.js';
+import { natureOf, subjectKeyOf } from '../../domain/disputes.js';
 import { LIMITS } from '../../domain/limits.js';
-import { refuse } from '../../domain/refusal.js';
 import { disputeOpening } from '../../domain/schemas/disputes.js';
+import { takeOneOfToday } from '../core/dailyCounters.js';
 import { idFrom, readDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
-import { countToday, dailyCounterOf } from '../hiring/dailyCounters.js';
 import { addStatement, copyRef, disputeRef, tellParties } from './record.js';
 import { findSubject } from './subjects.js';
 
@@ -21,15 +20,7 @@ const currentPlaceOf = async (transaction, { series, statementId, round = 1 }, d
         : { ref, dispute };
 };
 
-const countOpening = async (transaction, uid, { db, clock }) => {
-    const date = chinaDate(clock.now());
-    const [counter] = await transaction.getAll(dailyCounterOf(db, uid, 'disputes'));
-    const count = countToday(counter, date) + 1;
-    if (count > LIMITS.disputesPerDay) {
-        refuse('disputes-used-up', { max: LIMITS.disputesPerDay });
-    }
-    transaction.set(counter.ref, { date, count });
-};
+const OPENINGS = { name: 'disputes', max: LIMITS.disputesPerDay, reason: 'disputes-used-up' };
 
 export const openDispute = {
     who: 'member',
@@ -55,7 +46,7 @@ export const openDispute = {
                 addStatement(transaction, dispute, statement, server);
                 return { disputeId: ref.id };
             }
-            await countOpening(transaction, uid, server);
+            await takeOneOfToday(transaction, { uid, ...OPENINGS }, server);
             const opened = {
                 ...readers,
                 companyName,

@@ -1,5 +1,4 @@
 // Invites a suggested seeker to apply, once for each job, and never across a block.
-import { chinaDate } from '../../domain/dates.js';
 import { applicationIdOf } from '../../domain/jobs/applications.js';
 import { isFindableFor } from '../../domain/jobs/matching.js';
 import { LIMITS } from '../../domain/limits.js';
@@ -7,35 +6,27 @@ import { refuse } from '../../domain/refusal.js';
 import { inviteToApplySchema } from '../../domain/schemas/jobs.js';
 import { blockIdOf } from '../../domain/talk/parties.js';
 import { addAlert } from '../alerts/addAlert.js';
-import { untilUnopposed } from '../core/clashes.js';
-import { readDocs } from '../core/documents.js';
-import { countOneMore, countToday, dailyCounterOf } from './dailyCounters.js';
+import { takeOneOfToday } from '../core/dailyCounters.js';
+import { readDoc, readDocs } from '../core/documents.js';
+import { withoutLocks } from '../core/withoutLocks.js';
 import { jobInAlerts } from './jobInAlerts.js';
 import { readOwnOpenJob } from './ownOpenJob.js';
 
-const invite = async (job, seekerId, server) => {
-    const { db, clock } = server;
-    const [invitation, counter] = await db.getAll(
-        db.doc(`jobInvitations/${applicationIdOf(job.id, seekerId)}`),
-        dailyCounterOf(db, job.employerId, 'jobInvitations'),
-    );
-    const today = chinaDate(clock.now());
-    if (invitation.exists) {
+const INVITATIONS = { name: 'jobInvitations', max: LIMITS.invitationsPerDay, reason: 'invitations-used-up' };
+
+const invite = async (transaction, job, seekerId, server) => {
+    const { id: jobId, employerId } = job;
+    const ref = server.db.doc(`jobInvitations/${applicationIdOf(jobId, seekerId)}`);
+    if (await readDoc(transaction, ref)) {
         return;
     }
-    if (countToday(counter, today) >= LIMITS.invitationsPerDay) {
-        refuse('invitations-used-up', { max: LIMITS.invitationsPerDay });
-    }
-    const batch = db.batch();
-    countOneMore(batch, counter, today);
-    batch.create(invitation.ref, {
-        jobId: job.id,
-        seekerId,
-        employerId: job.employerId,
-        createdAt: clock.now(),
-    });
-    addAlert(batch, { to: seekerId, kind: 'job-invitation', key: job.id, params: jobInAlerts(job) }, server);
-    await batch.commit();
+    await takeOneOfToday(transaction, { uid: employerId, ...INVITATIONS }, server);
+    transaction.create(ref, { jobId, seekerId, employerId, createdAt: server.clock.now() });
+    addAlert(
+        transaction,
+        { to: seekerId, kind: 'job-invitation', key: jobId, params: jobInAlerts(job) },
+        server,
+    );
 };
 
 export const inviteToApply = {
@@ -52,7 +43,7 @@ export const inviteToApply = {
         if (!isFindableFor(job, seeker) || block) {
             refuse('seeker-not-findable');
         }
-        await untilUnopposed(() => invite(job, seekerId, server));
+        await withoutLocks(db, (transaction) => invite(transaction, job, seekerId, server));
         return {};
     },
 };

@@ -3,8 +3,8 @@ import { chinaDate } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
 import { addAlert, alertRefOf } from '../alerts/addAlert.js';
 import { untilUnopposed } from '../core/clashes.js';
+import { countOneMore, countToday, dailyCounterOf } from '../core/dailyCounters.js';
 import { readDocs } from '../core/documents.js';
-import { countOneMore, countToday, dailyCounterOf } from './dailyCounters.js';
 
 // An alert is committed with its reader's counter, and only if that is still as it was read. So a
 // rival job, or a repeat of this one, makes the commit fail and the page is judged afresh.

@@ -6,6 +6,7 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useWords } from '../../hooks/useWords.js';
 import { gap, hue } from '../../theme/look.js';
+import { dotted } from '../../utils/dotted.js';
 import InboxBell from '../alerts/InboxBell.js';
 import { AppText, BrandMark, Page } from '../ui/index.js';
 
@@ -33,7 +34,7 @@ const HomePage = ({ children, ...page }) => {
                             : greeting}
                     </AppText>
                     <AppText tone="secondary">
-                        {[format.weekday(chinaDate(now)), employer?.companyName].filter(Boolean).join(' · ')}
+                        {dotted(format.weekday(chinaDate(now)), employer?.companyName)}
                     </AppText>
                 </View>
                 {children}

@@ -1,6 +1,6 @@
 // What must be settled before an account can be deleted.
+import { partyFieldOf } from '../../../domain/crew.js';
 import { chinaDate } from '../../../domain/dates.js';
-import { partyFieldOf } from '../../../domain/disputes.js';
 import { sumOf } from '../../../domain/numbers.js';
 import { figuresOf } from '../../../domain/pay/figures.js';
 import { holdsOf } from '../../../domain/pay/jobHolds.js';
@@ -59,7 +59,7 @@ const CHECKS = {
 };
 
 export const obstaclesFor = async ({ uid, role, employer }, server) => {
-    const own = (name) => server.db.collection(name).where(employer ? 'employerId' : 'workerId', '==', uid);
+    const own = (name) => server.db.collection(name).where(partyFieldOf(role), '==', uid);
     const account = { uid, role, own, employer, today: chinaDate(server.clock.now()) };
     const found = [];
     for (const [name, check] of Object.entries(CHECKS)) {

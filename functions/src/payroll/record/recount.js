@@ -33,7 +33,7 @@ const sumRuns = async (employerId, today, { db }) => {
     return (await sums.get()).data();
 };
 
-export const recount = async ({ employerId, lastTurn }, server) => {
+const recount = async ({ employerId, lastTurn }, server) => {
     const { db, clock } = server;
     const refs = [dueRefOf(employerId, server), db.doc(`companyCards/${employerId}`)];
     const countedAt = clock.now();

@@ -1,5 +1,5 @@
 // One worker's page: this month's work, their sites and terms, new terms, and ending the employment.
-import { isActive } from '@gongdao/functions/domain/contracts/terms.js';
+import { canEndEarly } from '@gongdao/functions/domain/contracts/terms.js';
 import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
 import { useState } from 'react';
 import CrewItem from '../../../components/attendance/CrewItem.js';
@@ -84,7 +84,7 @@ const MemberPage = ({ crew }) => {
                 />
             </Section>
             <Section>
-                {crew.lastDate > today && crew.terms.some((terms) => isActive(terms, today)) ? (
+                {crew.terms.some((terms) => canEndEarly(crew, terms, today)) ? (
                     <Item
                         icon="user-x"
                         tone="bad"

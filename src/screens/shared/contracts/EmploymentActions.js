@@ -1,6 +1,6 @@
 // What can follow a signed contract: new terms or a renewal from the employer, an ending from either party,
 // and the worker's proof of work.
-import { isActive } from '@gongdao/functions/domain/contracts/terms.js';
+import { canEndEarly } from '@gongdao/functions/domain/contracts/terms.js';
 import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { canCancel, firstDayToCancel, isBooking } from '@gongdao/functions/domain/dayWork/cancelling.js';
@@ -71,7 +71,7 @@ const EmploymentActions = ({ contract }) => {
                         onPress={() => setCancelling(true)}
                     />
                 ) : null}
-                {!isBooking(employment) && isActive(employment, today) && crew.lastDate > today ? (
+                {!isBooking(employment) && canEndEarly(crew, employment, today) ? (
                     <Item
                         icon="log-out"
                         tone="bad"

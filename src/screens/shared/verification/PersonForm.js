@@ -1,5 +1,6 @@
 // A person's legal name, ID number and both sides of the card.
 import { personForm } from '@gongdao/functions/domain/schemas/account.js';
+import FormIdNumber from '../../../components/account/FormIdNumber.js';
 import { FormText } from '../../../components/form/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -23,15 +24,7 @@ const PersonForm = () => {
                 hint={t('account.verify.legalNameHint')}
                 autoComplete="name"
             />
-            {/* The whole keyboard, since a number pad has no X. */}
-            <FormText
-                name="idNumber"
-                label={t('account.verify.idNumber')}
-                hint={t('account.verify.idNumberHint')}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-            />
+            <FormIdNumber hint={t('account.verify.idNumberHint')} />
         </SubmissionForm>
     );
 };

@@ -10,11 +10,8 @@ import { useDueCourses } from '../../../hooks/useDueCourses.js';
 import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { assignmentsOf } from '../../../services/learning.service.js';
-import { selectDownloads } from '../../../store/lessonDownloads.js';
+import { selectKeptBytes } from '../../../store/lessonDownloads.js';
 import { gap } from '../../../theme/look.js';
-
-const selectKeptBytes = (state) =>
-    Object.values(selectDownloads(state)).reduce((sum, { keptBytes }) => sum + keptBytes, 0);
 
 const TrainingScreen = ({ navigation }) => {
     const { t, format } = useWords();

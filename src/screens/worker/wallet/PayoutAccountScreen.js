@@ -3,6 +3,7 @@ import { PAYOUT_CHANNELS, payoutAccountOf } from '@gongdao/functions/domain/pay/
 import { payoutAccountInput } from '@gongdao/functions/domain/schemas/payoutAccount.js';
 import { useState } from 'react';
 import FormCode from '../../../components/account/FormCode.js';
+import FormIdNumber from '../../../components/account/FormIdNumber.js';
 import { FormChips, FormPage, FormText } from '../../../components/form/index.js';
 import { Button, Item, Page, Section } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -66,13 +67,7 @@ const PayoutAccountScreen = () => {
                 />
             </Section>
             <Section padded title={t('wallet.account.proof')}>
-                <FormText
-                    name="idNumber"
-                    label={t('account.verify.idNumber')}
-                    autoCapitalize="characters"
-                    autoComplete="off"
-                    autoCorrect={false}
-                />
+                <FormIdNumber />
                 <FormCode name="code" />
             </Section>
         </FormPage>
