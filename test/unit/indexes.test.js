@@ -15,7 +15,11 @@ const indexOf = (fields, queryScope = 'COLLECTION') => ({
 });
 
 const DECLARED = {
-    indexes: [indexOf('status terms∋ city createdAt↓'), indexOf('city lastDate firstDate')],
+    indexes: [
+        indexOf('status terms∋ city createdAt↓'),
+        indexOf('city lastDate firstDate'),
+        indexOf('employerId card.date'),
+    ],
     fieldOverrides: [
         { collectionGroup: 'jobs', fieldPath: 'card', indexes: [] },
         {
@@ -33,6 +37,7 @@ for (const [query, used, served] of [
     ['two sorted fields', indexOf('city lastDate firstDate'), true],
     ['two sorted fields in another order', indexOf('city firstDate lastDate'), false],
     ['matches alone', indexOf('employerId status'), true],
+    ['matches alone, on the fields of an index that sorts by one', indexOf('card.date employerId'), true],
     ['a match on an exempted map', indexOf('card.jobId status'), false],
     ['a match and a sum', indexOf('employerId wageFen'), false],
     ['a group that is indexed', indexOf('dueAt', 'COLLECTION_GROUP'), true],

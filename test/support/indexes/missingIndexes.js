@@ -17,9 +17,9 @@ const isMatched = ({ fieldPath, order, arrayConfig }) =>
 const matchedCountOf = ({ fields }) => fields.findLastIndex(isMatched) + 1;
 
 // Matched fields may stand in any order; the sorted ones that follow may not.
-const keyOf = (index) => {
+const keyOf = (index, matchedCount = matchedCountOf(index)) => {
     const fields = index.fields.map((field) => `${field.fieldPath} ${modeOf(field)}`);
-    const sorted = fields.splice(matchedCountOf(index));
+    const sorted = fields.splice(matchedCount);
     return [index.collectionGroup, index.queryScope, ...fields.sort(), ...sorted].join();
 };
 
@@ -36,7 +36,7 @@ const hasOwnIndex = (field, { collectionGroup, queryScope }, { fieldOverrides })
 
 // Firestore merges single fields' indexes for a query that only matches.
 const isServed = (used, declared) =>
-    declared.indexes.some((index) => keyOf(index) === keyOf(used)) ||
+    declared.indexes.some((index) => keyOf(index, matchedCountOf(used)) === keyOf(used)) ||
     ([1, matchedCountOf(used)].includes(used.fields.length) &&
         used.fields.every((field) => hasOwnIndex(field, used, declared)));
 
