@@ -16,6 +16,11 @@ import { day, dayWorld, manySeekers } from './support/dayWorld.js';
 
 const latest = (world, job) => storedDoc(world, `jobs/${job.id}`);
 const cancel = (party, { contractId }, from) => party.call('dayWork.cancelBooking', { contractId, from });
+const bookOn = (instance, job, profile) =>
+    bookCall.run(
+        { input: { jobId: job.id, language: 'zh' }, caller: { uid: profile.id, profile }, newId: profile.id },
+        instance,
+    );
 
 test('30 seekers booking 10 places at once make 10 offers, and all 30 can join by one code', async (t) => {
     const { world, employer, post } = await dayWorld(t, { triggers: false });
@@ -24,18 +29,7 @@ test('30 seekers booking 10 places at once make 10 offers, and all 30 can join b
     const profiles = await Promise.all(seekers.map(({ uid }) => storedDoc(world, `profiles/${uid}`)));
     // Each as if on an instance of its own, so that they meet only in the database.
     const reasons = await Promise.all(
-        profiles.map((profile) =>
-            reasonOf(
-                bookCall.run(
-                    {
-                        input: { jobId: job.id, language: 'zh' },
-                        caller: { uid: profile.id, profile },
-                        newId: profile.id,
-                    },
-                    { ...world.server },
-                ),
-            ),
-        ),
+        profiles.map((profile) => reasonOf(bookOn({ ...world.server }, job, profile))),
     );
     expect(reasons.filter(Boolean)).toEqual(Array(20).fill('places-held'));
     expect(await storedRows(world, 'contracts')).toHaveLength(10);
@@ -58,6 +52,17 @@ test('30 seekers booking 10 places at once make 10 offers, and all 30 can join b
     await Promise.all(seekers.map((seeker) => joinByCode(world, seeker, code)));
     expect(await latest(world, steady)).toMatchObject({ offeredCount: 0, hiredCount: 30, status: 'closed' });
     expect(await storedRows(world, 'employments')).toHaveLength(30);
+});
+
+test('seekers who book at once each start when their own place is free', async (t) => {
+    const { world, post } = await dayWorld(t, { triggers: false });
+    const job = await post([1, 5], { headcount: 3 });
+    await world.db.doc(`jobs/${job.id}`).update({ freedFrom: [day(2), day(4)] });
+    const seekers = await manySeekers(world, 3);
+    const profiles = await Promise.all(seekers.map(({ uid }) => storedDoc(world, `profiles/${uid}`)));
+    await Promise.all(profiles.map((profile) => bookOn(world.server, job, profile)));
+    const contracts = await storedRows(world, 'contracts');
+    expect(contracts.map(({ values }) => values.startDate).sort()).toEqual([1, 2, 4].map(day));
 });
 
 test('a booking holds its place for 30 minutes, and carries the job’s pay terms', async (t) => {

@@ -7,6 +7,12 @@ const CALLS_PER_ROUND = 50;
 
 const queuesByServer = new WeakMap();
 
+class Overtaken extends Error {}
+
+export const startAfresh = () => {
+    throw new Overtaken();
+};
+
 // A call's writes join the round's only once it can no longer be refused.
 const play = async (work, { transaction, job, jobChanges }) => {
     const writes = [];
@@ -58,7 +64,8 @@ const workOff = async (queues, jobId, server) => {
 
 // `work` gets the transaction of withoutLocks, and the job (or null) as the round found it. It writes only
 // what is about its own worker, and changes the job by `transaction.changeJob((latest) => fields)`, where
-// `latest` has the changes of the round so far. That function may still refuse.
+// `latest` has the changes of the round so far. That function may still refuse, or call `startAfresh` if
+// those changes have outdated the work.
 export const inTurnOnJob = ({ jobId, workerId }, server, work) =>
     new Promise((answer) => {
         const queues = queuesByServer.get(server) ?? new Map();
@@ -69,4 +76,6 @@ export const inTurnOnJob = ({ jobId, workerId }, server, work) =>
         } else {
             workOff(queues.set(jobId, new Set([call])), jobId, server);
         }
-    });
+    }).catch((error) =>
+        error instanceof Overtaken ? inTurnOnJob({ jobId, workerId }, server, work) : Promise.reject(error),
+    );

@@ -2,13 +2,14 @@
 import { crewIdOf } from '../../domain/crew.js';
 import { BOOKING_LAPSE_MS, bookingFor } from '../../domain/dayWork/booking.js';
 import { applicationIdOf, WAITING } from '../../domain/jobs/applications.js';
+import { nextPlaceFrom } from '../../domain/jobs/freedPlaces.js';
 import { placesTaken } from '../../domain/jobs/places.js';
 import { refuse } from '../../domain/refusal.js';
 import { bookInput } from '../../domain/schemas/dayWork.js';
 import { blockIdOf } from '../../domain/talk/parties.js';
 import { isVerified } from '../../domain/verified.js';
 import { prepareOffer } from '../contracts/drafting.js';
-import { inTurnOnJob } from '../contracts/jobTurns.js';
+import { inTurnOnJob, startAfresh } from '../contracts/jobTurns.js';
 import { makeOffers, offerIdOf } from '../contracts/makeOffers.js';
 import { readDoc, readDocs } from '../core/documents.js';
 import { checkJobOpen, newApplication, notePayType } from '../hiring/newApplication.js';
@@ -74,11 +75,14 @@ const takePlace = async (transaction, { jobId, job, seeker, sendingId, ...wishes
         { offer, job, applications: [{ ...application, id: ref.id }], sendingId },
         server,
     );
-    transaction.changeJob((latest) =>
-        placesTaken(latest) < latest.headcount
+    transaction.changeJob((latest) => {
+        if (placesTaken(latest) >= latest.headcount) {
+            refuse('places-held');
+        }
+        return nextPlaceFrom(latest) === nextPlaceFrom(job)
             ? { offeredCount: latest.offeredCount + 1 }
-            : refuse('places-held'),
-    );
+            : startAfresh();
+    });
     return { contractId };
 };
 
