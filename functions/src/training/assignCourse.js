@@ -7,7 +7,7 @@ import { isInAudience } from '../../domain/training/audience.js';
 import { enrolment } from '../../domain/training/enrolment.js';
 import { chunksOf, idFrom, pagesOf, readDocs, readOwnDoc } from '../core/documents.js';
 import { readTeachableCourse } from './ownCourse.js';
-import { reviseAssignments, WORKERS_AT_ONCE } from './reviseAssignments.js';
+import { reviseInChunks, WORKERS_AT_ONCE } from './reviseAssignments.js';
 
 const chosenWorkers = async ({ input, caller }, today, db) => {
     const refs = [...new Set(input.workerIds)].map((workerId) =>
@@ -61,15 +61,8 @@ const run = async (call, server) => {
     if (dueDate < today) {
         refuse('due-date-past', { field: 'dueDate' });
     }
-    let count = 0;
-    for await (const members of await (to === 'workers' ? chosenWorkers : wholeAudience)(
-        call,
-        today,
-        server.db,
-    )) {
-        await reviseAssignments(course.id, members, (facts) => enrolment(facts, dueDate), server);
-        count += members.length;
-    }
+    const chunks = await (to === 'workers' ? chosenWorkers : wholeAudience)(call, today, server.db);
+    const { count } = await reviseInChunks(course.id, chunks, (facts) => enrolment(facts, dueDate), server);
     return { count };
 };
 

@@ -11,7 +11,7 @@ const run = async ({ before, after }, server) => {
     if (!before || !after || isDeepStrictEqual(courseFactsOf(before), courseFactsOf(after))) {
         return;
     }
-    await reviseWholeCourse(after.id, newFacts, server);
+    await reviseWholeCourse({ courseId: after.id }, newFacts, server);
     for (const lessonId of before.lessonIds.filter((id) => !after.lessonIds.includes(id))) {
         await server.db.doc(`lessons/${lessonId}`).delete();
         await server.files.remove(videoFolderOf(after.employerId, lessonId));

@@ -11,7 +11,7 @@ const run = async (call, server) => {
     const course = await readTeachableCourse(call, server);
     const count = call.input.workerId
         ? await reviseAssignments(course.id, [call.input], reminder, server)
-        : await reviseWholeCourse(course.id, reminder, server);
+        : await reviseWholeCourse({ courseId: course.id, status: 'due' }, reminder, server);
     return { count };
 };
 

@@ -1,11 +1,14 @@
 // The one way that assignments change: in step with their course, and with the alert that the change calls for.
 import { isDeepStrictEqual } from 'node:util';
+import pMap from 'p-map';
 import { chinaDate } from '../../domain/dates.js';
+import { sumOf } from '../../domain/numbers.js';
 import { alertKindFor, assignmentIdOf, inStepWith } from '../../domain/training/assignments.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { pagesOf, readDocs } from '../core/documents.js';
 
 export const WORKERS_AT_ONCE = 200;
+const CHUNKS_AT_ONCE = 4;
 
 export const assignmentRef = (db, courseId, workerId) =>
     db.doc(`courseAssignments/${assignmentIdOf(courseId, workerId)}`);
@@ -46,10 +49,19 @@ export const reviseAssignments = (courseId, workers, revise, server) => {
     });
 };
 
-export const reviseWholeCourse = async (courseId, revise, server) => {
-    let alerted = 0;
-    for await (const assignments of pagesOf(assignmentsIn(server.db, courseId), WORKERS_AT_ONCE)) {
-        alerted += await reviseAssignments(courseId, assignments, revise, server);
-    }
-    return alerted;
+// `chunks` of workers may still be being read.
+export const reviseInChunks = async (courseId, chunks, revise, server) => {
+    const reviseChunk = async (workers) => ({
+        count: workers.length,
+        alerted: await reviseAssignments(courseId, workers, revise, server),
+    });
+    const done = await pMap(chunks, reviseChunk, { concurrency: CHUNKS_AT_ONCE });
+    return { count: sumOf(done, ({ count }) => count), alerted: sumOf(done, ({ alerted }) => alerted) };
+};
+
+// With a `status`, only the assignments that have it.
+export const reviseWholeCourse = async ({ courseId, status }, revise, server) => {
+    const all = assignmentsIn(server.db, courseId).select('workerId');
+    const chunks = pagesOf(status ? all.where('status', '==', status) : all, WORKERS_AT_ONCE);
+    return (await reviseInChunks(courseId, chunks, revise, server)).alerted;
 };
