@@ -4,10 +4,10 @@ import { containsSearch, indexTermFor } from '@gongdao/functions/domain/searchTe
 import { useList } from './useList.js';
 import { useSettled } from './useSettled.js';
 
-export const useNameSearch = (typed, sourceFor) => {
+export const useNameSearch = (typed, sourceFor, nameField = 'workerName') => {
     const name = useSettled(typed);
     const term = indexTermFor(name);
     const list = useList(sourceFor(term && ['nameTerms', 'array-contains', term]));
-    const rows = list.rows.filter(({ workerName }) => containsSearch(workerName, name));
+    const rows = list.rows.filter((row) => containsSearch(row[nameField], name));
     return { list, rows, filtered: Boolean(term) };
 };

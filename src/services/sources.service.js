@@ -5,6 +5,7 @@
 //   variant   text for whatever else the answer depends on, where the key leaves that out.
 import { unpacked } from '@gongdao/functions/domain/packed.js';
 import {
+    and,
     collection,
     doc,
     getCountFromServer,
@@ -12,6 +13,7 @@ import {
     getDocsFromServer,
     limit as limitTo,
     onSnapshot,
+    or,
     orderBy,
     query,
     Timestamp,
@@ -26,11 +28,15 @@ export const rowOf = (snapshot) =>
         ? { ...Object.fromEntries(Object.entries(unpacked(snapshot.data())).map(plain)), id: snapshot.id }
         : null;
 
-// `shape` is { where: [[field, operator, value]], orderBy: [[field, direction]] }; a falsy filter is skipped.
+// A filter is [field, operator, value], or { anyOf } with several lists of filters; a falsy one is skipped.
+const allOf = (filters) =>
+    and(...filters.filter(Boolean).map((one) => (one.anyOf ? or(...one.anyOf.map(allOf)) : where(...one))));
+
+// `shape` is { where: [filter], orderBy: [[field, direction]] }.
 export const queryOf = (db, path, shape, limit) =>
     query(
         collection(db, path),
-        ...(shape.where ?? []).filter(Boolean).map((filter) => where(...filter)),
+        allOf(shape.where ?? []),
         ...(shape.orderBy ?? []).map((order) => orderBy(...order)),
         limitTo(limit),
     );

@@ -1,11 +1,12 @@
 // Timesheets, punches, and the calls that change them.
+import { LONGEST_SHIFT_MS } from '@gongdao/functions/domain/attendance/suspicion.js';
 import { markOf } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { chunksOf } from '@gongdao/functions/domain/chunks.js';
 import { timesheetIdOf } from '@gongdao/functions/domain/crew.js';
-import { monthOf } from '@gongdao/functions/domain/dates.js';
+import { addDays, chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
 import { MOST_AT_ONCE } from '@gongdao/functions/domain/schemas/attendance.js';
 import { serverCall } from './calls.service.js';
-import { countOf, liveDoc, liveQuery } from './sources.service.js';
+import { countOf, fetched, liveDoc, liveQuery } from './sources.service.js';
 
 // Null for a month with no work.
 export const timesheetOf = (crewId, month) => liveDoc(`timesheets/${timesheetIdOf(crewId, month)}`);
@@ -34,7 +35,36 @@ const tableShape = (employerId, { date, month = monthOf(date), siteId, flag }, n
 export const timesheetsIn = (employerId, view, nameFilter) =>
     liveQuery('timesheets', tableShape(employerId, view, nameFilter), { stored: !nameFilter });
 
-export const workerCountIn = (employerId, view) => countOf('timesheets', tableShape(employerId, view));
+// Today's table also holds those who are still on last night's shift, which is dated yesterday.
+export const lastNightOf = ({ date, siteId, flag }, now) =>
+    date === chinaDate(now) && flag !== 'odd' && { date: addDays(date, -1), siteId, flag: 'open' };
+
+const stillInShape = (employerId, { date, siteId }, now) => ({
+    where: [
+        ['employerId', '==', employerId],
+        ['openMarks', 'array-contains', markOf({ date, siteId })],
+        ['openSince', '>=', now - LONGEST_SHIFT_MS],
+    ],
+    orderBy: [['openSince', 'asc']],
+});
+
+// The timesheets whose shift of that date is open, and had not lapsed by `now`.
+export const timesheetsStillIn = (employerId, view, now) =>
+    liveQuery('timesheets', stillInShape(employerId, view, now), {
+        key: `timesheets still in ${employerId} ${view.date} ${view.siteId}`,
+    });
+
+// A count is read again and again on a screen that stays open all day, so each read asks the clock.
+export const workerCountIn = (employerId, view, clock) =>
+    fetched(['workers in', tableShape(employerId, view)], async (reader) => {
+        const count = (shape) => countOf('timesheets', shape).load(reader);
+        const lastNight = lastNightOf(view, clock.now());
+        const [dated, overnight] = await Promise.all([
+            count(tableShape(employerId, view)),
+            lastNight ? count(stillInShape(employerId, lastNight, clock.now())) : 0,
+        ]);
+        return dated + overnight;
+    });
 
 const reviewShape = (employerId, now) => ({
     where: [
@@ -44,13 +74,15 @@ const reviewShape = (employerId, now) => ({
     orderBy: [['reviewAt', 'asc']],
 });
 
-// The timesheets with a shift that waits or has lapsed, or with an open request. The keys leave out the
+// The timesheets with a shift that waits or has lapsed, or with an open request. The key leaves out the
 // time, so that its passing neither restarts the read nor loses the stored copy.
 export const timesheetsToReview = (employerId, now) =>
     liveQuery('timesheets', reviewShape(employerId, now), { key: `timesheets to review ${employerId}` });
 
-export const reviewCount = (employerId, now) =>
-    countOf('timesheets', reviewShape(employerId, now), { key: `count to review ${employerId}` });
+export const reviewCount = (employerId, clock) =>
+    fetched(['count to review', employerId], (reader) =>
+        countOf('timesheets', reviewShape(employerId, clock.now())).load(reader),
+    );
 
 export const reviewShifts = serverCall('attendance.review');
 export const correctShift = serverCall('attendance.correctShift');

@@ -1,6 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { addCrew } from '../../bench/support/bulk.js';
+import { newSeeker } from '../../dev/actors/accounts.js';
 import {
     addShift,
     askCorrection,
@@ -11,6 +12,7 @@ import {
     tally,
     work,
 } from '../../dev/actors/attendance.js';
+import { hire } from '../../dev/actors/contracts.js';
 import { runPayroll, topUp } from '../../dev/actors/money.js';
 import { seededRandom } from '../../dev/seededRandom.js';
 import { standingOf } from '../../functions/domain/attendance/standing.js';
@@ -29,7 +31,7 @@ import { unpaidFenOf, workplace } from '../support/workplace.js';
 const date = '2027-03-01';
 const PAID = { reason: 'already-paid' };
 const hours = (from, to, day = date) => ({ inAt: `${day}T${from}`, outAt: `${day}T${to}` });
-const toReview = (world, employer) => employer.read(reviewCount(employer.uid, world.clock.now()));
+const toReview = (world, employer) => employer.read(reviewCount(employer.uid, world.clock));
 const newsFor = async (world, person) =>
     (await alertKindsOf(world, person)).filter((kind) => /^(shift|tally|correction)-/.test(kind));
 
@@ -95,7 +97,7 @@ test('the employer finds what waits or lapses, and decides many shifts or none',
             [{ siteId: site.id }, { flag: 'odd' }, { flag: 'open' }, { siteId: 'other' }].map(named),
         ),
     ).toEqual([['李强', '王建国'], ['李强'], ['王建国'], []]);
-    expect(await employer.read(workerCountIn(employer.uid, { date: '2027-03-02' }))).toBe(0);
+    expect(await employer.read(workerCountIn(employer.uid, { date: '2027-03-02' }, world.clock))).toBe(0);
     expect(await toReview(world, employer)).toBe(1);
     world.clock.stopAt('2027-04-02T08:00');
     expect(await toReview(world, employer)).toBe(2);
@@ -264,4 +266,41 @@ test('one call approves two hundred shifts, and refuses more', async (t) => {
     });
     await approve(shifts.slice(1));
     expect(await toReview(world, employer)).toBe(1);
+});
+
+test('today counts a shift that still runs from last night, but not a forgotten one', async (t) => {
+    const world = await testWorld(t, { at: '2027-03-31T08:00' });
+    const { employer, site, workers } = await workplace(world, { name: '李强' }, { name: '王建国' });
+    await punch(workers[0], site, 'in');
+    world.clock.stopAt('2027-03-31T20:00');
+    await punch(workers[1], site, 'in');
+
+    const views = [{}, { flag: 'open', siteId: site.id }, { siteId: 'other' }, { flag: 'odd' }];
+    const sources = [
+        ...views.map((view) => workerCountIn(employer.uid, { date: '2027-04-01', ...view }, world.clock)),
+        reviewCount(employer.uid, world.clock),
+    ];
+    const countsAt = (time) => {
+        world.clock.stopAt(`2027-04-01T${time}`);
+        return Promise.all(sources.map((source) => employer.read(source)));
+    };
+    expect(await countsAt('02:00')).toEqual([1, 1, 0, 0, 1]);
+    expect(await countsAt('12:01')).toEqual([0, 0, 0, 0, 2]);
+});
+
+test('namesakes are told apart wherever wages are decided, and paid in their legal name', async (t) => {
+    const world = await testWorld(t);
+    const { employer, site, worker: first } = await workplace(world, { name: '王建国' }, { name: '王建' });
+    await work(world, first, site, { dates: [date] });
+    const second = await newSeeker(world, { name: '王建国' });
+    await hire(world, employer, second);
+    await work(world, second, site, { dates: ['2027-03-02'] });
+    await topUp(world, employer, 100_000);
+    await runPayroll(world, employer, { period: [date, '2027-03-02'] });
+
+    const namesIn = async (path) => (await storedRows(world, path)).map((row) => row.workerName).sort();
+    const apart = [first, second].map(({ phone }) => `王建国 (${phone.slice(-4)})`).sort();
+    expect(await namesIn('crew')).toEqual(['王建', ...apart]);
+    expect([await namesIn('timesheets'), await namesIn('payslips')]).toEqual([apart, apart]);
+    expect((await storedRows(world, 'payouts')).map(({ payee }) => payee.name)).toEqual(['王建国', '王建国']);
 });

@@ -1,9 +1,9 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { newEmployer, newSeeker } from '../../dev/actors/accounts.js';
-import { hire, offer } from '../../dev/actors/contracts.js';
+import { hire, offer, sendContracts } from '../../dev/actors/contracts.js';
 import { apply, postJob, prefer } from '../../dev/actors/hiring.js';
-import { newApplicantCount } from '../../src/services/applications.service.js';
+import { applicants, newApplicantCount, ownApplications } from '../../src/services/applications.service.js';
 import { closeJob, openJob } from '../../src/services/jobs.service.js';
 import { eventually, refusalOf } from '../support/outcomes.js';
 import { alertKindsOf, storedDoc, storedRows } from '../support/stored.js';
@@ -186,5 +186,33 @@ test('nobody is left waiting for a job whose dates have passed, or announced aft
     expect(await employer.read(newApplicantCount(employer.uid))).toBe(0);
 
     await postJob(employer, { ...dates, jobId: job.id, lastDate: '2027-03-09' });
-    await eventually(async () => expect((await applicationOf(waiting)).vacancy).toBe('open'));
+    await eventually(async () => expect((await applicationOf(waiting)).vacancy).toBe('closed'));
+    expect(await timesTold(waiting, 'job-closed')).toBe(0);
+});
+
+test('closing a job by hand ends the wait of the unanswered, who can still be found and hired', async (t) => {
+    const {
+        world,
+        employer,
+        seekers: [offered],
+        job,
+        timesTold,
+    } = await setUp(t, 1);
+    const waiting = await newSeeker(world, { name: '李秀英' });
+    const applicationId = await apply(waiting, job);
+    await offer(world, employer, offered, { job });
+    const stagesOf = async (seeker) => {
+        const countIn = async (stage) => (await seeker.read(ownApplications(seeker.uid, stage))).length;
+        return { going: await countIn('going'), ended: await countIn('ended') };
+    };
+
+    await employer.act(closeJob, { jobId: job.id });
+    await eventually(async () => expect(await timesTold(waiting, 'job-closed')).toBe(1));
+    expect(await timesTold(offered, 'job-closed')).toBe(0);
+    expect(await stagesOf(waiting)).toEqual({ going: 0, ended: 1 });
+
+    const search = { statuses: ['applied', 'offered'], nameFilter: ['nameTerms', 'array-contains', '秀英'] };
+    expect(await employer.read(applicants(employer.uid, search))).toMatchObject([{ id: applicationId }]);
+    await sendContracts(world, employer, job, [applicationId]);
+    expect(await stagesOf(waiting)).toEqual({ going: 1, ended: 0 });
 });

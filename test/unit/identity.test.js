@@ -3,6 +3,7 @@ import { expect } from 'expect';
 import { codeDigitsIn, readCode } from '../../functions/domain/identity/code.js';
 import { readCreditCode } from '../../functions/domain/identity/creditCode.js';
 import { isOfWorkingAge, readIdNumber } from '../../functions/domain/identity/idNumber.js';
+import { legalNameIn, nameApart } from '../../functions/domain/identity/namesakes.js';
 import { readPhone } from '../../functions/domain/identity/phone.js';
 import { overallStatus } from '../../functions/domain/identity/verification.js';
 import { personName } from '../../functions/domain/schemas/account.js';
@@ -112,4 +113,13 @@ test("an employer's status is that of the part which most needs them", () => {
     expect(statusOf('verified', 'pending')).toBe('pending');
     expect(statusOf('pending', 'none')).toBe('none');
     expect(statusOf('pending', 'rejected')).toBe('rejected');
+});
+
+test('namesakes stay distinct when their numbers end alike or are gone', () => {
+    const names = [];
+    for (const phone of ['+8613800138001', '+8613900008001', null, '']) {
+        names.push(nameApart('张伟', phone, names));
+    }
+    expect(names).toEqual(['张伟 (8001)', '张伟 (8001-2)', '张伟 (1)', '张伟 (2)']);
+    expect(new Set(names.map(legalNameIn))).toEqual(new Set(['张伟']));
 });

@@ -63,7 +63,15 @@ export const storedEntriesOf = ({ shifts, tallies, requests }) => ({
 // The stored fields that change with any entry.
 export const storedWorkOf = (sheet) => {
     const marksIn = (kind) => Object.values(sheet[kind]).flatMap((entry) => marksOf(kind, entry));
-    return { ...storedEntriesOf(sheet), marks: [...new Set([...marksIn('shifts'), ...marksIn('tallies')])] };
+    const open = Object.values(sheet.shifts).find(({ outAt }) => outAt === null);
+    return {
+        ...storedEntriesOf(sheet),
+        marks: [...new Set([...marksIn('shifts'), ...marksIn('tallies')])],
+        // These tell last night's shift from a forgotten one. An index of the time with all the marks would
+        // be rewritten whole at every punch.
+        openSince: open?.inAt ?? null,
+        openMarks: open ? [null, open.siteId].map((siteId) => markOf({ date: open.date, siteId })) : [],
+    };
 };
 
 export const storedTimesheetOf = (sheet) => {

@@ -11,9 +11,12 @@ export const UNDECIDED = [...WAITING, 'offered'];
 
 export const ENDED = ['rejected', 'withdrawn'];
 
-export const VACANCIES = ['open', 'filled', 'over', 'removed'];
+// Whose wait each state of the job ends. An offer has dates of its own, and an employer who closes a job
+// by hand goes on with its interviews.
+const CUT_SHORT = { open: [], closed: ['applied'], over: WAITING, filled: UNDECIDED, removed: UNDECIDED };
 
-// Whether those who wait can still be hired. They can when the employer has only stopped taking more.
+export const VACANCIES = Object.keys(CUT_SHORT);
+
 export const vacancyOf = (job, today) => {
     const standing = jobStandingOf(job, today);
     return VACANCIES.includes(standing) ? standing : 'open';
@@ -26,9 +29,13 @@ export const personCardOf = ({ city = null, trades = [], workRecord }) => ({
     ...(workRecord && { workRecord }),
 });
 
-// Its status, unless it waits on a job that is 'filled', 'over' or 'removed'. An offer has dates of its own.
+// Its status, or else the state of the job that has ended its wait.
 export const applicationStandingOf = ({ status, vacancy }) =>
-    (vacancy === 'over' ? WAITING : UNDECIDED).includes(status) && vacancy !== 'open' ? vacancy : status;
+    CUT_SHORT[vacancy]?.includes(status) ? vacancy : status;
+
+// The applicants of a job that was closed by hand no longer wait, but can still be interviewed and hired.
+export const isCandidate = (application) =>
+    [...WAITING, 'closed'].includes(applicationStandingOf(application));
 
 // Why one contract cannot be sent to all of these: 'nobody', 'jobs', 'offered', or their job's vacancy.
 export const hiringObstacleOf = (applications) => {
@@ -37,5 +44,5 @@ export const hiringObstacleOf = (applications) => {
     }
     return applications.some(({ jobId }) => jobId !== applications[0].jobId)
         ? 'jobs'
-        : applications.map(applicationStandingOf).find((standing) => !WAITING.includes(standing));
+        : applications.filter((application) => !isCandidate(application)).map(applicationStandingOf)[0];
 };

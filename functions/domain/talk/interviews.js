@@ -1,6 +1,5 @@
 // An interview's times and standing.
 import { DAY_MS, MINUTE_MS } from '../dates.js';
-import { applicationStandingOf, WAITING } from '../jobs/applications.js';
 import { refuse } from '../refusal.js';
 
 export const INTERVIEW = {
@@ -22,8 +21,6 @@ export const isEarly = ({ scheduledAt }, now) => now < scheduledAt - INTERVIEW.r
 
 export const isPresent = ({ presence }, role, now) =>
     Boolean(presence[role]) && now - presence[role].seenAt <= INTERVIEW.presentForMs;
-
-export const awaitsDecision = (application) => WAITING.includes(applicationStandingOf(application));
 
 export const canJoin = (interview, role) => isOpen(interview) && (role === 'employer' || interview.accepted);
 

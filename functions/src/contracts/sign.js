@@ -15,6 +15,7 @@ import { hashOfText } from './contractText.js';
 import { alertAbout } from './drafting.js';
 import { crewFieldsFor, endEarly, startEmployment, termsOf } from './employments.js';
 import { inTurnOnJob } from './jobTurns.js';
+import { tellNamesakesApart } from './namesakes.js';
 import { readSignature } from './signature.js';
 
 // `join` hears the date from which the hire has its place, if not from the start.
@@ -118,6 +119,7 @@ export const sign = {
             }
             throw error;
         }
+        await tellNamesakesApart(contract, server);
         return { contractId, employmentId: contractId };
     },
 };

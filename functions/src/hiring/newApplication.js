@@ -4,6 +4,7 @@ import { chinaDate } from '../../domain/dates.js';
 import { personCardOf } from '../../domain/jobs/applications.js';
 import { takesApplications } from '../../domain/jobs/places.js';
 import { refuse } from '../../domain/refusal.js';
+import { searchTermsOf } from '../../domain/searchTerms.js';
 import { readDoc } from '../core/documents.js';
 
 export const isEmployerActive = async ({ employerId }, { db }) => {
@@ -27,6 +28,7 @@ export const newApplication = (job, seeker, { clock }) => ({
     jobId: job.id,
     jobTitle: job.title,
     seekerName: seeker.legalName,
+    nameTerms: searchTermsOf(seeker.legalName),
     seekerId: seeker.id,
     employerId: job.employerId,
     companyName: job.companyName,

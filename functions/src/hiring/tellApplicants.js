@@ -1,5 +1,5 @@
-// Tells those who wait that a job has filled, is over or was taken down. Their applications stay, in case a
-// place opens again.
+// Tells those who wait that a job has closed, filled, is over or was taken down. Their applications stay,
+// in case a place opens again.
 import { chinaDate } from '../../domain/dates.js';
 import { applicationStandingOf, UNDECIDED, VACANCIES, vacancyOf } from '../../domain/jobs/applications.js';
 import { addAlert, dropAlert } from '../alerts/addAlert.js';
@@ -36,7 +36,9 @@ const tellPage = (jobId, server) =>
             if (told !== 'open') {
                 dropAlert(transaction, alertOf(told), server);
             }
-            if (applicationStandingOf({ status, vacancy }) === vacancy) {
+            // A full or past job that is given places or dates is closed only until it is reopened.
+            const isNews = vacancy !== 'closed' || told === 'open';
+            if (isNews && applicationStandingOf({ status, vacancy }) === vacancy) {
                 addAlert(transaction, alertOf(vacancy), server);
             }
         }

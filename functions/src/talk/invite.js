@@ -3,7 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { chinaInstant } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
 import { inviteSchema } from '../../domain/schemas/talk.js';
-import { awaitsDecision, checkInterviewTime, INTERVIEW } from '../../domain/talk/interviews.js';
+import { isCandidate } from '../../domain/jobs/applications.js';
+import { checkInterviewTime, INTERVIEW } from '../../domain/talk/interviews.js';
 import { blockIdOf, subjectOf } from '../../domain/talk/parties.js';
 import { readDocs } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
@@ -15,7 +16,7 @@ const checkInvitable = ({ application, block, earlier }) => {
     if (block) {
         refuse('talk-blocked');
     }
-    if (!awaitsDecision(application)) {
+    if (!isCandidate(application)) {
         refuse('interview-not-wanted');
     }
     if (earlier?.status === 'live') {

@@ -1,5 +1,5 @@
 // In an application's dialog: its interview, and the ways to write and to invite. `onLeave` closes the dialog.
-import { awaitsDecision } from '@gongdao/functions/domain/talk/interviews.js';
+import { isCandidate } from '@gongdao/functions/domain/jobs/applications.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/useWords.js';
 import { Button, ButtonBar } from '../ui/index.js';
@@ -17,7 +17,7 @@ const ApplicationTalk = ({ application, onLeave }) => {
     };
     return (
         <>
-            {application.interviewId && awaitsDecision(application) ? (
+            {application.interviewId && isCandidate(application) ? (
                 <InterviewCard application={application} />
             ) : null}
             <ButtonBar>

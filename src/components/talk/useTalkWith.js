@@ -1,6 +1,7 @@
 // Where the two sides of an application stand: their latest `interview`, any `block`, and whether the
 // reader can invite.
-import { awaitsDecision, isOpen } from '@gongdao/functions/domain/talk/interviews.js';
+import { isCandidate } from '@gongdao/functions/domain/jobs/applications.js';
+import { isOpen } from '@gongdao/functions/domain/talk/interviews.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useValue } from '../../hooks/useValue.js';
 import { interviewById } from '../../services/interviews.service.js';
@@ -15,6 +16,6 @@ export const useTalkWith = (application) => {
     return {
         interview,
         block: block && (block.by.includes(uid) ? 'mine' : 'theirs'),
-        canInvite: Boolean(role === 'employer' && awaitsDecision(application) && free && !block),
+        canInvite: Boolean(role === 'employer' && isCandidate(application) && free && !block),
     };
 };

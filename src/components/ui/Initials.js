@@ -1,4 +1,5 @@
 // A person's or company's round badge: the end of a Chinese name, or the initials of a Latin one.
+import { legalNameIn } from '@gongdao/functions/domain/identity/namesakes.js';
 import { CITIES } from '@gongdao/functions/domain/jobs/cities.js';
 import { StyleSheet } from 'react-native';
 import { Avatar } from 'react-native-paper';
@@ -22,7 +23,7 @@ const lettersOf = (name, company) => {
 };
 
 const Initials = ({ name, company, size = 40 }) => {
-    const letters = lettersOf(name || '', company);
+    const letters = lettersOf(legalNameIn(name || ''), company);
     const tone = TONES[(letters.codePointAt(0) ?? 0) % TONES.length];
     const look = { size, color: hue[tone], style: { backgroundColor: wash[tone] }, 'aria-hidden': true };
     return letters ? (

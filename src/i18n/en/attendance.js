@@ -89,6 +89,8 @@ export default {
         title: 'Attendance',
         by: { day: 'By day', month: 'By month' },
         groups: { came: 'Came', open: 'Still in', odd: 'Flagged', absent: 'Absent' },
+        lastNight: 'Still in from last night',
+        today: 'Today',
         allSites: 'All sites',
         days_one: '{{count}} day',
         days_other: '{{count}} days',

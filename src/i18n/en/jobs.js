@@ -114,6 +114,7 @@ export default {
         hired: 'Hired',
         rejected: 'Rejected',
         withdrawn: 'Withdrawn',
+        closed: 'Job closed',
         filled: 'Job filled',
         over: 'Dates passed',
         removed: 'Job removed',
@@ -128,6 +129,7 @@ export default {
             hired: 'Check in from the Work tab when you start.',
             rejected: 'Try another job.',
             withdrawn: 'You can apply again while the job is open.',
+            closed: 'The employer closed this job. Try another.',
             filled: 'All places are taken. Try another job.',
             over: 'The dates have passed. Try another job.',
             removed: 'This job was taken down. Try another.',
@@ -188,7 +190,8 @@ export default {
             open: {
                 item: 'Close job',
                 title: 'Close this job?',
-                message: 'Nobody new can apply. You can still hire those who did, and reopen it later.',
+                message:
+                    'Nobody new can apply, and those you have not answered are told not to wait. You can still hire them, or reopen the job.',
                 confirm: 'Yes, close',
                 done: 'Job closed',
             },
@@ -295,6 +298,10 @@ export default {
         'job-invitation': {
             title: 'You are invited to apply',
             body: '{{jobTitle}}, {{pay, pay}}, at {{companyName}}',
+        },
+        'job-closed': {
+            title: 'A job you applied for has closed',
+            body: '{{companyName}} closed {{jobTitle}}. Try another job.',
         },
         'job-filled': {
             title: 'A job you applied for is full',

@@ -81,6 +81,8 @@ export default {
         title: '考勤',
         by: { day: '按天看', month: '按月看' },
         groups: { came: '出勤', open: '未下班', odd: '异常', absent: '未到' },
+        lastNight: '昨晚上班，还没下班',
+        today: '今天',
         allSites: '全部地点',
         days: '{{count}}天',
         waiting: '{{number}}条待审核',

@@ -114,6 +114,7 @@ export default {
         hired: '已录用',
         rejected: '已拒绝',
         withdrawn: '已撤回',
+        closed: '岗位已关闭',
         filled: '已招满',
         over: '已过期',
         removed: '已下架',
@@ -128,6 +129,7 @@ export default {
             hired: '开工后记得每天打卡。',
             rejected: '再看看别的岗位吧。',
             withdrawn: '岗位还在招的话，可以重新报名。',
+            closed: '企业已关闭岗位，再看看别的吧。',
             filled: '名额已满，再看看别的岗位吧。',
             over: '工作日期已过，再看看别的岗位吧。',
             removed: '岗位已被平台下架，看看别的吧。',
@@ -187,7 +189,7 @@ export default {
             open: {
                 item: '关闭岗位',
                 title: '要关闭这个岗位吗？',
-                message: '关闭后不再接受新的报名。已报名的人仍可录用，以后也能重新招聘。',
+                message: '关闭后不再接受报名，并通知还没答复的人不用再等。你仍可录用他们，也能重新招聘。',
                 confirm: '确认关闭',
                 done: '岗位已关闭',
             },
@@ -277,6 +279,10 @@ export default {
     alertKinds: {
         'job-match': { title: '新岗位：{{jobTitle}}', body: '{{pay, pay}}，{{companyName}}' },
         'job-invitation': { title: '有企业邀请你报名', body: '{{jobTitle}}，{{pay, pay}}，{{companyName}}' },
+        'job-closed': {
+            title: '你报名的岗位已关闭',
+            body: '{{companyName}}关闭了“{{jobTitle}}”，看看别的岗位吧。',
+        },
         'job-filled': {
             title: '你报名的岗位已招满',
             body: '{{companyName}}的“{{jobTitle}}”没有名额了，看看别的岗位吧。',

@@ -10,7 +10,7 @@ import JobsScreen from '../../screens/worker/jobs/JobsScreen.js';
 import MyApplicationsScreen from '../../screens/worker/jobs/MyApplicationsScreen.js';
 
 const theJob = ({ jobId }) => ['JobDetail', { jobId }];
-const ownApplications = (status) => () => ['MyApplications', { status }];
+const endedApplications = () => ['MyApplications', { status: 'rejected' }];
 const theApplicant =
     (status) =>
     ({ jobId, applicationId }) => ['Applicants', { jobId, status }, { applicationId }];
@@ -34,10 +34,11 @@ export default {
     alerts: {
         'job-match': theJob,
         'job-invitation': theJob,
-        'job-filled': ownApplications('applied'),
-        'job-over': ownApplications('applied'),
-        'job-removed': ownApplications('applied'),
-        'application-rejected': ownApplications('rejected'),
+        'job-closed': endedApplications,
+        'job-filled': endedApplications,
+        'job-over': endedApplications,
+        'job-removed': endedApplications,
+        'application-rejected': endedApplications,
         'application-received': theApplicant('applied'),
         'application-withdrawn': theApplicant('withdrawn'),
         'seeker-match': ({ jobId, seekerId }) => ['SuggestedPeople', { jobId, firstId: seekerId }],

@@ -14,6 +14,7 @@ import {
     SearchBox,
     Section,
 } from '../../../components/ui/index.js';
+import { useDevice } from '../../../context/OutsideContext.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -31,7 +32,7 @@ const AttendanceScreen = ({ route, navigation }) => {
     const now = useNow();
     const [typed, setTyped] = useState('');
     const sites = sitesIn(useValue(siteListOf(uid)).value);
-    const { value: toReview } = useValue(reviewCount(uid, now));
+    const { value: toReview } = useValue(reviewCount(uid, useDevice().clock));
 
     const { by = 'day', date = chinaDate(now), siteId = null, group: asked } = route.params ?? {};
     const setting = (name) => (value) => navigation.setParams({ [name]: value });

@@ -1,5 +1,6 @@
 // Chooses whom a day's table shows, with how many workers each choice has.
 import { Segments } from '../../../components/ui/index.js';
+import { useDevice } from '../../../context/OutsideContext.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -8,10 +9,11 @@ import { workerCountIn } from '../../../services/timesheets.service.js';
 const DayGroups = ({ date, siteId, groups, ...segments }) => {
     const { t } = useWords();
     const { uid } = useAccount();
+    const { clock } = useDevice();
     const counts = {
-        came: useValue(workerCountIn(uid, { date, siteId })).value,
-        open: useValue(workerCountIn(uid, { date, siteId, flag: 'open' })).value,
-        odd: useValue(workerCountIn(uid, { date, siteId, flag: 'odd' })).value,
+        came: useValue(workerCountIn(uid, { date, siteId }, clock)).value,
+        open: useValue(workerCountIn(uid, { date, siteId, flag: 'open' }, clock)).value,
+        odd: useValue(workerCountIn(uid, { date, siteId, flag: 'odd' }, clock)).value,
     };
     return (
         <Segments

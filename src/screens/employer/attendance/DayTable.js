@@ -1,12 +1,11 @@
-// Every shift and tally of one day.
-import { everythingOn } from '@gongdao/functions/domain/attendance/days.js';
-import { markOf, marksOf } from '@gongdao/functions/domain/attendance/timesheet.js';
+// Every shift and tally of one day. Today's come under those still running from last night.
 import { useState } from 'react';
 import EntryDialog from '../../../components/attendance/EntryDialog.js';
 import EntryItem from '../../../components/attendance/EntryItem.js';
 import { LiveList } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { entryRows } from './entryRows.js';
+import { rowsInView } from './entryRows.js';
+import { useLastNight } from './useLastNight.js';
 import { useTable } from './useTable.js';
 
 const DayTable = ({ date, siteId, group, typed, header }) => {
@@ -14,12 +13,19 @@ const DayTable = ({ date, siteId, group, typed, header }) => {
     const [opened, setOpened] = useState(null);
     const view = { date, siteId, flag: group === 'came' ? null : group };
     const table = useTable(view, typed);
-    const inView = (entry) => entry.kind !== 'requests' && marksOf(entry.kind, entry).includes(markOf(view));
+    const night = useLastNight(view, typed);
+    // Scrolling pages through one list, then the other.
+    const nightGoesOn = night.list.hasMore || night.list.loadingMore;
+    const groupOf = ({ entry }) =>
+        night.rows.length > 0 &&
+        t(entry.date === date ? 'attendance.table.today' : 'attendance.table.lastNight');
     return (
         <>
             <LiveList
                 {...table}
-                rows={entryRows(table.rows, (sheet) => everythingOn(sheet, date).filter(inView))}
+                list={nightGoesOn ? night.list : table.list}
+                rows={[...night.rows, ...(nightGoesOn ? [] : rowsInView(table.rows, view))]}
+                groupOf={groupOf}
                 header={header}
                 empty={{
                     icon: view.flag ? 'check-circle' : 'clock',

@@ -1,8 +1,8 @@
 // The queues that need the employer, and only those.
 import MenuItem from '../../../components/home/MenuItem.js';
 import { Section } from '../../../components/ui/index.js';
+import { useDevice } from '../../../context/OutsideContext.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useNow } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { advanceCount } from '../../../services/advances.service.js';
 import { newApplicantCount } from '../../../services/applications.service.js';
@@ -39,7 +39,7 @@ const WaitingWork = () => {
             to: 'Advances',
         },
         review: {
-            count: useDashboardCount(reviewCount(uid, useNow())),
+            count: useDashboardCount(reviewCount(uid, useDevice().clock)),
             icon: 'clock',
             to: 'AttendanceReview',
         },

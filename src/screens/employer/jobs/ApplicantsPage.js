@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DecisionBar from '../../../components/jobs/DecisionBar.js';
-import { AppText, Button, Callout, LiveList, Page } from '../../../components/ui/index.js';
+import { AppText, Button, Callout, LiveList, Page, SearchBox } from '../../../components/ui/index.js';
 import { useSelection } from '../../../hooks/useSelection.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -15,7 +15,8 @@ import { gap, TOUCH } from '../../../theme/look.js';
 import ApplicantDialog from './ApplicantDialog.js';
 import ApplicantItem from './ApplicantItem.js';
 
-const ApplicantsPage = ({ list, jobId, segment, segments, openId }) => {
+const ApplicantsPage = ({ found, typed, onType, jobId, segment, segments, openId }) => {
+    const { list } = found;
     const { t } = useWords();
     const navigation = useNavigation();
     const { value: job } = useValue(jobId && jobById(jobId));
@@ -24,10 +25,17 @@ const ApplicantsPage = ({ list, jobId, segment, segments, openId }) => {
     const [wantsMany, setWantsMany] = useState(false);
     const [takingAll, setTakingAll] = useState(false);
     const selection = useSelection();
+    // Those who were ticked stay so while a search hides them.
+    const [tickedBefore, setTickedBefore] = useState([]);
 
-    const selectable = list.rows.filter(({ status }) => UNDECIDED.includes(status));
-    const selecting = wantsMany && selectable.length > 0;
-    const chosen = selectable.filter(({ id }) => selection.has(id));
+    const selectable = found.rows.filter(({ status }) => UNDECIDED.includes(status));
+    const hidden = tickedBefore.filter(({ id }) => !selectable.some((shown) => shown.id === id));
+    const chosen = [...hidden, ...selectable].filter(({ id }) => selection.has(id));
+    const selecting = wantsMany && selectable.length + chosen.length > 0;
+    const search = (name) => {
+        setTickedBefore(chosen);
+        onType(name);
+    };
     const most = LIMITS.applicantsAtOnce;
     const stopSelecting = () => {
         setWantsMany(false);
@@ -40,10 +48,10 @@ const ApplicantsPage = ({ list, jobId, segment, segments, openId }) => {
         if (takingAll && selectable.length < most && (list.hasMore || list.loadingMore)) {
             list.loadMore();
         } else if (takingAll) {
-            selection.set(selectable.slice(0, most).map(({ id }) => id));
+            selection.set([...new Set([...chosen, ...selectable].map(({ id }) => id))].slice(0, most));
             setTakingAll(false);
         }
-    }, [takingAll, selectable, most, list, selection]);
+    }, [takingAll, selectable, chosen, most, list, selection]);
 
     const link = (label, onPress) => (
         <Button kind="text" label={label} onPress={onPress} style={styles.link} />
@@ -78,8 +86,13 @@ const ApplicantsPage = ({ list, jobId, segment, segments, openId }) => {
     return (
         <Page fixed header={segments} footer={selecting && footer}>
             <LiveList
-                list={list}
-                header={toolbar}
+                {...found}
+                header={
+                    <>
+                        <SearchBox label={t('common.crewPicker.search')} value={typed} onChange={search} />
+                        {toolbar}
+                    </>
+                }
                 renderRow={(application) => (
                     <ApplicantItem
                         application={application}

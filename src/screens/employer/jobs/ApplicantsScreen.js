@@ -1,9 +1,10 @@
 // The applicants for one job (`jobId`) or for all, by status. A `status` param picks the segment,
 // and `applicationId` whose card is open.
 import { ENDED } from '@gongdao/functions/domain/jobs/applications.js';
+import { useState } from 'react';
 import { Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useList } from '../../../hooks/useList.js';
+import { useNameSearch } from '../../../hooks/useNameSearch.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { applicantCount, applicants } from '../../../services/applications.service.js';
@@ -17,13 +18,19 @@ const ApplicantsScreen = ({ navigation, route: { params: { jobId, status, applic
     const names = Object.keys(SEGMENTS);
     const segment = names.find((name) => SEGMENTS[name].includes(status)) ?? 'fresh';
     const which = (name) => ({ jobId, statuses: SEGMENTS[name] });
-    const list = useList(applicants(uid, which(segment)));
+    const [typed, setTyped] = useState('');
+    const found = useNameSearch(
+        typed,
+        (nameFilter) => applicants(uid, { ...which(segment), nameFilter }),
+        'seekerName',
+    );
+    const { list } = found;
     const counted = {
         fresh: useValue(applicantCount(uid, which('fresh'))).value,
         going: useValue(applicantCount(uid, which('going'))).value,
     };
     // A count is read once, but a list that is whole stays live.
-    const whole = list.fresh && !list.hasMore && segment in counted;
+    const whole = !found.filtered && list.fresh && !list.hasMore && segment in counted;
     const options = names.map((value) => ({
         value,
         label: t(`jobs.applicants.segments.${value}`),
@@ -32,7 +39,9 @@ const ApplicantsScreen = ({ navigation, route: { params: { jobId, status, applic
     return (
         <ApplicantsPage
             key={`${jobId} ${segment}`}
-            list={list}
+            found={found}
+            typed={typed}
+            onType={setTyped}
             jobId={jobId}
             segment={segment}
             openId={applicationId}

@@ -1,4 +1,5 @@
 // An employer's jobs by status, each with how many applicants wait.
+import { jobStandingOf } from '@gongdao/functions/domain/jobs/places.js';
 import { useState } from 'react';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
 import { Button, Item, LiveList, Page, Pill, Segments } from '../../../components/ui/index.js';
@@ -16,7 +17,8 @@ import JobStanding from './JobStanding.js';
 const PostedJobItem = ({ job, today, onPress }) => {
     const { t, format } = useWords();
     const words = useJobWords();
-    const { value: count } = useValue(job.status === 'open' && newApplicantCount(job.employerId, job.id));
+    const canHire = ['open', 'closed'].includes(jobStandingOf(job, today));
+    const { value: count } = useValue(canHire && newApplicantCount(job.employerId, job.id));
     return (
         <Item
             title={job.title}

@@ -1,5 +1,5 @@
 // After an interview. The employer can hire or reject on the spot.
-import { awaitsDecision } from '@gongdao/functions/domain/talk/interviews.js';
+import { isCandidate } from '@gongdao/functions/domain/jobs/applications.js';
 import { otherRole, partyNameOf } from '@gongdao/functions/domain/talk/parties.js';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
 import DecisionBar from '../../../components/jobs/DecisionBar.js';
@@ -13,7 +13,7 @@ const CallOver = ({ interview, onWriteInstead }) => {
     const { t } = useWords();
     const { role } = useAccount();
     const { value: application } = useValue(applicationById(interview.applicationId));
-    const undecided = application && awaitsDecision(application);
+    const undecided = application && isCandidate(application);
     const words =
         interview.status === 'missed'
             ? {

@@ -1,4 +1,5 @@
 // Apply or book in one tap; or, where that cannot be, why not.
+import { applicationStandingOf } from '@gongdao/functions/domain/jobs/applications.js';
 import { useNavigation } from '@react-navigation/native';
 import { jobStandingOf } from '@gongdao/functions/domain/jobs/places.js';
 import { useState } from 'react';
@@ -60,7 +61,7 @@ const ApplyBar = ({ job, fromTomorrow }) => {
                 <Button
                     kind="outlined"
                     label={t('jobs.detail.seeApplication')}
-                    onPress={() => showApplications(application.status)}
+                    onPress={() => showApplications(applicationStandingOf(application))}
                 />
             </>
         );

@@ -1,5 +1,5 @@
 // A seeker's applications by status, each with its next step. A `status` param picks the segment.
-import { ENDED, UNDECIDED } from '@gongdao/functions/domain/jobs/applications.js';
+import { ENDED, UNDECIDED, VACANCIES } from '@gongdao/functions/domain/jobs/applications.js';
 import { useState } from 'react';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
 import { AppText, Item, LiveList, Page, Segments } from '../../../components/ui/index.js';
@@ -11,7 +11,7 @@ import { dotted } from '../../../utils/dotted.js';
 import MyApplicationDialog from './MyApplicationDialog.js';
 import { useNextStep } from './useNextStep.js';
 
-const SEGMENTS = { going: UNDECIDED, hired: ['hired'], ended: ENDED };
+const SEGMENTS = { going: UNDECIDED, hired: ['hired'], ended: [...ENDED, ...VACANCIES] };
 
 const NextLine = ({ application }) => <AppText kind="caption">{useNextStep(application)}</AppText>;
 
@@ -20,7 +20,7 @@ const MyApplicationsScreen = ({ navigation, route }) => {
     const { uid } = useAccount();
     const names = Object.keys(SEGMENTS);
     const segment = names.find((name) => SEGMENTS[name].includes(route.params?.status)) ?? 'going';
-    const list = useList(ownApplications(uid, SEGMENTS[segment]));
+    const list = useList(ownApplications(uid, segment));
     const [openId, setOpenId] = useState(null);
     const showSegment = (name) => {
         setOpenId(null);
