@@ -35,6 +35,31 @@ test('a work record is on a worker’s card only while they choose', async (t) =
     expect([await shown(), await recordOn(early), await recordOn(late)].filter(Boolean)).toEqual([]);
 });
 
+test('a work record takes in what is paid or rejected after it was counted', async (t) => {
+    const { world, employer, worker, site, post } = await dayWorld(t);
+    const { crewId } = await bookAndSign(
+        world,
+        worker,
+        await post([1, 2], { payType: 'hourly', payFen: 2500 }),
+    );
+    await work(world, worker, site, { dates: [day(1)], accuracyM: 150 });
+    await work(world, worker, site, { dates: [day(2)] });
+    expect(await worker.call('dayWork.ownRecord')).toEqual({ daysWorked: 1, jobsCompleted: 0 });
+    const longAfterChange = () =>
+        world.db.doc(`timesheets/${crewId}_2027-03`).update({ changedAt: new Date(0) });
+
+    world.clock.stopAt('2027-06-01T09:00');
+    await longAfterChange();
+    expect(await worker.call('dayWork.ownRecord')).toEqual({ daysWorked: 1, jobsCompleted: 1 });
+    await review(employer, worker, { date: day(2), verdict: 'reject' });
+    expect(await worker.call('dayWork.ownRecord')).toEqual({ daysWorked: 0, jobsCompleted: 0 });
+
+    await longAfterChange();
+    await topUp(world, employer, 500_000);
+    await runPayroll(world, employer, { period: [day(1)] });
+    expect(await worker.call('dayWork.ownRecord')).toEqual({ daysWorked: 1, jobsCompleted: 1 });
+});
+
 test('the proof of an ended employment holds its contract, work, pay and debt, and no other’s', async (t) => {
     const { world, employer, worker, site, post } = await dayWorld(t);
     const { contractId } = await bookAndSign(world, worker, await post([1, 5]));

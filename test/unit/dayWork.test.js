@@ -10,7 +10,7 @@ import { clashOf } from '../../functions/domain/dayWork/clashes.js';
 import { readCrewCode } from '../../functions/domain/dayWork/crewCode.js';
 import { nextReminderAt } from '../../functions/domain/dayWork/reminders.js';
 import { stillOwedOn } from '../../functions/domain/dayWork/stillOwed.js';
-import { workRecordOf } from '../../functions/domain/dayWork/workRecord.js';
+import { historyWith, NO_HISTORY, workRecordOf } from '../../functions/domain/dayWork/workRecord.js';
 import { traceOf } from '../../functions/domain/pay/trace.js';
 import { refusalOf } from '../support/outcomes.js';
 
@@ -123,8 +123,13 @@ test('a record counts each real day once, and jobs that ran to their end', () =>
         e: shift(5, { outAt: at(5, '08:10') }),
     };
     const timesheets = [
-        { employerId: 'one', shifts: { a: shift(1), b: shift(2), ...doubtful } },
-        { employerId: 'two', shifts: { a: shift(2) }, tallies: { t: { date: day(6), count: 5 } } },
+        { employerId: 'one', month: '2027-03', shifts: { a: shift(1), b: shift(2), ...doubtful } },
+        {
+            employerId: 'two',
+            month: '2027-03',
+            shifts: { a: shift(2) },
+            tallies: { t: { date: day(6), count: 5 } },
+        },
     ];
     const employments = [
         terms(1, 1, { employerId: 'one', jobId: 'renewed' }),
@@ -133,7 +138,10 @@ test('a record counts each real day once, and jobs that ran to their end', () =>
         terms(2, 2, { employerId: 'two', jobId: 'left', ending: { by: 'seeker' } }),
         terms(6, 7, { employerId: 'two', jobId: 'not over' }),
     ];
-    expect(workRecordOf({ timesheets, employments }, day(7))).toEqual({ daysWorked: 3, jobsCompleted: 1 });
+    expect(workRecordOf(historyWith(NO_HISTORY, { timesheets, employments }, day(7)))).toEqual({
+        daysWorked: 3,
+        jobsCompleted: 1,
+    });
 });
 
 test('work stays owed until a payslip shows it and its money has arrived', () => {

@@ -1,5 +1,6 @@
 // One worker's crew record and timesheets inside a transaction. Every change to attendance goes through
 // here, so that the indexed fields, `unpaidMonths`, `lastWorkDate` and `payDue` always follow it.
+import { FieldValue } from 'firebase-admin/firestore';
 import {
     entriesOf,
     newTimesheet,
@@ -48,10 +49,11 @@ export const workBookOf = (transaction, db, crew, read) => {
 
     const saveSheet = ({ sheet, isNew }) => {
         const ref = sheetRef(db, crew.id, sheet.month);
+        const changedAt = FieldValue.serverTimestamp();
         if (isNew) {
-            transaction.create(ref, storedTimesheetOf(sheet));
+            transaction.create(ref, { ...storedTimesheetOf(sheet), changedAt });
         } else {
-            transaction.update(ref, storedWorkOf(sheet));
+            transaction.update(ref, { ...storedWorkOf(sheet), changedAt });
         }
     };
 

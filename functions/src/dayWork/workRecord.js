@@ -1,27 +1,14 @@
-// Counts a worker's record. A profile holds it only while its owner shows it, and cards copy it from there.
+// A worker's record. A profile holds it only while its owner shows it, and cards copy it from there.
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
-import { chinaDate } from '../../domain/dates.js';
-import { workRecordOf } from '../../domain/dayWork/workRecord.js';
 import { UNDECIDED } from '../../domain/jobs/applications.js';
 import { showRecordInput } from '../../domain/schemas/dayWork.js';
 import { v } from '../../domain/schemas/fields.js';
 import { pagesOf, readDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
+import { countRecord } from './workHistory.js';
 
 const PAGE_ROWS = 200;
-
-const countRecord = async (workerId, { db, clock }) => {
-    const allOf = async (name) => {
-        const rows = [];
-        for await (const page of pagesOf(db.collection(name).where('workerId', '==', workerId), PAGE_ROWS)) {
-            rows.push(...page);
-        }
-        return rows;
-    };
-    const [timesheets, employments] = await Promise.all(['timesheets', 'employments'].map(allOf));
-    return workRecordOf({ timesheets, employments }, chinaDate(clock.now()));
-};
 
 // Resolves to the profile, with its record counted afresh if it shows one.
 export const withFreshRecord = async (profile, server) => {
@@ -41,12 +28,14 @@ export const withFreshRecord = async (profile, server) => {
     });
 };
 
+const freshRecordOf = async (profile, server) =>
+    (await withFreshRecord(profile, server)).workRecord ?? countRecord(profile.id, server);
+
 export const ownRecord = {
     who: 'seeker',
     whileSuspended: true,
     input: v.object({}),
-    run: async ({ caller }, server) =>
-        (await withFreshRecord(caller.profile, server)).workRecord ?? countRecord(caller.uid, server),
+    run: ({ caller }, server) => freshRecordOf(caller.profile, server),
 };
 
 // Showing reaches the applications that are still undecided; hiding reaches them all.
@@ -77,10 +66,11 @@ export const recountAfterEmployment = {
     document: 'employments/{employmentId}',
     async run({ before, after }, server) {
         if (before?.active && after?.active === false) {
-            await withFreshRecord(
-                await readDoc(server.db, server.db.doc(`profiles/${after.workerId}`)),
-                server,
-            );
+            const profile = await readDoc(server.db, server.db.doc(`profiles/${after.workerId}`));
+            // A hidden record is counted too, so that no later count has much to catch up on.
+            if (profile && !profile.deletedAt) {
+                await freshRecordOf(profile, server);
+            }
         }
     },
 };

@@ -5,7 +5,7 @@
 const MATCHED = [
     ...['active', 'archived', 'automatic', 'booked', 'city', 'flexible', 'kind', 'month', 'payDue'],
     ...['payType', 'payoutStatus', 'read', 'status', 'subjectKey', 'takenDown', 'trade', 'unlisted'],
-    ...['vacancy', 'verifyStatus', 'wagesHeld'],
+    ...['ending', 'siteIds', 'vacancy', 'verifyStatus', 'wagesHeld'],
 ];
 
 const modeOf = ({ order, arrayConfig }) => order ?? arrayConfig;
