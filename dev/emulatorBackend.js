@@ -7,11 +7,12 @@ import { REGION } from './server/project.js';
 export const createEmulatorBackend = (address, options) => {
     const { projectId, host, authPort, firestorePort, functionsPort } = address;
     const functionsUrl = `http://${host}:${functionsPort}/${projectId}/${REGION}`;
-    const backend = createBackend(
+    const onStart = ({ auth, db }) => {
+        connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
+        connectFirestoreEmulator(db, host, firestorePort);
+    };
+    return createBackend(
         { projectId, apiKey: 'emulator', functionsUrl, supportPhone: '400-000-0000' },
-        options,
+        { ...options, onStart },
     );
-    connectAuthEmulator(backend.auth, `http://${host}:${authPort}`, { disableWarnings: true });
-    connectFirestoreEmulator(backend.db, host, firestorePort);
-    return backend;
 };

@@ -18,6 +18,7 @@ export const newCrewRecord = ({ employerId, workerId, workerName, companyName })
     companyName,
     nameTerms: searchTermsOf(workerName),
     terms: [],
+    firstDate: null,
     lastDate: null,
     siteIds: [],
     openShift: null,

@@ -4,8 +4,8 @@ import { storeFor } from '../store/storeFor.js';
 import { TASKS } from './tasks.js';
 
 export const runTasks = async ({ device, backend }) => {
-    const { store, persistor, restored } = storeFor({ device, backend });
-    await restored;
+    const { store, persistor, connect } = storeFor({ device, backend });
+    await connect();
     await currentUid(backend);
     await Promise.all(TASKS.map((task) => store.dispatch(task()).catch(device.reportError)));
     // The process may end the moment that this returns.

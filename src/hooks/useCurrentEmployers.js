@@ -5,7 +5,7 @@ import { nextTermsOf, termsOn } from '@gongdao/functions/domain/crew.js';
 import { addDays, chinaDate } from '@gongdao/functions/domain/dates.js';
 import { shiftOn } from '@gongdao/functions/domain/jobs/shiftHours.js';
 import { useSelector } from 'react-redux';
-import { employersOf } from '../services/crew.service.js';
+import { employersOf, FOLLOWED_EMPLOYERS, followedEmployersOf } from '../services/crew.service.js';
 import { selectPunches, withPunches } from '../store/punchQueue.js';
 import { useAccount } from './useAccount.js';
 import { useNow } from './useNow.js';
@@ -21,9 +21,18 @@ const offShiftMs = (crew, now) => {
     return Math.max(0, startAt - now, now - endAt);
 };
 
+// With many bookings ahead, today's employer may come after those who are always followed.
+const useEmployersSince = (date) => {
+    const { uid } = useAccount();
+    const followed = useValue(followedEmployersOf(uid));
+    const many = followed.value?.[FOLLOWED_EMPLOYERS - 1]?.lastDate >= date;
+    const all = useValue(many && employersOf(uid));
+    return many ? all : followed;
+};
+
 export const useCurrentEmployers = () => {
     const now = useNow();
-    const read = useValue(employersOf(useAccount().uid));
+    const read = useEmployersSince(addDays(chinaDate(now), -DAYS_TO_CHECK_OUT - 1));
     const punches = useSelector(selectPunches);
 
     // A shift left open on the last day can still be ended, and a last night's pay is seen in the morning.

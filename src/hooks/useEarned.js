@@ -2,7 +2,12 @@
 // of figuresOf, beside the `crew` record and its `timesheets`.
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
 import { figuresOf } from '@gongdao/functions/domain/pay/figures.js';
-import { crewRecord, employersOf, owingEmployersBeyond } from '../services/crew.service.js';
+import {
+    crewRecord,
+    employersOf,
+    FOLLOWED_EMPLOYERS,
+    owingEmployersBeyond,
+} from '../services/crew.service.js';
 import { unpaidTimesheetsOf } from '../services/wallet.service.js';
 import { useNow } from './useNow.js';
 import { useValue } from './useValue.js';
@@ -19,9 +24,10 @@ const useFigures = (crewsRead, crews) => {
     return { ...(source ? sheetsRead : crewsRead), value: crews && sheets && crews.map(withFigures) };
 };
 
-export const useEarnedEverywhere = (workerId) => {
-    const read = useValue(employersOf(workerId));
-    const { value: latest } = read;
+export const useEarnedEverywhere = (workerId, latestOf = employersOf) => {
+    const read = useValue(latestOf(workerId));
+    // Beyond the employers who are followed, a stored copy may be older than the one of those who owe.
+    const latest = read.fresh ? read.value : read.value?.slice(0, FOLLOWED_EMPLOYERS);
     const { value: owing = [] } = useValue(latest && owingEmployersBeyond(latest));
     const isEarlier = ({ id }) => !latest.some((crew) => crew.id === id);
     return useFigures(read, latest && [...latest, ...owing.filter(isEarlier)]);

@@ -3,7 +3,7 @@ import { unreadConversationCount, unreadConversations } from '../services/messag
 import { useAccount } from './useAccount.js';
 import { useValue } from './useValue.js';
 
-const MOST_WATCHED = 10;
+const MOST_WATCHED = 5;
 
 export const useUnreadConversations = () => {
     const account = useAccount();

@@ -4,15 +4,35 @@ import { initializeAuth } from 'firebase/auth';
 import { disableNetwork, enableNetwork, initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
+// Firebase starts when it is first used, which is after the first screen is drawn from its stored copy.
+// Its parts start together, or Firestore would ask as nobody. `onStart` gets them before anyone else.
 export const createBackend = (
     { projectId, apiKey, functionsUrl, supportPhone },
-    { name, persistence, firestore = {} },
+    { name, persistence, firestore = {}, onStart },
 ) => {
-    const app = initializeApp({ projectId, apiKey }, name);
+    let parts;
+    const started = () => {
+        if (!parts) {
+            const app = initializeApp({ projectId, apiKey }, name);
+            parts = {
+                auth: initializeAuth(app, { persistence }),
+                db: initializeFirestore(app, firestore),
+                functions: getFunctions(app),
+            };
+            onStart?.(parts);
+        }
+        return parts;
+    };
     return {
-        auth: initializeAuth(app, { persistence }),
-        db: initializeFirestore(app, firestore),
-        functions: getFunctions(app),
+        get auth() {
+            return started().auth;
+        },
+        get db() {
+            return started().db;
+        },
+        get functions() {
+            return started().functions;
+        },
         functionsUrl,
         supportPhone,
     };

@@ -1,7 +1,9 @@
 // Crew records: one for each employer and worker.
-import { liveDoc, liveQuery } from './sources.service.js';
+import { headOf, liveDoc, liveQuery } from './sources.service.js';
 
 const LATEST_EMPLOYERS = 30;
+// How many of them the app follows from its start, whatever screen is open.
+export const FOLLOWED_EMPLOYERS = 8;
 
 // A worker's employers, those with the latest work first.
 export const employersOf = (workerId) =>
@@ -11,9 +13,11 @@ export const employersOf = (workerId) =>
         { stored: 'always' },
     );
 
+export const followedEmployersOf = (workerId) => headOf(employersOf(workerId), FOLLOWED_EMPLOYERS);
+
 // A day worker can have more employers than `latest` holds, and an earlier one may still owe wages.
 export const owingEmployersBeyond = (latest) =>
-    latest.length === LATEST_EMPLOYERS &&
+    latest.length >= FOLLOWED_EMPLOYERS &&
     liveQuery(
         'crew',
         {
@@ -50,14 +54,26 @@ export const pieceWorkersOf = (employerId, date, nameFilter) =>
         { stored: !nameFilter },
     );
 
-export const workersByLastWork = (employerId, date, nameFilter) =>
+// Someone who is assigned to no site may punch at any.
+const mayPunchAt = (siteId) => ({
+    anyOf: [[['siteIds', 'array-contains', siteId]], [['siteIds', '==', []]]],
+});
+
+// A query takes one array filter, so a search by name leaves the site for the screen to apply.
+export const workersByLastWork = (employerId, { date, siteId }, nameFilter) =>
     liveQuery(
         'crew',
         {
-            where: [['employerId', '==', employerId], nameFilter, ['lastDate', '>=', date]],
+            where: [
+                ['employerId', '==', employerId],
+                nameFilter || (siteId && mayPunchAt(siteId)),
+                ['lastDate', '>=', date],
+                ['firstDate', '<=', date],
+            ],
             orderBy: [
                 ['lastWorkDate', 'asc'],
                 ['lastDate', 'asc'],
+                ['firstDate', 'asc'],
             ],
         },
         { stored: !nameFilter },

@@ -14,7 +14,9 @@ export const conversationsOf = (account) =>
 export const unreadConversations = (account, limit) =>
     liveQuery('conversations', { ...unreadBy(account), limit });
 
-export const unreadConversationCount = (account) => countOf('conversations', unreadBy(account));
+// A badge says "99+" from there on.
+export const unreadConversationCount = (account) =>
+    countOf('conversations', { ...unreadBy(account), limit: 100 });
 
 // Null until the first message.
 export const conversationById = (applicationId) => liveDoc(`conversations/${applicationId}`);

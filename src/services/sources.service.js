@@ -63,12 +63,16 @@ export const liveDoc = (path, options) => ({
 export const liveQuery = (path, shape, options) => ({
     key: `${path} ${JSON.stringify(shape)}`,
     ...live(
-        ({ backend, limit }) => queryOf(backend.db, path, shape, shape.limit ?? limit),
+        ({ backend, limit, head }) => queryOf(backend.db, path, shape, head ?? shape.limit ?? limit),
         getDocsFromServer,
         (snapshot) => snapshot.docs.map(rowOf),
     ),
     ...options,
 });
+
+// The first rows of a live query. They renew the start of its stored copy and leave the rest as it was,
+// so this suits only a list that never loses a row.
+export const headOf = (source, head) => ({ ...source, head, variant: `first ${head}` });
 
 // Read when its screen comes into view, after any action, and when the connection returns.
 // `load` is async ({ backend, limit }) => value.
@@ -84,7 +88,8 @@ export const countOf = (path, shape, options) =>
     fetched(
         ['count', path, shape],
         async ({ backend }) =>
-            (await getCountFromServer(queryOf(backend.db, path, shape, MOST_COUNTED))).data().count,
+            (await getCountFromServer(queryOf(backend.db, path, shape, shape.limit ?? MOST_COUNTED))).data()
+                .count,
         options,
     );
 

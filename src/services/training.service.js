@@ -33,8 +33,7 @@ export const uploadsOf = (course) =>
         limit: 40,
     });
 
-export const audiencesOf = (course) =>
-    liveQuery('courseAudiences', { where: ofCourse(course), limit: LIMITS.sitesPerEmployer + 1 });
+export const audiencesOf = (course) => liveQuery('courseAudiences', { where: ofCourse(course) });
 
 // Those who have left are awaited no longer.
 const traineeShape = (course, { status, today, nameFilter, limit }) => ({

@@ -22,9 +22,16 @@ export const unpaidTimesheetsOf = (crews) => {
     if (months.length === 0) {
         return null;
     }
+    // A day labourer's month has timesheets with many employers who have paid.
+    const owing = crews
+        .filter(({ unpaidMonths }) => unpaidMonths.length > 0)
+        .map(({ employerId }) => employerId)
+        .sort();
     return liveQuery('timesheets', {
         where: [
-            crews.length === 1 && ['employerId', '==', crews[0].employerId],
+            owing.length === 1
+                ? ['employerId', '==', owing[0]]
+                : owing.length * months.length <= MOST_IN_A_FILTER && ['employerId', 'in', owing],
             ['workerId', '==', crews[0].workerId],
             months.length <= IDS_PER_QUERY && ['month', 'in', months],
         ],

@@ -7,7 +7,8 @@ const LAST_RETRY_MS = 60_000;
 
 const storeCopy = ({ source, serial }, value, { dispatch, getState }) => {
     if (source.stored !== false && getState().session.serial === serial) {
-        dispatch(copyStored({ key: source.key, value, always: source.stored === 'always' }));
+        const { key, head, stored } = source;
+        dispatch(copyStored({ key, value, always: stored === 'always', partial: Boolean(head) }));
     }
 };
 
@@ -25,7 +26,7 @@ const keepWatching = async (read, store) => {
     // A listener that fails is finished, so another takes its place.
     const listen = (retryMs) => {
         stop = read.source.watch(
-            { backend: store.extra.backend, limit: read.limit },
+            { backend: store.extra.backend, limit: read.limit, head: read.source.head },
             {
                 onValue: (value) => {
                     report({ value, fault: null, unreachable: false });
@@ -61,7 +62,7 @@ export const reads = createApi({
     tagTypes: ['fetched'],
     keepUnusedDataFor: 30,
     serializeQueryArgs: ({ queryArgs: { source, serial, limit, attempt } }) =>
-        `${serial} ${attempt} ${limit} ${source?.key}`,
+        `${serial} ${attempt} ${limit} ${source?.head} ${source?.key}`,
     endpoints: (build) => ({
         watch: build.query({ queryFn: () => ({ data: {} }), onCacheEntryAdded: keepWatching }),
         load: build.query({

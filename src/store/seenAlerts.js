@@ -2,7 +2,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 // The phone follows this many of the newest unread alerts.
-export const WATCHED_ALERTS = 20;
+export const WATCHED_ALERTS = 10;
 
 // `newest` holds the time of each watched alert, by id. `floor` is the time of the newest alert that
 // may have dropped out of their number, and so may come back as later ones are read.

@@ -16,7 +16,7 @@ import seenAlerts from './seenAlerts.js';
 import session, { userChanged } from './session.js';
 import storedCopies from './storedCopies.js';
 
-const followOutsideWorld = ({ dispatch, getState }, { device, backend }) => {
+const followBackend = ({ dispatch, getState }, { device, backend }) => {
     watchUser(backend, (uid) => {
         const { session: last, storedCopies: copies } = getState();
         if (!last.known || last.uid !== uid || copies.uid !== uid) {
@@ -24,10 +24,9 @@ const followOutsideWorld = ({ dispatch, getState }, { device, backend }) => {
             device.files.clearDownloads().catch(device.reportError);
         }
     });
-    device.connectivity.watch((connected) => {
-        dispatch(connectivityChanged({ connected }));
-        followSignal(backend, connected);
-    });
+    if (!getState().connectivity.connected) {
+        followSignal(backend, false);
+    }
 };
 
 // Thunks get { device, backend } as their third argument.
@@ -70,10 +69,18 @@ const createStore = ({ device, backend }) => {
         devTools: false,
     });
     let persistor;
+    let following;
     const restored = new Promise((resolve) => {
         persistor = persistStore(store, null, resolve);
-    }).then(() => followOutsideWorld(store, { device, backend }));
-    return { store, persistor, restored };
+    }).then(() =>
+        device.connectivity.watch((connected) => {
+            store.dispatch(connectivityChanged({ connected }));
+            following?.then(() => followSignal(backend, connected));
+        }),
+    );
+    // Until this is called, the store holds only what the phone has kept, and leaves the backend alone.
+    const connect = () => (following ??= restored.then(() => followBackend(store, { device, backend })));
+    return { store, persistor, connect };
 };
 
 const stores = new WeakMap();

@@ -6,6 +6,15 @@ import { userChanged } from './session.js';
 const MOST_CHARS = 600_000;
 const MOST_ROWS = 100;
 
+// A hundred timesheets would take all the room, so a list gets at most a quarter of it.
+const firstRowsOf = (rows, always) => {
+    let room = MOST_CHARS / 4;
+    const end = rows.findIndex(
+        (row, index) => (index === MOST_ROWS && !always) || (room -= JSON.stringify(row).length) < 0,
+    );
+    return end < 0 ? rows : rows.slice(0, end);
+};
+
 const withinRoom = (newestFirst) => {
     let room = MOST_CHARS;
     const fits = ({ chars }) => chars <= room && (room -= chars) >= 0;
@@ -15,14 +24,26 @@ const withinRoom = (newestFirst) => {
     ].filter(fits);
 };
 
+const withRestOf = (copy, head) => [
+    ...head,
+    ...(copy?.value ?? []).filter((row) => !head.some(({ id }) => id === row.id)),
+];
+
 const storedCopies = createSlice({
     name: 'storedCopies',
     initialState: { uid: null, copies: [] },
     reducers: {
-        copyStored: (state, { payload: { key, value: whole, always } }) => {
-            const value = Array.isArray(whole) && !always ? whole.slice(0, MOST_ROWS) : whole;
+        copyStored: (state, { payload: { key, value: answer, always, partial } }) => {
+            const { copies } = original(state);
+            const whole = partial
+                ? withRestOf(
+                      copies.find((old) => old.key === key),
+                      answer,
+                  )
+                : answer;
+            const value = Array.isArray(whole) ? firstRowsOf(whole, always) : whole;
             const copy = { key, value, always, chars: JSON.stringify({ key, value }).length };
-            state.copies = withinRoom([copy, ...original(state).copies.filter((other) => other.key !== key)]);
+            state.copies = withinRoom([copy, ...copies.filter((other) => other.key !== key)]);
         },
     },
     extraReducers: (builder) => builder.addCase(userChanged, (_, { payload: uid }) => ({ uid, copies: [] })),

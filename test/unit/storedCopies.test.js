@@ -16,3 +16,21 @@ test('stored lists stay under Android’s 2 MB a key, dropping the oldest and ke
     expect(kept['list 0']).toBeUndefined();
     expect(kept.sites).toEqual({ sites: {} });
 });
+
+test('the first rows of a list renew the start of its copy, and only the whole list shortens it', () => {
+    const rowsOf = (ids, status) => ids.map((id) => ({ id, status }));
+    const after = (state, read) => storedCopies(state, copyStored({ key: 'payslips', ...read }));
+    const whole = after(undefined, { value: rowsOf([3, 2, 1], 'pending') });
+    const renewed = after(whole, { value: rowsOf([4, 3], 'paid'), partial: true });
+
+    expect(renewed.copies[0].value).toEqual([...rowsOf([4, 3], 'paid'), ...rowsOf([2, 1], 'pending')]);
+    expect(after(renewed, { value: rowsOf([4], 'paid') }).copies[0].value).toHaveLength(1);
+});
+
+test('a list of large rows keeps its first ones, and leaves room for the other lists', () => {
+    const sheets = Array.from({ length: 80 }, (_, id) => ({ id, shifts: 'x'.repeat(9000) }));
+    const before = storedCopies(undefined, copyStored({ key: 'crew', value: [{ id: 1 }] }));
+    const { copies } = storedCopies(before, copyStored({ key: 'sheets', value: sheets }));
+
+    expect(copies.map(({ value }) => value.length)).toEqual([16, 1]);
+});

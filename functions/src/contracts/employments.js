@@ -26,6 +26,7 @@ export const termsOf = ({ id: employmentId, jobId, values }) => {
 
 export const crewFieldsFor = (terms) => ({
     terms,
+    firstDate: terms[0].startDate,
     lastDate: lastDateOfTerms(terms),
     lastPieceDate: lastDateOfTerms(terms.filter(({ payType }) => payType === 'piece')),
 });

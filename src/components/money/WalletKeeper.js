@@ -3,12 +3,17 @@
 import { useAccount } from '../../hooks/useAccount.js';
 import { useEarnedEverywhere } from '../../hooks/useEarned.js';
 import { useValue } from '../../hooks/useValue.js';
+import { followedEmployersOf } from '../../services/crew.service.js';
 import { payslipsOf } from '../../services/payroll.service.js';
+import { headOf } from '../../services/sources.service.js';
+
+// Every start pays for these reads, so only the newest rows are renewed.
+const NEWEST_PAYSLIPS = 5;
 
 const WalletKeeper = () => {
     const { uid } = useAccount();
-    useValue(payslipsOf(uid));
-    useEarnedEverywhere(uid);
+    useValue(headOf(payslipsOf(uid), NEWEST_PAYSLIPS));
+    useEarnedEverywhere(uid, followedEmployersOf);
     return null;
 };
 

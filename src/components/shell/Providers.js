@@ -1,5 +1,5 @@
 // Everything that the kit and the hooks need around them.
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -27,9 +27,15 @@ const InChosenLanguage = ({ strings, children }) => {
     return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 };
 
+// It mounts with the first screen, so that nothing of Firebase delays the first rows.
+const Connection = ({ connect }) => {
+    useEffect(() => void connect(), [connect]);
+    return null;
+};
+
 const Providers = ({ device, backend, strings, children }) => {
     const outside = useMemo(() => ({ device, backend }), [device, backend]);
-    const { store, persistor } = storeFor(outside);
+    const { store, persistor, connect } = storeFor(outside);
     return (
         <OutsideContext value={outside}>
             <Provider store={store}>
@@ -38,6 +44,7 @@ const Providers = ({ device, backend, strings, children }) => {
                         <GestureHandlerRootView style={styles.fill}>
                             <SafeAreaProvider>
                                 <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                                    <Connection connect={connect} />
                                     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                                         <CrashBoundary>{children}</CrashBoundary>
                                     </KeyboardAvoidingView>

@@ -13,6 +13,7 @@ export default {
     clear: 'Clear',
     choose: 'Choose',
     all: 'All',
+    more: 'Show more',
     optional: 'optional',
     loading: 'Loading',
     approve: 'Approve',

@@ -13,6 +13,7 @@ export default {
     clear: '清除',
     choose: '请选择',
     all: '全部',
+    more: '查看更多',
     optional: '选填',
     loading: '加载中',
     approve: '同意',

@@ -39,9 +39,9 @@ export const renderInApp = async (element, { disk = new Map(), ...abilities } = 
         name: `test-${++backends}`,
         persistence: inMemoryPersistence,
     });
-    const { store, persistor, restored } = storeFor({ device, backend });
+    const { store, persistor, connect } = storeFor({ device, backend });
     stores.push({ store, persistor });
-    await restored;
+    await connect();
     await backend.auth.authStateReady();
     render(
         <Providers device={device} backend={backend}>

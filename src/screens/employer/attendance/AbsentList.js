@@ -17,7 +17,7 @@ const AbsentList = ({ date, siteId, typed, header }) => {
     const { uid } = useAccount();
     const now = useNow();
     const { list, rows, filtered } = useNameSearch(typed, (nameFilter) =>
-        workersByLastWork(uid, date, nameFilter),
+        workersByLastWork(uid, { date, siteId }, nameFilter),
     );
     const came = ({ lastWorkDate }) => lastWorkDate === date;
     // Someone still on last night's shift is not absent.

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import MenuItem from '../../../components/home/MenuItem.js';
 import { ConfirmDialog, Item, Section } from '../../../components/ui/index.js';
-import { useValue } from '../../../hooks/useValue.js';
+import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { audiencesOf, closeAudience } from '../../../services/training.service.js';
 import { useTraineeCounts } from './useTraineeCounts.js';
@@ -10,7 +10,7 @@ import { useTraineeCounts } from './useTraineeCounts.js';
 const CourseTrainees = ({ course }) => {
     const { t } = useWords();
     const { due, completed } = useTraineeCounts(course);
-    const { value: audiences = [] } = useValue(audiencesOf(course));
+    const audiences = useList(audiencesOf(course));
     const [closing, setClosing] = useState(null);
     const total = due + completed;
     const summary =
@@ -26,7 +26,7 @@ const CourseTrainees = ({ course }) => {
                     title={t('training.table.title')}
                     detail={Number.isNaN(total) ? '–' : summary}
                 />
-                {audiences.map((audience) => (
+                {audiences.rows.map((audience) => (
                     <Item
                         key={audience.id}
                         icon={audience.siteId ? 'map-pin' : 'users'}
@@ -39,6 +39,14 @@ const CourseTrainees = ({ course }) => {
                         onPress={() => setClosing({ audienceId: audience.id })}
                     />
                 ))}
+                {audiences.hasMore ? (
+                    <Item
+                        icon="chevron-down"
+                        tone="accent"
+                        title={t('common.more')}
+                        onPress={audiences.loadMore}
+                    />
+                ) : null}
             </Section>
             <ConfirmDialog
                 open={closing}

@@ -12,6 +12,9 @@ import { useWords } from '../../../hooks/useWords.js';
 import { statementOf } from '../../../services/wallet.service.js';
 import StatementItem from './StatementItem.js';
 
+// More would push the statement out of sight.
+const FEW_HOLDS = 5;
+
 const causeOf = ({ payslipId, advanceId, runId, jobId }) =>
     (payslipId && ['PayslipDetail', { payslipId }]) ||
     (advanceId && ['AdvanceDetail', { advanceId }]) ||
@@ -22,6 +25,9 @@ const CompanyWalletScreen = ({ navigation }) => {
     const { t, format } = useWords();
     const { uid, employer } = useAccount();
     const [transfer, setTransfer] = useState(null);
+    const [allHolds, setAllHolds] = useState(false);
+    const holds = holdsOf(employer);
+    const shownHolds = allHolds ? holds : holds.slice(0, FEW_HOLDS);
     const open = (entry) => (causeOf(entry) ? navigation.navigate(...causeOf(entry)) : setTransfer(entry));
     return (
         <Page fixed footer={<TopUpButton />}>
@@ -39,7 +45,7 @@ const CompanyWalletScreen = ({ navigation }) => {
                             <AmountItem title={t('wallet.company.paidOut')} fen={employer?.paidOutFen} />
                         </Section>
                         <Section title={t('wages.held.title')}>
-                            {holdsOf(employer).map((hold) => (
+                            {shownHolds.map((hold) => (
                                 <AmountItem
                                     key={hold.jobId}
                                     title={hold.jobTitle}
@@ -48,6 +54,14 @@ const CompanyWalletScreen = ({ navigation }) => {
                                     onPress={() => open(hold)}
                                 />
                             ))}
+                            {shownHolds.length < holds.length ? (
+                                <Item
+                                    icon="chevron-down"
+                                    tone="accent"
+                                    title={t('common.more')}
+                                    onPress={() => setAllHolds(true)}
+                                />
+                            ) : null}
                         </Section>
                     </>
                 }
