@@ -24,6 +24,7 @@ export const LIMITS = {
     workersPerRun: 10_000,
     periodDays: 62,
     itemsPerPayslip: 20,
+    payoutResendsPerDay: 3,
     heldJobs: 100,
     sitesPerEmployer: 200,
     minRadiusM: 50,

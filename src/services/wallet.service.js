@@ -40,3 +40,5 @@ export const unpaidTimesheetsOf = (crews) => {
 };
 
 export const changePayoutAccount = serverCall('wallet.changePayoutAccount');
+
+export const resendPayouts = serverCall('wallet.resendPayouts');

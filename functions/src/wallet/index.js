@@ -7,6 +7,7 @@ import { holdWages } from './jobHolds/holdWages.js';
 import { returnEndedHolds, returnHeldWages } from './jobHolds/returnWages.js';
 import { resumePayoutJobs, runPayoutJob } from './payouts/runJob.js';
 import { reconcileDaily } from './reconciliation/daily.js';
+import { resendPayouts } from './resendPayouts.js';
 import { payoutCallback, topUp } from './topUp.js';
 
 export default {
@@ -18,6 +19,7 @@ export default {
         retryAdvance,
         writeOffAdvance,
         changePayoutAccount,
+        resendPayouts,
         holdWages,
         returnHeldWages,
     },

@@ -1,13 +1,16 @@
 // Why the money of a payslip or an advance did not arrive, and what the reader can do about it.
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useWords } from '../../hooks/useWords.js';
-import { Callout } from '../ui/index.js';
+import { resendPayouts } from '../../services/wallet.service.js';
+import { ActionButton, Callout } from '../ui/index.js';
 
 const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
     const { t } = useWords();
     const { role } = useAccount();
     const navigation = useNavigation();
+    const resend = useAction(resendPayouts, { verified: true, success: t('wallet.payout.resent') });
     if (payoutStatus !== 'failed') {
         return null;
     }
@@ -20,12 +23,22 @@ const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
                 : linkTo(t('wallet.payout.checkAccount'), 'PayoutAccount'),
     };
     return (
-        <Callout
-            tone="bad"
-            title={t(`wallet.failures.${payoutFailure}`)}
-            message={t(`wallet.payout.remedy.${role}`)}
-            link={links[role]}
-        />
+        <>
+            <Callout
+                tone="bad"
+                title={t(`wallet.failures.${payoutFailure}`)}
+                message={t(`wallet.payout.remedy.${role}`)}
+                link={links[role]}
+            />
+            {role === 'seeker' && payoutFailure !== 'unverified' ? (
+                <ActionButton
+                    kind="outlined"
+                    icon="refresh-cw"
+                    action={resend}
+                    label={t('wallet.payout.resend')}
+                />
+            ) : null}
+        </>
     );
 };
 

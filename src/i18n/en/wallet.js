@@ -52,9 +52,11 @@ export default {
         at: 'Time',
         outside: 'Paid another way',
         remedy: {
-            seeker: 'The money is kept for you. It is sent again when you change your account, or when your employer retries.',
+            seeker: 'The money is kept for you. Change your account, or fix it and have the money sent again.',
             employer: 'The money stays held. Ask the worker to fix this, then retry. Nobody is paid twice.',
         },
+        resend: 'Send it to me again',
+        resent: 'Sent again',
         seeWhy: 'See why',
         checkAccount: 'Check my account',
         verify: 'Verify now',
@@ -174,6 +176,7 @@ export default {
         'provider-unavailable': 'The payment provider cannot be reached. Try again later.',
         'payment-unopened': 'The payment page did not open. Check that this phone has a browser.',
         'payout-not-failed': 'Only a failed payout can be closed this way.',
+        'resends-used-up': 'You can do this {{max}} times a day. Check your account, or try tomorrow.',
         'reference-used': 'This reference has been used already.',
     },
     alertKinds: {

@@ -51,9 +51,11 @@ export default {
         at: '时间',
         outside: '已线下支付',
         remedy: {
-            seeker: '这笔钱仍为你保留。更换收款账户后会自动重发，也可以请企业重发。',
+            seeker: '这笔钱仍为你保留。换一个收款账户会自动重发；原账户弄好了，也可以点下面重发。',
             employer: '这些钱已为工人留好。请工人解决后再重发，不会重复发放。',
         },
+        resend: '重新发给我',
+        resent: '已重新发出',
         seeWhy: '查看原因',
         checkAccount: '检查收款账户',
         verify: '去实名认证',
@@ -161,6 +163,7 @@ export default {
         'provider-unavailable': '暂时连不上支付机构，请稍后再试。',
         'payment-unopened': '支付页面打不开，请确认手机装有浏览器。',
         'payout-not-failed': '这笔转账没有失败，不能这样处理。',
+        'resends-used-up': '每天最多重发{{max}}次。请检查收款账户，或明天再试。',
         'reference-used': '这个流水号已经用过了。',
     },
     alertKinds: {

@@ -57,6 +57,18 @@ test("a top-up is credited once, and only by the provider's signed callback", as
     expect(await refusalOf(start())).toEqual({ reason: 'provider-unavailable' });
 });
 
+test('a worker can have a failed payout sent again, three times a day, and is paid once', async (t) => {
+    const pay = await payWorld(t, { terms: [daily(30000)] });
+    const resend = () => refusalOf(pay.workers[0].call('wallet.resendPayouts'));
+    pay.world.payouts.failNext();
+    await payBonuses(pay, 5000);
+    const refusals = await Promise.all([resend(), resend(), resend(), resend()]);
+    await settled(pay.world);
+    expect(refusals.filter(Boolean)).toEqual([{ reason: 'resends-used-up', max: 3 }]);
+    expect(pay.received()).toEqual([5000]);
+    await pay.expectSoundBooks();
+});
+
 test('a failed payout is urgent, and arrives once the worker proves a new account', async (t) => {
     const pay = await payWorld(t, { terms: [daily(30000)] });
     const { world, employer, alertsOf } = pay;

@@ -15,6 +15,7 @@ export default ({ employerId, workerId, date, runId, paidRun, payslipId, advance
     'wallet.retryAdvance': verifiedEmployer({ advanceId }),
     'wallet.writeOffAdvance': employer({ advanceId }),
     'wallet.changePayoutAccount': verifiedSeeker(),
+    'wallet.resendPayouts': verifiedSeeker(),
     'download payslipPdf': evenSuspended({ payslipId, language: 'zh' }),
     'download wageLedger': employer(
         { runId: paidRun.id, language: 'zh' },
