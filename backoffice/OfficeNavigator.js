@@ -11,6 +11,7 @@ import AccountScreen from './screens/accounts/AccountScreen.js';
 import AccountSearchScreen from './screens/accounts/AccountSearchScreen.js';
 import AuditLogScreen from './screens/AuditLogScreen.js';
 import DisputeQueueScreen from './screens/disputes/DisputeQueueScreen.js';
+import DisputeRecordScreen from './screens/disputes/DisputeRecordScreen.js';
 import PasscodeScreen from './screens/PasscodeScreen.js';
 import ReconciliationScreen from './screens/ReconciliationScreen.js';
 import StuckPayoutsScreen from './screens/StuckPayoutsScreen.js';
@@ -27,7 +28,11 @@ const PAGES = {
     log: { icon: 'list', title: 'office.pages.log', screen: () => AuditLogScreen },
 };
 
-const STACK = { ...PAGES, account: { title: 'office.pages.account', screen: () => AccountScreen } };
+const STACK = {
+    ...PAGES,
+    account: { title: 'office.pages.account', screen: () => AccountScreen },
+    dispute: { title: 'office.pages.disputes', screen: () => DisputeRecordScreen },
+};
 
 const Desk = () => {
     const navigation = useNavigationContainerRef();

@@ -48,7 +48,7 @@ export default {
         confirm: 'Send the rejection',
         done: 'Rejected',
         reasons: {
-            unclear: 'The photo is blurred or cut off',
+            unclear: '$t(account.photo.slots.{{slot}}): blurred or cut off',
             different: 'The details differ from the photo',
             expired: 'The document has expired',
         },
@@ -86,6 +86,7 @@ export default {
         log: 'Who has looked at or changed it',
         company: 'Company',
         ledger: 'Latest in the wallet',
+        disputes: 'Latest disputes and reports',
         jobs: 'Latest jobs',
         bankReference: 'Bank reference',
     },
@@ -136,7 +137,7 @@ export default {
         failed: {
             name: 'Failed',
             none: 'No failed payouts',
-            advice: 'The money is held. It goes out again when the worker changes their account or the employer retries.',
+            advice: 'The money is held. It goes out again when the worker changes their account, or either party retries.',
         },
         pending: {
             name: 'No answer',

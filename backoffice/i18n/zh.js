@@ -47,7 +47,11 @@ export default {
         effect: '用户会看到原因，可以修改后重新提交。',
         confirm: '确认驳回',
         done: '已驳回',
-        reasons: { unclear: '照片模糊或不完整', different: '填写的信息与照片不一致', expired: '证件已过期' },
+        reasons: {
+            unclear: '$t(account.photo.slots.{{slot}})模糊或不完整',
+            different: '填写的信息与照片不一致',
+            expired: '证件已过期',
+        },
     },
     disputes: {
         none: { open: '没有待处理的申诉', settled: '还没有处理完的申诉', withdrawn: '没有撤回的申诉' },
@@ -75,6 +79,7 @@ export default {
         log: '查看和操作记录',
         company: '企业',
         ledger: '最近的钱包流水',
+        disputes: '最近的申诉与举报',
         jobs: '最近的岗位',
         bankReference: '银行流水号',
     },
@@ -125,7 +130,7 @@ export default {
         failed: {
             name: '发放失败',
             none: '没有发放失败的款项',
-            advice: '钱仍为工人保留。工人更换收款账户或企业重试后，会重新发放。',
+            advice: '钱仍为工人保留。工人更换收款账户，或任何一方重试后，会重新发放。',
         },
         pending: {
             name: '结果未知',

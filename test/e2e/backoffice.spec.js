@@ -62,20 +62,20 @@ test('a person and a company are rejected, then verified', async ({ world, newPh
     await office.sees('office.verify.none');
     await office.look('queue-empty');
     await phone.sees('号码与照片不符');
-    await sendForReview(phone, { legalName: owner.name, idNumber: owner.idNumber }, ['front', 'back']);
+    await sendForReview(phone, { legalName: owner.name, idNumber: owner.idNumber }, []);
     await phone.sees('account.verify.pending.title');
 
     await office.tap('office.pages.company');
     await office.sees(owner.creditCode);
     await expect(office.page.locator('img[src^="data:image/jpeg"]')).toHaveCount(1);
     await office.look('company');
-    await perform(office, 'reject', { 'common.reason': '执照缺了一角' });
+    await perform(office, 'reject', {}, '营业执照模糊或不完整');
     await office.tap('office.pages.person');
     await office.type('office.verify.seenNumber', owner.idNumber.toLowerCase().replace(/.{6}/g, '$& '));
     await office.tap('office.approve.button');
     await office.sees('office.verify.none');
 
-    await phone.sees('执照缺了一角');
+    await phone.sees('营业执照模糊或不完整');
     const { companyName, address, creditCode } = owner;
     await sendForReview(phone, { companyName, address, creditCode }, ['licence']);
     await phone.sees('account.verify.pending.title');
@@ -185,6 +185,12 @@ test('a dispute is heard and settled, and a reported job is taken down', async (
     }
     await perform(office, 'takeDown', { 'common.reason': '违规收取押金' });
     expect(await storedDoc(world, `jobs/${job.id}`)).toMatchObject({ takenDown: true, status: 'closed' });
+
+    await office.tap(employer.companyName);
+    await office.sees('office.accounts.disputes');
+    await office.look('account-disputes');
+    await office.text('disputes.verdicts.upheld').click();
+    await office.sees('下次发薪补发75元');
 });
 
 test('the operator moves money, closes a payout, reads the books, suspends and rebinds', async ({

@@ -111,6 +111,8 @@ test('disputes', async (t) => {
             ]);
             expect((await employer.read(disputesOf(employer))).map(({ id }) => id)).not.toContain(disputeId);
         }
+        const { disputes } = await operator.call('operator.account', { uid: employer.uid });
+        expect(disputes.map(({ id }) => id)).toEqual(expect.arrayContaining(ids));
     });
 
     await t.test('a day has room for so many, and a suspended worker can still claim wages', async () => {

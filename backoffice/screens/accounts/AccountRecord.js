@@ -23,6 +23,7 @@ import { spacedPhone } from '../../../src/utils/spacedPhone.js';
 import FormButton from '../../components/FormButton.js';
 import Photos from '../../components/Photos.js';
 import { accountRecord, rebindNumber, setSuspension } from '../../operator.service.js';
+import AccountDisputes from './AccountDisputes.js';
 import CompanyRecord from './CompanyRecord.js';
 
 const Measures = ({ profile: { id: uid, name, suspended, verifyStatus } }) => {
@@ -107,6 +108,7 @@ const Account = ({ account }) => {
                 ) : null}
             </Section>
             {photosShown ? <Photos uid={uid} slots={slots} /> : null}
+            <AccountDisputes disputes={account.disputes} />
             {account.employer?.companyName ? <CompanyRecord {...account} /> : null}
         </Page>
     );

@@ -38,6 +38,7 @@ const PersonReview = ({ submission }) => {
                     <Photos uid={uid} submissionId={submissionId} slots={PHOTO_SLOTS.person} />
                     <Section padded>
                         <FormText
+                            autoFocus
                             name="idNumber"
                             label={t('office.verify.seenNumber')}
                             hint={t('office.verify.seenNumberHint')}

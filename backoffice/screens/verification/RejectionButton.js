@@ -1,13 +1,19 @@
 // Rejects a submission, with one of the usual reasons or a typed one.
+import { PHOTO_SLOTS } from '@gongdao/functions/domain/identity/verification.js';
 import { FormText, UsualAnswers } from '../../../src/components/form/index.js';
 import { useWords } from '../../../src/hooks/useWords.js';
 import FormButton from '../../components/FormButton.js';
 
-const USUAL_REASONS = ['unclear', 'different', 'expired'];
+const USUAL_REASONS = ['different', 'expired'];
 
-const RejectionButton = ({ submission: { uid, submissionId, legalName, companyName }, ...form }) => {
+const RejectionButton = ({ submission, ...form }) => {
+    const { uid, submissionId, kind, language: lng, legalName, companyName } = submission;
     const { t } = useWords();
-    const reasons = USUAL_REASONS.map((name) => t(`office.reject.reasons.${name}`));
+    // In the sender's language, and naming the photo, since they take only that one again.
+    const reasons = [
+        ...PHOTO_SLOTS[kind].map((slot) => t('office.reject.reasons.unclear', { slot, lng })),
+        ...USUAL_REASONS.map((name) => t(`office.reject.reasons.${name}`, { lng })),
+    ];
     return (
         <FormButton
             {...form}

@@ -3,6 +3,7 @@ import { refuse } from '../../domain/refusal.js';
 import { accountRequest, suspension, takedown } from '../../domain/schemas/operator.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { readDoc, readDocs, rowsOf } from '../core/documents.js';
+import { latestDisputesOf } from './disputes.js';
 import { actingCall, lookingCall } from './operatorCalls.js';
 
 const LATEST_JOBS = 100;
@@ -49,7 +50,11 @@ export const account = lookingCall('account', accountRequest, async ({ uid }, { 
         createdAt,
         deletedAt,
     };
-    return { subjectId: uid, shown: { profile, employer, ...(employer && (await businessOf(uid, db))) } };
+    const [disputes, business] = await Promise.all([
+        latestDisputesOf(profile, db),
+        employer && businessOf(uid, db),
+    ]);
+    return { subjectId: uid, shown: { profile, employer, disputes, ...business } };
 });
 
 // Every call and every rule for a write reads `suspended`, so it holds from this commit on.

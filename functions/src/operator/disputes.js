@@ -7,6 +7,20 @@ import { evidenceFor } from '../disputes/evidence.js';
 import { addStatement, checkOpen, disputeRef, tellParties } from '../disputes/record.js';
 import { actingCall, lookingCall } from './operatorCalls.js';
 
+const ROW_FIELDS = ['subject', 'about', 'status', 'workerName', 'companyName', 'createdAt'];
+const LATEST_DISPUTES = 20;
+
+// Those that the account opened, and those about it.
+export const latestDisputesOf = async ({ id, role }, db) => {
+    const query = db.collection('disputes').where(`sides.${role}`, '==', id).orderBy('createdAt', 'desc');
+    return rowsOf(
+        await query
+            .select(...ROW_FIELDS, 'outcome.verdict')
+            .limit(LATEST_DISPUTES)
+            .get(),
+    );
+};
+
 const readDispute = async (reader, { disputeId }, { db }) =>
     (await readDoc(reader, disputeRef(db, disputeId))) ?? refuse('not-found');
 
@@ -23,7 +37,7 @@ export const disputes = lookingCall('dispute-queue', disputesRequest, async ({ s
         .collection('disputes')
         .where('status', '==', status)
         .orderBy('createdAt', status === 'open' ? 'asc' : 'desc')
-        .select('subject', 'about', 'status', 'workerName', 'companyName', 'createdAt');
+        .select(...ROW_FIELDS);
     const shown = rowsOf(await query.limit(limit).get());
     return { shown, details: { disputeIds: shown.map(({ id }) => id) } };
 });

@@ -6,7 +6,7 @@ import { Item, StatusDot } from '../ui/index.js';
 
 const TONES = { open: 'wait', settled: 'good', withdrawn: 'quiet' };
 
-const DisputeItem = ({ dispute: { subject, about, status, workerName, companyName }, ...row }) => {
+const DisputeItem = ({ dispute: { subject, about, status, outcome, workerName, companyName }, ...row }) => {
     const { t, format } = useWords();
     const { role } = useAccount();
     return (
@@ -15,7 +15,15 @@ const DisputeItem = ({ dispute: { subject, about, status, workerName, companyNam
             detail={dotted(role !== 'seeker' && workerName, role !== 'employer' && companyName)}
             value={about.amountFen == null ? null : format.money(about.amountFen)}
             valueKind="strong"
-            tags={<StatusDot tone={TONES[status]} label={t(`disputes.statuses.${status}`)} />}
+            tags={
+                <StatusDot
+                    tone={TONES[status]}
+                    label={dotted(
+                        t(`disputes.statuses.${status}`),
+                        outcome && t(`disputes.verdicts.${outcome.verdict}`),
+                    )}
+                />
+            }
             {...row}
         />
     );

@@ -9,7 +9,8 @@ import { hashIdNumber } from '../hashes.js';
 import { checkMaySubmit, photoFolder, subjectRef, submissionRef } from './records.js';
 
 // `claims` go to the operator, and `shown` onto the profile or employer at once.
-const submit = async ({ kind, claims, shown }, { caller: { uid, role }, newId }, { db, files, clock }) => {
+const submit = async ({ kind, claims, shown }, { caller, newId }, { db, files, clock }) => {
+    const { uid, role, profile } = caller;
     const uploaded = await files.list(photoFolder(uid));
     const missing = PHOTO_SLOTS[kind].find((slot) => !uploaded.includes(`${slot}.jpg`));
     if (missing) {
@@ -29,6 +30,7 @@ const submit = async ({ kind, claims, shown }, { caller: { uid, role }, newId },
             ...claims,
             uid,
             role,
+            language: profile.language,
             kind,
             submissionId,
             status: 'pending',
