@@ -10,6 +10,7 @@ import { useWords } from '../hooks/useWords.js';
 import { hue } from '../theme/look.js';
 import { HEADER_LOOK } from './headerLook.js';
 import { routesFor } from './routes/index.js';
+import { useFirstTab } from './useFirstTab.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -25,6 +26,8 @@ const WorkerTabsNavigator = () => {
     );
     return (
         <Tabs.Navigator
+            initialRouteName={useFirstTab()}
+            backBehavior="initialRoute"
             screenOptions={{
                 ...HEADER_LOOK,
                 tabBarHideOnKeyboard: true,

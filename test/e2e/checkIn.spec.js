@@ -1,7 +1,9 @@
 import { newEmployer } from '../../dev/actors/accounts.js';
+import { entriesOn, punch } from '../../dev/actors/attendance.js';
 import { hire } from '../../dev/actors/contracts.js';
 import { metresNorthOf } from '../../dev/actors/places.js';
 import { addSite } from '../../dev/actors/sites.js';
+import { chinaInstant } from '../../functions/domain/dates.js';
 import { openCheckIn, punchOn } from './steps/checkIn.js';
 import { atWork, punchRecords, standing } from './support/atWork.js';
 import { expect, test } from './support/fixtures.js';
@@ -75,7 +77,7 @@ test('a worker with two employers chooses one, and can mend a forgotten check-ou
     newPhone,
     setTime,
 }) => {
-    const { phone, worker } = await atWork({ world, newPhone }, 0);
+    const { phone, worker, employer, site } = await atWork({ world, newPhone }, 0);
     const second = await newEmployer(world, { companyName: '深圳顺达物流有限公司' });
     await hire(world, second, worker, { payType: 'daily', wageFen: 28_000, startDate: '2027-03-01' });
     await openCheckIn(phone);
@@ -98,4 +100,23 @@ test('a worker with two employers chooses one, and can mend a forgotten check-ou
     expect(await punchRecords(world)).toMatchObject(
         [[], ['missed-out'], [], ['too-long']].map((reasons) => ({ employerId: second.uid, reasons })),
     );
+
+    await phone.back();
+    await phone.tap('checkIn.forgotten.on', { date: '2027-03-01' });
+    await phone.tap('attendance.ask.send');
+    await phone.seesNo('checkIn.forgotten.on', { date: '2027-03-01' });
+    expect(await entriesOn(second, worker, '2027-03-01', 'requests')).toMatchObject([
+        { outAt: chinaInstant('2027-03-01', '17:00') },
+    ]);
+
+    // Still checked in with the first employer, the worker comes to a site of the second's.
+    await punch(worker, site, 'in');
+    const far = await addSite(second, { name: '福永仓', ...metresNorthOf(site, 3000) });
+    await phone.sees('checkIn.today.working.label');
+    await phone.set(standing(3000));
+    await phone.tap('checkIn.open');
+    await phone.sees('checkIn.distanceTo', { name: far.name });
+    await phone.choose('checkIn.employer', employer.companyName);
+    await phone.tap('checkIn.forgotten.left');
+    await expect(phone.field('attendance.ask.what')).toHaveValue(phone.t('attendance.ask.forgot'));
 });

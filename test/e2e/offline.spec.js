@@ -26,7 +26,6 @@ test('punches made offline outlast a restart, and arrive with the phone’s time
     await checkOut(phone);
 
     await phone.restart();
-    await phone.tap('home.workTab');
     await phone.sees('checkIn.waitingCount', { count: 2 });
     await phone.look('work-punches-waiting');
     await openCheckIn(phone);

@@ -224,9 +224,12 @@ test('a request for a correction waits until times or words answer it', async (t
     expect(await newsFor(world, employer)).toEqual(['correction-asked', 'correction-asked']);
     expect(await newsFor(world, worker)).toEqual(['correction-answered', 'shift-added']);
 
+    const [{ id: shiftId }] = await entriesOn(employer, worker, date);
     for (const refusal of [null, null, null, { reason: 'day-full', max: 5 }]) {
-        expect(await refusalOf(ask({}))).toEqual(refusal);
+        expect(await refusalOf(ask({ shiftId }))).toEqual(refusal);
     }
+    await correct(employer, worker, { date, outAt: `${date}T13:00` });
+    expect(await toReview(world, employer)).toBe(0);
 });
 
 test('a large crew’s tallies, saved again with one changed and one left out, count once each', async (t) => {

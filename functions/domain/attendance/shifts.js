@@ -57,6 +57,8 @@ export const outlasts = (out, shift) =>
 export const standingAt = (shift, now) =>
     shift.outAt === null && hasLapsed(shift, now) ? 'lapsed' : standingOf(shift);
 
+export const lacksCheckOut = (shift, now) => ['missed', 'lapsed'].includes(standingAt(shift, now));
+
 // A shift waits too, until the next decision, when its punches show more time than the employer entered.
 export const awaitsDecision = (shift) =>
     awaitsReview(shift) || Boolean(shift.beyondEntered && !shift.payslipId);

@@ -29,6 +29,8 @@ export const tallyIdOf = (formId, date) => `${formId}-${date}`;
 
 export const isUnanswered = (request) => request.answer === null;
 
+export const isAskedAbout = (sheet, date) => entriesOf(sheet, 'requests', date).length > 0;
+
 // A query can ask an array for one value only, so each mix of day, site and flag has a mark of its own.
 export const markOf = ({ date, siteId, flag }) => `${date?.slice(8) ?? ''}|${siteId ?? ''}|${flag ?? ''}`;
 

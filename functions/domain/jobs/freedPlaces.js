@@ -11,6 +11,8 @@ const unusedPlacesOf = (job) => Math.max(0, job.headcount - job.hiredCount - fre
 // From when the next offer has a place, if that is not from the start. Open offers have the earlier ones.
 export const nextPlaceFrom = (job) => freedOf(job)[job.offeredCount - unusedPlacesOf(job)];
 
+export const hasPlaceBy = (job, date) => (nextPlaceFrom(job) ?? date) <= date;
+
 // Nothing for a place that nobody has used.
 const freeAfter = ({ startDate, endDate, placeFrom = '' }) =>
     endDate < startDate ? placeFrom : laterOf(addDays(endDate, 1), placeFrom);

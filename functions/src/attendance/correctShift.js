@@ -1,5 +1,6 @@
 // The employer sets a shift's times, which approves it.
 import { corrected } from '../../domain/attendance/decisions.js';
+import { entriesOf } from '../../domain/attendance/timesheet.js';
 import { correctShiftSchema } from '../../domain/schemas/attendance.js';
 import { answerRequest, decideShift, decidingCall } from './deciding.js';
 import { datesAround } from './workBook.js';
@@ -13,8 +14,11 @@ export default decidingCall({
         const before = decideShift(book, input, decision, (shift, among) =>
             corrected(shift, input, decision, among),
         );
-        if (input.answers) {
-            answerRequest(book, input.answers, decision, { changed: true });
+        const aboutIt = entriesOf(book.sheetOn(input.date), 'requests', input.date).filter(
+            ({ shiftId }) => before && shiftId === input.shiftId,
+        );
+        for (const request of [...aboutIt, input.answers].filter(Boolean)) {
+            answerRequest(book, request, decision, { changed: true });
         }
         return (
             before && {

@@ -68,6 +68,7 @@ export default {
         noneMessage: 'Once you sign a contract, each day’s hours and pay show here.',
     },
     ask: {
+        forgot: 'I forgot to check out.',
         title: 'Ask for a correction',
         what: 'What is wrong',
         example: 'For example: my phone died before I checked out.',

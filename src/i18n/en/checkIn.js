@@ -24,6 +24,12 @@ export default {
         working: 'I forgot to check out, and am starting a new shift',
         lapsed: 'I am only now leaving that shift',
     },
+    forgotten: {
+        on: 'No check-out on {{date, day}}',
+        left: 'I have already left',
+        tell: 'Tell {{companyName}} when you left, to be paid for it.',
+        offline: 'When you have a signal, tell {{companyName}} when you left.',
+    },
     advice: {
         notStarted: 'Your contract starts on {{startDate, day}}. You can check in from then.',
         ended: 'This job is over. More work needs a new contract.',
@@ -32,7 +38,7 @@ export default {
         locating: 'Finding your position…',
         approximate: 'Your position is only approximate. Turn on Precise location in Settings.',
         outside: 'Move {{walkM, distance}} closer to the site.',
-        forgot: 'Your last shift has no check-out, and earns nothing until you ask for a correction in your calendar.',
+        forgot: 'Your last shift has no check-out. To be paid for it, say when you left on the Work tab.',
         mocked: 'A mock location app is on. Turn it off, or your employer will have to review this.',
         rough: 'Your position is weak. Go outdoors, or your employer will have to review this.',
     },

@@ -60,6 +60,7 @@ export default {
         noneMessage: '签好合同后，每天的工时和工资都会记在这里。',
     },
     ask: {
+        forgot: '忘了打下班卡。',
         title: '申请更正',
         what: '哪里不对',
         example: '例如：手机没电，下班没打上卡。',

@@ -21,6 +21,12 @@ export default {
         done: { label: '已下班', detail: '{{at, time}} 下班' },
     },
     swap: { working: '上次忘了打下班卡，现在要上班', lapsed: '这个班我现在才下班' },
+    forgotten: {
+        on: '{{date, day}}没打下班卡',
+        left: '已经走了，申请补卡',
+        tell: '告诉{{companyName}}你几点走的，才能算工资。',
+        offline: '有网络时，告诉{{companyName}}你几点走的。',
+    },
     advice: {
         notStarted: '合同从{{startDate, day}}开始，到时就能打卡。',
         ended: '这份工已结束，再上班要签新合同。',
@@ -29,7 +35,7 @@ export default {
         locating: '正在定位…',
         approximate: '现在只有大致位置，请在设置里打开“精确位置”。',
         outside: '再往打卡地点走{{walkM, distance}}就能打卡。',
-        forgot: '上一个班次没有下班卡，暂不计工资，请到考勤日历里申请更正。',
+        forgot: '上一个班次没有下班卡，暂不计工资，请到“上工”页申请更正。',
         mocked: '手机开着模拟定位，请先关掉，否则这次打卡要等企业审核。',
         rough: '定位信号弱，最好到室外再打卡，否则要等企业审核。',
     },

@@ -1,6 +1,7 @@
 // The worker's Work tab.
 import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import VerificationPrompt from '../../components/account/VerificationPrompt.js';
+import ForgottenOuts from '../../components/checkIn/ForgottenOuts.js';
 import TodayCard from '../../components/checkIn/TodayCard.js';
 import ContractItem from '../../components/contracts/ContractItem.js';
 import OwnBookings from '../../components/dayWork/OwnBookings.js';
@@ -24,6 +25,7 @@ const WorkScreen = () => {
         <HomePage>
             <VerificationPrompt />
             <TodayCard />
+            <ForgottenOuts earnings={earnings} />
             <Section title={t('home.toSign')}>
                 {offers.map((contract) => (
                     <ContractItem key={contract.id} contract={contract} />

@@ -13,11 +13,12 @@ const CheckInScreen = ({ route }) => {
     const { t } = useWords();
     const consent = useLocationConsent();
     const { read, crews, punches, now } = useCurrentEmployers();
-    const [crewId, choose] = useState(route.params?.crewId);
-    const crew = crews.find(({ id }) => id === crewId) ?? crews[0];
-    // A punch reorders the employers, and must not change the choice.
-    if (crew && !crewId) {
-        choose(crew.id);
+    const [chosenId, choose] = useState(route.params?.crewId);
+    const [guessedId, guess] = useState(null);
+    const crew = crews.find(({ id }) => id === (chosenId ?? guessedId)) ?? crews[0];
+    // A punch reorders the employers, and must not change the one that shows.
+    if (crew && !guessedId) {
+        guess(crew.id);
     }
 
     if (!crew) {
@@ -53,7 +54,17 @@ const CheckInScreen = ({ route }) => {
             onChange={choose}
         />
     );
-    return <PunchPage key={crew.id} crew={crew} punches={punches} header={choice} />;
+    const others = chosenId ? [] : crews.filter((other) => other !== crew);
+    return (
+        <PunchPage
+            key={crew.id}
+            crew={crew}
+            punches={punches}
+            header={choice}
+            others={others}
+            onChoose={choose}
+        />
+    );
 };
 
 export default CheckInScreen;

@@ -4,11 +4,12 @@ import { MINUTE_MS } from '@gongdao/functions/domain/dates.js';
 import { useEffect, useState } from 'react';
 import { AppText, BottomDialog, Button, ButtonBar, Callout } from '../../../components/ui/index.js';
 import { useDevice } from '../../../context/OutsideContext.js';
+import { useOnline } from '../../../hooks/useOnline.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const JUST_NOW_MS = 2 * MINUTE_MS;
 
-const PunchButton = ({ action, input, advice }) => {
+const PunchButton = ({ action, input, advice, onLeft }) => {
     const { t } = useWords();
     const { clock, permissions } = useDevice();
     const [asking, setAsking] = useState(false);
@@ -18,6 +19,7 @@ const PunchButton = ({ action, input, advice }) => {
         label: t('common.openSettings'),
         onPress: () => permissions.openSettings(),
     };
+    const left = useOnline() && onLeft && { label: t('checkIn.forgotten.left'), onPress: onLeft };
 
     // Advice that disables the button is newer than the last refusal, and takes its place.
     useEffect(() => {
@@ -40,7 +42,7 @@ const PunchButton = ({ action, input, advice }) => {
                 <Callout
                     tone={advice?.tone}
                     message={advice && t(advice.words, { replace: advice.values })}
-                    link={settings}
+                    link={settings || left}
                 />
             )}
             <Button

@@ -1,8 +1,10 @@
 // One employer's check-in: the distance and the map, today's shifts, and the pinned button.
 import { circlesFor, placeAmong } from '@gongdao/functions/domain/attendance/circles.js';
 import { nextPunchType } from '@gongdao/functions/domain/attendance/punch.js';
+import { isAskedAbout } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
 import { useState } from 'react';
+import LeftAtDialog from '../../../components/attendance/LeftAtDialog.js';
 import { todayOf } from '../../../components/checkIn/todayOf.js';
 import { Page } from '../../../components/ui/index.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -19,11 +21,14 @@ import QueuedPunches from './QueuedPunches.js';
 import RefusedPunches from './RefusedPunches.js';
 import TodayShifts from './TodayShifts.js';
 import { usePunchAction } from './usePunchAction.js';
+import WhenAtSite from './WhenAtSite.js';
 
-const PunchPage = ({ header, ...latest }) => {
+// A worker who stands at a site of one of the `others` is handed over to that employer.
+const PunchPage = ({ header, others, onChoose, ...latest }) => {
     const now = useNow();
     const located = usePosition();
     const [swappedFor, setSwappedFor] = useState(null);
+    const [left, setLeft] = useState(null);
     const { action, crew, punches } = usePunchAction(latest, located.lookAgain);
     const today = todayOf(crew, now);
     const siteList = useValue(siteListOf(crew.employerId));
@@ -38,10 +43,17 @@ const PunchPage = ({ header, ...latest }) => {
     const circles = circlesFor(crew, sites, type);
     const place = located.position && placeAmong(circles, located.position);
     const advice = adviceFor({ ...located, crew, now, type, circles, place, sitesState: siteList.state });
+    const away = Boolean(located.position) && siteList.state !== 'loading' && !place?.inside;
     const input = { crew, sites, type, forgot: swapped && type === 'in' };
+    // Someone who has gone home cannot check out, but can say when they left.
+    const mayHaveLeft = away && sheet?.shifts[crew.openShift?.id] && !isAskedAbout(sheet, today.date);
+    const onLeft = mayHaveLeft && (() => setLeft({ shift: crew.openShift, open: true }));
 
     return (
-        <Page header={header} footer={<PunchButton action={action} input={input} advice={advice} />}>
+        <Page
+            header={header}
+            footer={<PunchButton action={action} input={input} advice={advice} onLeft={onLeft} />}
+        >
             <RefusedPunches punches={punches} />
             <EarnedCard
                 crew={crew}
@@ -59,6 +71,20 @@ const PunchPage = ({ header, ...latest }) => {
                 swapped={swapped}
                 onSwap={() => setSwappedFor(swapped ? null : crew.openShift.inAt)}
             />
+            {away
+                ? others.map((other) => (
+                      <WhenAtSite
+                          key={other.id}
+                          crew={other}
+                          position={located.position}
+                          now={now}
+                          onThere={onChoose}
+                      />
+                  ))
+                : null}
+            {left ? (
+                <LeftAtDialog {...left} crew={crew} onClose={() => setLeft({ ...left, open: false })} />
+            ) : null}
         </Page>
     );
 };

@@ -1,7 +1,7 @@
 // A city's flexible jobs whose shift is still to come today, then those of tomorrow.
 import { addDays, chinaDate, chinaTime } from '@gongdao/functions/domain/dates.js';
 import { isDayOpen } from '@gongdao/functions/domain/dayWork/booking.js';
-import { nextPlaceFrom } from '@gongdao/functions/domain/jobs/freedPlaces.js';
+import { hasPlaceBy } from '@gongdao/functions/domain/jobs/freedPlaces.js';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
 import { LiveList, Page } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
@@ -28,7 +28,7 @@ const DayWorkScreen = ({ navigation, route }) => {
     const days = state === 'ready' && !hasMore && !loadingMore ? ['today', 'tomorrow'] : ['today'];
     const rows = days.flatMap((day) =>
         lists[day].rows
-            .filter((job) => isDayOpen(job, dates[day], { now }) && !(nextPlaceFrom(job) > dates[day]))
+            .filter((job) => isDayOpen(job, dates[day], { now }) && hasPlaceBy(job, dates[day]))
             .map((job) => ({ id: `${day} ${job.id}`, day, job })),
     );
     return (
