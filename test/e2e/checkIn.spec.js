@@ -102,6 +102,7 @@ test('a worker with two employers chooses one, and can mend a forgotten check-ou
     );
 
     await phone.back();
+    await phone.look('work-forgotten');
     await phone.tap('checkIn.forgotten.on', { date: '2027-03-01' });
     await phone.tap('attendance.ask.send');
     await phone.seesNo('checkIn.forgotten.on', { date: '2027-03-01' });
@@ -117,6 +118,8 @@ test('a worker with two employers chooses one, and can mend a forgotten check-ou
     await phone.tap('checkIn.open');
     await phone.sees('checkIn.distanceTo', { name: far.name });
     await phone.choose('checkIn.employer', employer.companyName);
+    await phone.sees('checkIn.forgotten.left');
+    await phone.look('check-in-left');
     await phone.tap('checkIn.forgotten.left');
     await expect(phone.field('attendance.ask.what')).toHaveValue(phone.t('attendance.ask.forgot'));
 });

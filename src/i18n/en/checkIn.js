@@ -39,6 +39,7 @@ export default {
         approximate: 'Your position is only approximate. Turn on Precise location in Settings.',
         outside: 'Move {{walkM, distance}} closer to the site.',
         forgot: 'Your last shift has no check-out. To be paid for it, say when you left on the Work tab.',
+        unended: 'Your last shift has no check-out. You can ask for a correction in your calendar.',
         mocked: 'A mock location app is on. Turn it off, or your employer will have to review this.',
         rough: 'Your position is weak. Go outdoors, or your employer will have to review this.',
     },

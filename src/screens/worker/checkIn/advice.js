@@ -8,6 +8,8 @@ const warn = (words, more) => ({ words, tone: 'wait', ...more });
 
 const SITES_MISSING = { ready: 'checkIn.advice.noSite', loading: 'common.loading' };
 
+const goesByShifts = (terms) => ['hourly', 'daily'].includes(terms?.payType);
+
 // The first that applies is shown.
 const ADVICE = {
     notEmployed({ crew, now, type }) {
@@ -26,7 +28,14 @@ const ADVICE = {
     outside: ({ place: { inside, distanceM, site } }) =>
         !inside &&
         stop('checkIn.advice.outside', { values: { walkM: Math.max(1, distanceM - site.radiusM) } }),
-    leavesShiftOpen: ({ crew, type }) => type === 'in' && crew.openShift && warn('checkIn.advice.forgot'),
+    leavesShiftOpen: ({ crew, type }) =>
+        type === 'in' &&
+        crew.openShift &&
+        warn(
+            goesByShifts(termsOn(crew, crew.openShift.date))
+                ? 'checkIn.advice.forgot'
+                : 'checkIn.advice.unended',
+        ),
     mocked: ({ position }) => position.mocked && warn('checkIn.advice.mocked'),
     rough: ({ position }) => position.accuracyM > WORST_ACCURACY_M && warn('checkIn.advice.rough'),
 };
