@@ -77,6 +77,7 @@ const Account = ({ account }) => {
         deletedAt,
     } = account.profile;
     const slots = sentSlotsOf(account);
+    const disputes = <AccountDisputes disputes={account.disputes} />;
     return (
         <Page footer={deletedAt ? null : <Measures profile={account.profile} />}>
             {suspended ? (
@@ -108,8 +109,11 @@ const Account = ({ account }) => {
                 ) : null}
             </Section>
             {photosShown ? <Photos uid={uid} slots={slots} /> : null}
-            <AccountDisputes disputes={account.disputes} />
-            {account.employer?.companyName ? <CompanyRecord {...account} /> : null}
+            {account.employer?.companyName ? (
+                <CompanyRecord {...account}>{disputes}</CompanyRecord>
+            ) : (
+                disputes
+            )}
         </Page>
     );
 };

@@ -1,4 +1,4 @@
-// An employer's company, its wallet and its jobs.
+// An employer's company, its wallet, the `children`, and last the long list of its jobs.
 import { bankTransferInput } from '@gongdao/functions/domain/schemas/wallet.js';
 import VerifyStatus from '../../../src/components/account/VerifyStatus.js';
 import { FormAmount, FormText } from '../../../src/components/form/index.js';
@@ -39,7 +39,7 @@ const TransferButton = ({ employer, ...form }) => {
     );
 };
 
-const CompanyRecord = ({ employer, ledger, jobs }) => {
+const CompanyRecord = ({ employer, ledger, jobs, children }) => {
     const { t, format } = useWords();
     const today = useToday();
     return (
@@ -70,6 +70,7 @@ const CompanyRecord = ({ employer, ledger, jobs }) => {
                     />
                 ))}
             </Section>
+            {children}
             <Section title={t('office.accounts.jobs')}>
                 {jobs.map((job) => (
                     <Item
