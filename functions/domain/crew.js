@@ -36,10 +36,11 @@ export const newCrewRecord = ({ employerId, workerId, workerName, companyName })
     openAdvanceId: null,
 });
 
-// What to store for changes to a crew record, or for a new one. The state of its punching is one text.
+// What to store for changes to a crew record, or for a new one, apart from its terms. The state of its
+// punching is one text.
 export const storedCrewFields = (crew, changes = crew) => {
     const punching = {};
-    const open = { ...changes };
+    const { terms, ...open } = changes;
     for (const field of ['openShift', 'endedShift', 'lastPunch', 'lastOut', 'checkIns']) {
         punching[field] = field in changes ? changes[field] : crew[field];
         delete open[field];

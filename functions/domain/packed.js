@@ -1,11 +1,18 @@
-// Firestore's cost in time goes by the field. Where a document has hundreds that no query or rule looks at,
-// they are stored as one JSON text, `packed`, which every read spreads out again.
-export const packed = (fields) => ({ packed: JSON.stringify(fields) });
+// Firestore's cost in time goes by the field. Where a document has many that no query or rule looks at,
+// they are stored as one JSON text, which every read spreads out again. Fields that are written at different
+// times go in packs of different names.
+const PREFIX = 'packed';
+
+export const packed = (fields, name = '') => ({ [PREFIX + name]: JSON.stringify(fields) });
 
 export const unpacked = (stored) => {
-    if (stored.packed === undefined) {
-        return stored;
+    const fields = {};
+    for (const field of Object.keys(stored)) {
+        if (field.startsWith(PREFIX)) {
+            Object.assign(fields, JSON.parse(stored[field]));
+        } else {
+            fields[field] = stored[field];
+        }
     }
-    const { packed: text, ...open } = stored;
-    return Object.assign(JSON.parse(text), open);
+    return fields;
 };

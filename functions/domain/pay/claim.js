@@ -9,15 +9,17 @@ import { mayStillEarn } from './unpaid.js';
 // Sets `payslipId`, in place, on the timesheet's shifts and tallies that these earnings pay; undefined
 // takes it off again. Returns whether there were any.
 export const markPaid = (timesheet, earnings, payslipId) => {
-    const records = earnings.flatMap(({ payType, work }) =>
-        work
-            .filter(({ date }) => monthOf(date) === timesheet.month)
-            .flatMap(({ ids }) => ids.map((id) => timesheet[payType === 'piece' ? 'tallies' : 'shifts'][id])),
-    );
-    for (const record of records) {
-        record.payslipId = payslipId;
+    let any = false;
+    for (const { payType, work } of earnings) {
+        const records = timesheet[payType === 'piece' ? 'tallies' : 'shifts'];
+        for (const { ids } of work.filter(({ date }) => date.startsWith(timesheet.month))) {
+            for (const id of ids) {
+                records[id].payslipId = payslipId;
+                any = true;
+            }
+        }
     }
-    return records.length > 0;
+    return any;
 };
 
 // Being selected is enough to make later approvals back pay, even with nothing to pay now.

@@ -21,7 +21,8 @@ const FLAG_CHECKS = {
 
 export const LINE_FLAGS = Object.keys(FLAG_CHECKS);
 
-export const workIn = (earnings) => earnings.flatMap(({ work }) => work);
+// Payroll asks this several times for each worker, and `concat` is many times quicker than `flatMap`.
+export const workIn = (earnings) => [].concat(...earnings.map(({ work }) => work));
 
 export const spanOf = ({ date, lastDate = date }) => ({ first: date, last: lastDate });
 
@@ -47,14 +48,15 @@ export const draftLineOf = (
     const eve = addDays(periodStart, -1);
     // Pay at check-out must not sweep up the earlier days that wait for the employer.
     const backPay = crew.lastPeriodEnd && !automatic ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];
-    const earnings = earningsOf(crew, timesheets, [...backPay, { first: periodStart, last: periodEnd }]);
+    const spans = [...backPay, { first: periodStart, last: periodEnd }];
+    const earnings = earningsOf(crew, timesheets, spans);
     const earlier = earningsOf(crew, timesheets, without([upTo(eve)], backPay));
     const work = workIn(earnings);
     const line = {
         workerId: crew.workerId,
         workerName: crew.workerName,
-        nameTerms: crew.nameTerms,
         payslipCount: crew.payslipCount,
+        spans,
         trace: traceOf(earnings),
         workFen: totalOf(earnings),
         drawable: drawableFor(crew, earnings, holds, today),
@@ -75,19 +77,26 @@ export const draftLineOf = (
 const valuesOf = (earnings) =>
     earnings.map(({ employmentId, amountFen }) => `${employmentId} ${amountFen}`).join();
 
-// The work that a line fixed, valued as the records stand now: { earnings, repayments }, or null if
-// the line is stale. Later work is left out. A day of daily pay is fixed by its date, whichever shift earns it.
-export const recheckLine = (line, crew, timesheets) => {
+// The work that a line fixed, as the records stand now, or null if its value has changed. Later work is left
+// out. A day of daily pay is fixed by its date, whichever shift earns it.
+const fixedWorkOf = (line, crew, timesheets) => {
+    const inPeriod = earningsOf(crew, timesheets, line.spans);
+    if (traceOf(inPeriod) === line.trace) {
+        return { earnings: inPeriod, trace: line.trace };
+    }
     const drafted = earningsIn(line);
     const work = workIn(drafted);
     const ids = new Set(work.flatMap((item) => item.ids));
     const earnings = earningsOf(crew, timesheets, work.map(spanOf), {
         takes: ({ id }, payType) => payType === 'daily' || ids.has(id),
     });
+    return valuesOf(earnings) === valuesOf(drafted) ? { earnings, trace: traceOf(earnings) } : null;
+};
+
+// What a line pays now: { earnings, trace, repayments }, or null if the line is stale.
+export const recheckLine = (line, crew, timesheets) => {
+    const work = fixedWorkOf(line, crew, timesheets);
     const { advanceDeductFen, repayments } = netOf(line, crew.owedAdvances);
-    const holds =
-        crew.payslipCount === line.payslipCount &&
-        valuesOf(earnings) === valuesOf(drafted) &&
-        advanceDeductFen === line.advanceDeductFen;
-    return holds ? { earnings, repayments } : null;
+    const holds = work && crew.payslipCount === line.payslipCount && advanceDeductFen === line.advanceDeductFen;
+    return holds ? { ...work, repayments } : null;
 };

@@ -3,6 +3,7 @@ import { isActive, lastDateOfTerms } from '../../domain/contracts/terms.js';
 import { chinaDate } from '../../domain/dates.js';
 import { nextReminderAt } from '../../domain/dayWork/reminders.js';
 import { shiftLengthOf } from '../../domain/jobs/shiftHours.js';
+import { packed } from '../../domain/packed.js';
 
 export const termsOf = ({ id: employmentId, jobId, values }) => {
     const { jobTitle, payType, wageFen, startDate, endDate, monthStartDay, payCycle, payday } = values;
@@ -25,8 +26,8 @@ export const termsOf = ({ id: employmentId, jobId, values }) => {
 };
 
 export const crewFieldsFor = (terms) => ({
-    terms,
     firstDate: terms[0].startDate,
+    ...packed({ terms }, 'Terms'),
     lastDate: lastDateOfTerms(terms),
     lastPieceDate: lastDateOfTerms(terms.filter(({ payType }) => payType === 'piece')),
 });

@@ -1,11 +1,13 @@
 // Requests between the server and a gateway are signed with their shared secret, in both directions.
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { Agent, request as send } from 'undici';
+import { Pool } from 'undici';
 import { MINUTE_MS } from '../../domain/dates.js';
 
 const FRESH_MS = 5 * MINUTE_MS;
 
-const dispatcher = new Agent();
+// Not undici's Agent, which under load can fall to opening a connection for each request (nodejs/undici#5022).
+const pools = new Map();
+const poolFor = (origin) => pools.get(origin) ?? pools.set(origin, new Pool(origin)).get(origin);
 
 const signatureOf = (secret, sentAt, action, body) =>
     createHmac('sha256', secret).update(`${sentAt}\n${action}\n`).update(body).digest();
@@ -14,7 +16,9 @@ const signatureOf = (secret, sentAt, action, body) =>
 // `fetch` takes several times the processor time for each.
 export const postSigned = async ({ url, secret, timeoutMs }, action, payload, now) => {
     const body = JSON.stringify(payload);
-    const reply = await send(`${url.replace(/\/$/, '')}/${action}`, {
+    const { origin, pathname, search } = new URL(`${url.replace(/\/$/, '')}/${action}`);
+    const reply = await poolFor(origin).request({
+        path: pathname + search,
         method: 'POST',
         body,
         headers: {
@@ -22,7 +26,6 @@ export const postSigned = async ({ url, secret, timeoutMs }, action, payload, no
             'X-Gongdao-Time': String(now),
             'X-Gongdao-Signature': signatureOf(secret, now, action, body).toString('hex'),
         },
-        dispatcher,
         headersTimeout: timeoutMs,
         bodyTimeout: timeoutMs,
     });

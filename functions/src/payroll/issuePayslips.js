@@ -1,65 +1,64 @@
 // Turns a confirmed run's lines into payslips and pending payouts, a part to a commit.
 import { FieldValue } from 'firebase-admin/firestore';
 import { monthOf } from '../../domain/dates.js';
+import { packed } from '../../domain/packed.js';
+import { searchTermsOf } from '../../domain/searchTerms.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { readDoc, readDocs } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
 import { changeAdvance } from '../wallet/advances/record.js';
-import { newPayout, PAYEE_FIELDS } from '../wallet/payouts/attempts.js';
+import { newPayout, PAYEE_FIELDS, storedPayoutOf } from '../wallet/payouts/attempts.js';
 import { payoutFieldsOf } from '../wallet/payouts/shown.js';
 import { payslipIdOf } from './confirming/claim.js';
-import { inLanes } from './longWork.js';
+import { aheadInLanes } from './longWork.js';
 import { partsOf, readLines, readParts, runRefOf } from './runRecords.js';
 
-const PAY_FIELDS = [
-    'workerId',
-    'workerName',
-    'nameTerms',
-    'trace',
-    'workFen',
-    'additions',
-    'deductions',
-    'repayments',
-    'grossFen',
-    'otherDeductFen',
-    'advanceDeductFen',
-    'netFen',
-];
-
-const payslipOf = ({ id: runId, employerId, companyName, periodStart, periodEnd, confirmedAt }, line) => ({
-    ...Object.fromEntries(PAY_FIELDS.map((field) => [field, line[field]])),
-    runId,
-    employerId,
-    companyName,
-    periodStart,
-    periodEnd,
-    month: monthOf(periodEnd),
-    createdAt: confirmedAt,
-});
+const storedPayslipOf = (run, line) => {
+    const { id: runId, employerId, companyName, periodStart, periodEnd, confirmedAt } = run;
+    const { workerId, workerName, grossFen, otherDeductFen, advanceDeductFen, netFen } = line;
+    const { trace, workFen, additions, deductions, repayments } = line;
+    return {
+        runId,
+        employerId,
+        workerId,
+        workerName,
+        nameTerms: searchTermsOf(workerName),
+        month: monthOf(periodEnd),
+        createdAt: confirmedAt,
+        grossFen,
+        otherDeductFen,
+        advanceDeductFen,
+        netFen,
+        trace,
+        ...packed({ companyName, periodStart, periodEnd, workFen, additions, deductions, repayments }),
+    };
+};
 
 // Returns the payslip's payout. A net of zero has none, and is paid as it stands.
 const issuePayslip = (transaction, run, line, profile, server) => {
     const { db } = server;
     const id = payslipIdOf(run, line);
-    const payslip = payslipOf(run, line);
-    const payout = line.netFen > 0 && newPayout({ ...payslip, id }, line.netFen, profile, run.confirmedAt);
+    const { id: runId, employerId, companyName, periodStart, periodEnd } = run;
+    const { workerId, workerName } = line;
+    const cause = { id, runId, employerId, companyName, periodStart, periodEnd, workerId, workerName };
+    const payout = line.netFen > 0 && newPayout(cause, line.netFen, profile, run.confirmedAt);
     transaction.create(db.doc(`payslips/${id}`), {
-        ...payslip,
+        ...storedPayslipOf(run, line),
         ...payoutFieldsOf(payout || { status: 'paid', paidAt: run.confirmedAt }),
     });
     if (!payout) {
-        const params = { payslipId: id, companyName: run.companyName };
+        const params = { payslipId: id, companyName };
         addAlert(transaction, { to: line.workerId, kind: 'payslip-zero', key: id, params }, server);
         return null;
     }
-    transaction.create(db.doc(`payouts/${id}`), payout);
+    transaction.create(db.doc(`payouts/${id}`), storedPayoutOf(payout));
     return { ...payout, id, neverSent: true };
 };
 
 const issuePart = async (run, { id, workerIds }, server) => {
     const { db } = server;
     const ref = partsOf(run, server).doc(id);
-    const lines = (await readLines(run, workerIds, server, ['packed', 'nameTerms'])).filter(
+    const lines = (await readLines(run, workerIds, server)).filter(
         ({ payable }) => payable,
     );
     const profiles = await readDocs(
@@ -101,10 +100,8 @@ const issuePart = async (run, { id, workerIds }, server) => {
     });
 };
 
-// Resolves to the payouts that this call made.
-export const issuePayslips = async (runId, server) => {
+// Yields the payouts of each part that this call issues. It does not wait for them to be taken.
+export async function* issuePayslips(runId, server) {
     const run = await readDoc(server.db, runRefOf(runId, server));
-    return (
-        await inLanes(await readParts(run, 'claimed', server), (part) => issuePart(run, part, server))
-    ).flat();
-};
+    yield* aheadInLanes(await readParts(run, 'claimed', server), (part) => issuePart(run, part, server));
+}

@@ -1,7 +1,7 @@
 // How work that is too large for one commit is divided, and taken up again when its function dies.
-import pMap from 'p-map';
+import pMap, { pMapIterable } from 'p-map';
 import { MINUTE_MS } from '../../domain/dates.js';
-import { chunksOf, rowsOf } from '../core/documents.js';
+import { rowsOf } from '../core/documents.js';
 
 export const CHUNK_SIZE = 100;
 
@@ -13,7 +13,7 @@ const RESUMED = { perSweep: 500, atOnce: 20 };
 
 export const inLanes = (items, work) => pMap(items, work, { concurrency: LANES });
 
-export const inChunks = (items, work) => inLanes(chunksOf(items, CHUNK_SIZE), work);
+export const aheadInLanes = (items, work) => pMapIterable(items, work, { concurrency: LANES, backpressure: Infinity });
 
 // Until then the sweep leaves the work to whoever has it. A lease saves effort; no result depends on it.
 export const leaseEnd = ({ clock }) => clock.now() + LEASE_MS;

@@ -3,6 +3,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { packed } from '../../domain/packed.js';
 import { draftPathOf, linesPathOf } from '../../domain/pay/runs.js';
 import { refuse } from '../../domain/refusal.js';
+import { searchTermsOf } from '../../domain/searchTerms.js';
 import { readDocs, readOwnDoc, rowsOf } from '../core/documents.js';
 
 export const runRefOf = (runId, { db }) => db.doc(`payrollRuns/${runId}`);
@@ -28,20 +29,21 @@ export const readParts = async (run, stage, server) =>
             .get(),
     );
 
-export const readLines = (run, workerIds, server, fields = ['packed']) =>
+export const readLines = (run, workerIds, server) =>
     readDocs(
         server.db,
         workerIds.map((workerId) => lineRefOf(run, workerId, server)),
-        fields,
+        ['packed', 'trace'],
     );
 
 // The draft's screen sorts, searches and filters by the fields that are left open.
-export const writeLine = (writer, run, { id, nameTerms, ...line }, server) =>
+export const writeLine = (writer, run, { id, nameTerms, trace, ...line }, server) =>
     writer.set(lineRefOf(run, line.workerId, server), {
         workerName: line.workerName,
         payable: line.payable,
         flags: line.flags,
-        nameTerms,
+        nameTerms: searchTermsOf(line.workerName),
+        trace,
         ...packed(line),
     });
 

@@ -7,14 +7,14 @@ import { crewIdOf } from '../../../domain/crew.js';
 import { chinaDate } from '../../../domain/dates.js';
 import { sumOf, sumsOf } from '../../../domain/numbers.js';
 import { crewChangesForPayslip, crewChangesForSelection, markPaid } from '../../../domain/pay/claim.js';
-import { crewChangesForDraws, drawsFor, holdsOf } from '../../../domain/pay/jobHolds.js';
+import { crewChangesForDraws, drawsFor } from '../../../domain/pay/jobHolds.js';
 import { recheckLine } from '../../../domain/pay/lines.js';
 import { duesOf } from '../../../domain/pay/paydays.js';
-import { earningsIn, traceOf } from '../../../domain/pay/trace.js';
+import { earningsIn } from '../../../domain/pay/trace.js';
+import { refuse } from '../../../domain/refusal.js';
 import { idFrom, readDoc } from '../../core/documents.js';
-import { readWallet } from '../../wallet/ledger.js';
 import { partsOf, readLines, writeLine } from '../runRecords.js';
-import { readCrews, readUnpaidTimesheets, timesheetRefOf } from '../workRecords.js';
+import { CREW_PAY_FIELDS, readCrews, readUnpaidTimesheets, timesheetRefOf, withUnpaidTimesheets } from '../workRecords.js';
 import { inTurn } from './turns.js';
 
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
@@ -28,88 +28,68 @@ const markWork = (transaction, { crew, timesheets }, earnings, payslipId, server
 };
 
 // The records may have changed without changing the figures, and the payslip traces them as they are.
-const retrace = (transaction, run, { crew, line, pay }, server) => {
-    const traced = { trace: traceOf(pay.earnings), repayments: pay.repayments };
-    if (!isDeepStrictEqual(traced, { trace: line.trace, repayments: line.repayments })) {
-        writeLine(transaction, run, { ...line, ...traced, nameTerms: crew.nameTerms }, server);
+const retrace = (transaction, run, line, { trace, repayments }, server) => {
+    if (trace !== line.trace || !isDeepStrictEqual(repayments, line.repayments)) {
+        writeLine(transaction, run, { ...line, trace, repayments }, server);
     }
 };
 
-// Returns the crew record's changes.
-const claimPay = (transaction, run, worker, server) => {
-    const { crew, timesheets, line, pay } = worker;
-    retrace(transaction, run, worker, server);
-    markWork(transaction, worker, pay.earnings, payslipIdOf(run, line), server);
-    return crewChangesForPayslip(crew, timesheets, pay);
+// Returns the crew record's `changes`, what the line `draws` on held wages, and when its wages were due.
+const claimPay = (transaction, run, worker, { holds, today }, server) => {
+    const { crew, timesheets, line } = worker;
+    const pay = recheckLine(line, crew, timesheets) ?? refuse('stale-draft');
+    const { earnings } = pay;
+    retrace(transaction, run, line, pay, server);
+    markWork(transaction, worker, earnings, payslipIdOf(run, line), server);
+    const draws = drawsFor({ crew, earnings, amountFen: line.netFen }, holds, today);
+    return {
+        changes: { ...crewChangesForPayslip(crew, timesheets, pay), ...crewChangesForDraws(crew, draws) },
+        draws,
+        dues: duesOf(crew, earnings, line.advanceDeductFen),
+        // Less deductions, or a huge wage that is wholly deducted would buy a good pay record for nothing.
+        wagesFen: Math.min(line.workFen, line.netFen + line.advanceDeductFen),
+    };
 };
 
-// Each line's { crew, line } and, if it is payable, its `timesheets` and its `pay` as they stand: null if stale.
-const readWorkers = async (transaction, crews, lines, server) => {
-    const workers = lines.map((line, index) => ({ line, crew: crews[index] }));
-    const payable = workers.filter(({ line }) => line.payable);
-    const unpaid = await readUnpaidTimesheets(
-        transaction,
-        payable.map(({ crew }) => crew),
-        server,
-    );
-    payable.forEach((worker, index) => {
-        worker.timesheets = unpaid[index];
-        worker.pay = recheckLine(worker.line, worker.crew, worker.timesheets);
-    });
-    return workers;
-};
+const NO_PAY = { changes: {}, draws: {}, dues: [], wagesFen: 0 };
 
-// What a line draws on held wages, and when its wages were due.
-const reckon = ({ crew, line, pay: { earnings } }, holds, today) => ({
-    draws: drawsFor({ crew, earnings, amountFen: line.netFen }, holds, today),
-    dues: duesOf(crew, earnings, line.advanceDeductFen),
-});
+const claimWorker = (transaction, run, worker, funds, server) => {
+    const { crew, line } = worker;
+    const { changes, ...sums } = line.payable ? claimPay(transaction, run, worker, funds, server) : NO_PAY;
+    const fields = { ...crewChangesForSelection(crew, run), ...changes };
+    transaction.update(server.db.doc(`crew/${crew.id}`), fields);
+    const undo = Object.fromEntries(Object.keys(fields).map((field) => [field, crew[field] ?? null]));
+    return { ...sums, undo };
+};
 
 // What the hold step needs to know of a part.
-const sumsFor = (paid) => ({
-    // Less deductions, or a huge wage that is wholly deducted would buy a good pay record for nothing.
-    wagesFen: sumOf(paid, ({ line }) => Math.min(line.workFen, line.netFen + line.advanceDeductFen)),
-    draws: sumsOf(paid.flatMap(({ draws }) => Object.entries(draws))),
-    paydays: sumsOf(paid.flatMap(({ dues }) => dues.map(({ payday, amountFen }) => [payday, amountFen]))),
+const sumsFor = (claims) => ({
+    wagesFen: sumOf(claims, ({ wagesFen }) => wagesFen),
+    draws: sumsOf(claims.flatMap(({ draws }) => Object.entries(draws))),
+    paydays: sumsOf(claims.flatMap(({ dues }) => dues.map(({ payday, amountFen }) => [payday, amountFen]))),
 });
 
-// Resolves to false, with nothing claimed, if any of the part's lines is stale.
-export const claimPart = async (turn, run, { id, workerIds }, server) => {
-    const ref = partsOf(run, server).doc(id);
-    // During a turn no line is edited and no hold shrinks, so they are read outside the transaction.
-    const [lines, wallet] = await Promise.all([
-        readLines(run, workerIds, server),
-        readWallet(server.db, run.employerId, server),
-    ]);
-    return inTurn(turn, server, async (transaction) => {
-        const [part, crews] = await Promise.all([
+// Refuses, with nothing claimed, if any of the part's lines is stale.
+export const claimPart = (turn, run, { id, workerIds }, holds, server) =>
+    inTurn(turn, server, async (transaction) => {
+        const ref = partsOf(run, server).doc(id);
+        // During a turn no line is edited, so they are read outside the transaction.
+        const [part, crews, lines] = await Promise.all([
             readDoc(transaction, ref),
-            readCrews(transaction, run.employerId, workerIds, server),
+            readCrews(transaction, run.employerId, workerIds, server, CREW_PAY_FIELDS),
+            readLines(run, workerIds, server),
         ]);
         if (part.stage !== 'drafted') {
-            return true;
+            return;
         }
-        const workers = await readWorkers(transaction, crews, lines, server);
-        if (workers.some(({ line, pay }) => line.payable && !pay)) {
-            return false;
-        }
-        const today = chinaDate(server.clock.now());
-        const paid = workers.filter(({ pay }) => pay);
-        paid.forEach((worker) => Object.assign(worker, reckon(worker, holdsOf(wallet), today)));
-        const undo = workers.map((worker) => {
-            const { crew, pay, draws = {} } = worker;
-            const changes = {
-                ...crewChangesForSelection(crew, run),
-                ...(pay && claimPay(transaction, run, worker, server)),
-                ...crewChangesForDraws(crew, draws),
-            };
-            transaction.update(server.db.doc(`crew/${crew.id}`), changes);
-            return Object.fromEntries(Object.keys(changes).map((field) => [field, crew[field] ?? null]));
-        });
-        transaction.update(ref, { stage: 'claimed', undo: JSON.stringify(undo), sums: sumsFor(paid) });
-        return true;
+        const funds = { holds, today: chinaDate(server.clock.now()) };
+        const claim = (crew, timesheets, index) =>
+            claimWorker(transaction, run, { crew, timesheets, line: lines[index] }, funds, server);
+        const toRead = crews.map((crew, index) => (lines[index].payable ? crew : { ...crew, unpaidMonths: [] }));
+        const claims = await withUnpaidTimesheets(transaction, toRead, claim, server);
+        const undo = JSON.stringify(claims.map((claimed) => claimed.undo));
+        transaction.update(ref, { stage: 'claimed', undo, sums: sumsFor(claims) });
     });
-};
 
 export const releasePart = (turn, run, { id, workerIds }, server) =>
     inTurn(turn, server, async (transaction) => {

@@ -1,8 +1,10 @@
 // Confirming is all or nothing: claim every part, then hold the total and queue the payouts in one
 // commit. A refusal releases what was claimed. If the function dies, the sweep carries on from there.
+import { holdsOf } from '../../../domain/pay/jobHolds.js';
 import { Refusal, refuse } from '../../../domain/refusal.js';
 import { addAlert } from '../../alerts/addAlert.js';
 import { readDoc } from '../../core/documents.js';
+import { readWallet } from '../../wallet/ledger.js';
 import { inLanes, resumeEach } from '../longWork.js';
 import { askForRecount } from '../record/dueRecord.js';
 import { readOwnRun, readParts, runRefOf } from '../runRecords.js';
@@ -23,15 +25,20 @@ const checkDraft = (run, { revision }) => {
 };
 
 const claimAll = async (turn, run, server) => {
+    // No hold shrinks during a turn.
+    const [parts, wallet] = await Promise.all([
+        readParts(run, 'drafted', server),
+        readWallet(server.db, run.employerId, server),
+    ]);
     // Not thrown from a lane: claims under way must end before any is released.
-    let stale = false;
-    await inLanes(await readParts(run, 'drafted', server), async (part) => {
-        if (!stale && !(await claimPart(turn, run, part, server))) {
-            stale = true;
+    let failure = null;
+    await inLanes(parts, async (part) => {
+        if (!failure) {
+            await claimPart(turn, run, part, holdsOf(wallet), server).catch((error) => (failure ??= error));
         }
     });
-    if (stale) {
-        refuse('stale-draft');
+    if (failure) {
+        throw failure;
     }
 };
 

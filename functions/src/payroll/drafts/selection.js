@@ -4,7 +4,7 @@ import { refuse } from '../../../domain/refusal.js';
 import { chunksOf, pagesOf } from '../../core/documents.js';
 import { CHUNK_SIZE } from '../longWork.js';
 import { readLines, readParts } from '../runRecords.js';
-import { readCrews } from '../workRecords.js';
+import { CREW_PAY_FIELDS, readCrews } from '../workRecords.js';
 
 const CREW_PAGE = 2000;
 
@@ -32,11 +32,13 @@ const isClosedAccount = ({ crew, line }, { periodStart }) =>
 
 async function* wholeCrew({ employerId, siteId, periodStart }, { db }) {
     const everyone = db.collection('crew').where('employerId', '==', employerId);
-    if (!siteId) {
-        const employed = everyone.where('lastDate', '>=', periodStart).limit(LIMITS.workersPerRun + 1);
-        checkRunSize((await employed.count().get()).data().count);
-    }
-    for await (const page of pagesOf(everyone, CREW_PAGE)) {
+    const employed = everyone.where('lastDate', '>=', periodStart).limit(LIMITS.workersPerRun + 1);
+    let mayBeTooLarge = !siteId;
+    for await (const page of pagesOf(everyone.select(...CREW_PAY_FIELDS), CREW_PAGE)) {
+        if (mayBeTooLarge && page.length === CREW_PAGE) {
+            checkRunSize((await employed.count().get()).data().count);
+            mayBeTooLarge = false;
+        }
         yield* chunksOf(page, CHUNK_SIZE);
     }
 }
@@ -47,7 +49,7 @@ export const selectionOf = (order, server) => {
     if (workerIds) {
         return {
             chunks: chunksOf([...new Set(workerIds)], CHUNK_SIZE),
-            load: async (chunk) => ({ crews: await readCrews(server.db, employerId, chunk, server) }),
+            load: async (chunk) => ({ crews: await readCrews(server.db, employerId, chunk, server, CREW_PAY_FIELDS) }),
             selects,
         };
     }

@@ -7,7 +7,7 @@ import { draftPathOf, totalsWith } from '../../../domain/pay/runs.js';
 import { readWallet } from '../../wallet/ledger.js';
 import { inLanes } from '../longWork.js';
 import { addPart, writeLine } from '../runRecords.js';
-import { readUnpaidTimesheets } from '../workRecords.js';
+import { withUnpaidTimesheets } from '../workRecords.js';
 import { checkRunSize } from './selection.js';
 
 const SCRAPPED_PER_SWEEP = 20;
@@ -29,25 +29,17 @@ export const readPeriod = async (run, server) => ({
 // `load` turns each of `chunks` into { crews, previousLines }. Resolves to the `draftId` and the run's totals.
 export const writeDraft = async (run, { chunks, load, selects = () => true }, server) => {
     const { db, clock } = server;
-    const period = await readPeriod(run, server);
     const draft = { employerId: run.employerId, draftId: db.collection('drafts').doc().id };
-    await db.doc(draftPathOf(draft)).create({ scrapAt: clock.now() + HOUR_MS });
+    const [period] = await Promise.all([readPeriod(run, server), db.doc(draftPathOf(draft)).create({ scrapAt: clock.now() + HOUR_MS })]);
 
     let totals = totalsWith({}, []);
     await inLanes(chunks, async (chunk) => {
         const { crews, previousLines = [] } = await load(chunk);
-        const unpaid = await readUnpaidTimesheets(db, crews, server);
-        const workers = crews
-            .map((crew, index) => {
-                const timesheets = unpaid[index];
-                return {
-                    crew,
-                    timesheets,
-                    line: draftLineOf(crew, timesheets, period, previousLines[index]),
-                };
-            })
-            .filter(selects);
-        const lines = workers.map(({ line }) => line);
+        const lineFor = (crew, timesheets, index) => {
+            const line = draftLineOf(crew, timesheets, period, previousLines[index]);
+            return selects({ crew, timesheets, line }) && line;
+        };
+        const lines = (await withUnpaidTimesheets(db, crews, lineFor, server)).filter(Boolean);
         totals = totalsWith(totals, lines);
         checkRunSize(totals.lineCount);
         if (lines.length > 0) {

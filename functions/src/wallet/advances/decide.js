@@ -7,7 +7,7 @@ import { readDocs } from '../../core/documents.js';
 import { betweenConfirms } from '../../payroll/confirming/turns.js';
 import { fundPay } from '../jobHolds/fundPay.js';
 import { readWallet } from '../ledger.js';
-import { newPayout } from '../payouts/attempts.js';
+import { newPayout, storedPayoutOf } from '../payouts/attempts.js';
 import { queuePayoutJob } from '../payouts/queueJob.js';
 import { payoutFieldsOf } from '../payouts/shown.js';
 import { checkCap } from './cap.js';
@@ -25,7 +25,7 @@ const approve = async (transaction, advance, note, server) => {
     const payout = newPayout(advance, amountFen, profile, now);
     const draws = drawsFor({ crew, earnings, amountFen }, holdsOf(wallet), chinaDate(now));
     fundPay(transaction, wallet, { key: advanceId, amountFen, draws, advanceId, workerName }, server);
-    transaction.create(db.doc(`payouts/${advanceId}`), payout);
+    transaction.create(db.doc(`payouts/${advanceId}`), storedPayoutOf(payout));
     queuePayoutJob(transaction, { payoutIds: [advanceId] }, server);
     transaction.update(crewRef, {
         ...crewChangesForDraws(crew, draws),

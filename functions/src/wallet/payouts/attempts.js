@@ -1,4 +1,5 @@
 // A payout's attempts. Each has a key and a payee, which are stored before the provider hears of them.
+import { packed } from '../../../domain/packed.js';
 import { payoutAccountOf } from '../../../domain/pay/payoutAccount.js';
 import { isVerified } from '../../../domain/verified.js';
 
@@ -31,3 +32,8 @@ export const newPayout = (cause, amountFen, profile, createdAt) => {
         ...nextAttemptOf({ id, attempt: 0 }, profile),
     };
 };
+
+export const storedPayoutOf = ({ workerName, companyName, period, createdAt, ...payout }) => ({
+    ...payout,
+    ...packed({ workerName, companyName, period, createdAt }),
+});

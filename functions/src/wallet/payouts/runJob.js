@@ -1,27 +1,30 @@
 // Works a payout job off. A trigger starts it, and the sweep takes it up again if that died or left
 // payouts in doubt. Two at once waste requests, and pay nobody twice.
 import { LIMITS } from '../../../domain/limits.js';
-import { readDocs, rowsOf } from '../../core/documents.js';
+import { chunksOf, readDocs, rowsOf } from '../../core/documents.js';
 import { closeRun } from '../../payroll/closeRun.js';
 import { issuePayslips } from '../../payroll/issuePayslips.js';
-import { inChunks, leaseEnd, resumeEach } from '../../payroll/longWork.js';
+import { CHUNK_SIZE, inLanes, leaseEnd, resumeEach } from '../../payroll/longWork.js';
 import { sendPayouts } from './send.js';
 
-const pendingPayoutsOf = async ({ runId, payoutIds }, server) => {
+// Yields them a chunk at a time.
+async function* pendingPayoutsOf({ runId, payoutIds }, server) {
     const payouts = server.db.collection('payouts');
     if (payoutIds) {
         const named = await readDocs(
             server.db,
             payoutIds.map((id) => payouts.doc(id)),
         );
-        return named.filter(({ status }) => status === 'pending');
+        yield named.filter(({ status }) => status === 'pending');
+        return;
     }
     const leftOver = payouts
         .where('runId', '==', runId)
         .where('status', '==', 'pending')
         .limit(LIMITS.workersPerRun);
-    return [...rowsOf(await leftOver.get()), ...(await issuePayslips(runId, server))];
-};
+    yield* chunksOf(rowsOf(await leftOver.get()), CHUNK_SIZE);
+    yield* issuePayslips(runId, server);
+}
 
 export const runPayoutJob = async ({ id, ...job }, server) => {
     const ref = server.db.doc(`payoutJobs/${id}`);
@@ -29,7 +32,7 @@ export const runPayoutJob = async ({ id, ...job }, server) => {
     const resumeAt = (instant) => ref.update({ resumeAt: instant }).catch(() => null);
 
     await resumeAt(leaseEnd(server));
-    const settled = await inChunks(await pendingPayoutsOf(job, server), async (payouts) => {
+    const settled = await inLanes(pendingPayoutsOf(job, server), async (payouts) => {
         const [allSettled] = await Promise.all([sendPayouts(payouts, server), resumeAt(leaseEnd(server))]);
         return allSettled;
     });
