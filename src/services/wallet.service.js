@@ -31,7 +31,7 @@ export const unpaidTimesheetsOf = (crews) => {
         where: [
             owing.length === 1
                 ? ['employerId', '==', owing[0]]
-                : owing.length * months.length <= MOST_IN_A_FILTER && ['employerId', 'in', owing],
+                : owing.length * months.length <= IDS_PER_QUERY && ['employerId', 'in', owing],
             ['workerId', '==', crews[0].workerId],
             months.length <= IDS_PER_QUERY && ['month', 'in', months],
         ],
