@@ -9,24 +9,25 @@ import { changeInterview, interviewRef } from './records.js';
 
 const PAGE_ROWS = 20;
 
-const sweepOf = (field, handle) => async (server) => {
+const forEachDue = async (field, server, handle) => {
     const due = server.db.collection('interviews').where(field, '<=', server.clock.now());
     for await (const interviews of pagesOf(due.orderBy(field), PAGE_ROWS)) {
-        await Promise.all(interviews.map(({ id }) => handle(id, server)));
+        await Promise.all(interviews.map(({ id }) => handle(id)));
     }
 };
 
 const tellBoth = (transaction, interview, kind, server) =>
     ROLES.forEach((role) => tell(transaction, interview, role, kind, server));
 
-export const remindOfInterviews = sweepOf('remindAt', (id, server) =>
-    changeInterview(id, server, (transaction, interview) => {
-        if (interview.remindAt) {
-            transaction.update(interviewRef(id, server), { remindAt: FieldValue.delete() });
-            tellBoth(transaction, interview, 'interview-reminder', server);
-        }
-    }),
-);
+export const remindOfInterviews = (server) =>
+    forEachDue('remindAt', server, (id) =>
+        changeInterview(id, server, (transaction, interview) => {
+            if (interview.remindAt) {
+                transaction.update(interviewRef(id, server), { remindAt: FieldValue.delete() });
+                tellBoth(transaction, interview, 'interview-reminder', server);
+            }
+        }),
+    );
 
 // Resolves to whether it is over. A heartbeat may have come since the query.
 const closeIfOverdue = (id, server) =>
@@ -45,12 +46,13 @@ const closeIfOverdue = (id, server) =>
     });
 
 // Signals hold both phones' network addresses, so they go once the call is over.
-export const settleInterviews = sweepOf('dueAt', async (id, server) => {
-    if (await closeIfOverdue(id, server)) {
-        const ref = interviewRef(id, server);
-        await server.db.recursiveDelete(ref.collection('signals'));
-        await changeInterview(id, server, (transaction) =>
-            transaction.update(ref, { dueAt: FieldValue.delete() }),
-        );
-    }
-});
+export const settleInterviews = (server) =>
+    forEachDue('dueAt', server, async (id) => {
+        if (await closeIfOverdue(id, server)) {
+            const ref = interviewRef(id, server);
+            await server.db.recursiveDelete(ref.collection('signals'));
+            await changeInterview(id, server, (transaction) =>
+                transaction.update(ref, { dueAt: FieldValue.delete() }),
+            );
+        }
+    });
