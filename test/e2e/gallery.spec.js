@@ -5,12 +5,14 @@ import { SCREENS } from './gallery/screens.js';
 import { setStage } from './gallery/stage.js';
 import { putWorldIn } from './gallery/states.js';
 import { tour } from './gallery/tour.js';
-import { TIGHTEST, VARIANTS } from './gallery/variants.js';
+import { TIGHTEST, TOURS } from './gallery/variants.js';
 import { expect, test } from './support/fixtures.js';
 
 const { E2E_GALLERY } = process.env;
 const wanted = new RegExp(E2E_GALLERY);
 const pictures = E2E_GALLERY && 'test-results/gallery';
+
+const faultsOf = (visits) => visits.flatMap(({ name, faults }) => faults.map((fault) => `${name}: ${fault}`));
 
 test('every screen fits its phone, is worded, and can be used with a screen reader', async ({
     browser,
@@ -19,11 +21,17 @@ test('every screen fits its phone, is worded, and can be used with a screen read
     test.setTimeout(pictures ? 0 : 600_000);
     const stage = await setStage(world);
     const visits = [];
-    for (const variant of pictures ? VARIANTS : [TIGHTEST]) {
-        await putWorldIn(world, variant.state);
-        const tourOf = (who) => tour({ browser, world, stage }, { who, variant, wanted, pictures });
-        visits.push(...(await pMap(Object.keys(SCREENS), tourOf, { concurrency: 2 })).flat());
+    for (const plan of pictures ? TOURS : [TIGHTEST]) {
+        await putWorldIn(world, plan.state);
+        const tourOf = (who) => tour({ browser, world, stage }, { ...plan, who, wanted, pictures });
+        const seen = (await pMap(Object.keys(SCREENS), tourOf, { concurrency: 2 })).flat();
+        visits.push(...seen);
+        if (pictures && seen.length > 0) {
+            console.log(
+                [`${plan.language} ${plan.state}: ${seen.length} pictures`, ...faultsOf(seen)].join('\n  '),
+            );
+        }
     }
     expect(visits.length, 'screens that match E2E_GALLERY').toBeGreaterThan(0);
-    expect(visits.flatMap(({ name, faults }) => faults.map((fault) => `${name}: ${fault}`))).toEqual([]);
+    expect(faultsOf(visits)).toEqual([]);
 });

@@ -70,7 +70,7 @@ export const faultsInText = (names) => {
         !around(element).some((box) => box.ariaHidden === 'true' && box.offsetWidth === innerWidth);
 
     const nodesIn = (node) => (node instanceof Text ? [node] : [...node.childNodes].flatMap(nodesIn));
-    const texts = nodesIn(document.querySelector('[aria-modal]') ?? document.body)
+    const texts = nodesIn(document.querySelector('[aria-modal]:not([aria-hidden="true"])') ?? document.body)
         .filter(shows)
         .map(measured);
     return texts.flatMap((text) =>

@@ -17,17 +17,18 @@ export const openRoute = ([name, params]) => {
 
 // A browser has no setting for large text, so this does what a phone does: it enlarges each text as it
 // appears, as far as its props allow. They never reach the page, and are read from React's tree.
-export const enlargeText = (fontScale) => {
+export const followFontScale = () => {
+    const SCALE = 'var(--font-scale, 1)';
     const scaleOf = (element) => {
         const own = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
         let fiber = own?.return;
         for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
             const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
             if (allowFontScaling === false || maxFontSizeMultiplier) {
-                return Math.min(fontScale, allowFontScaling === false ? 1 : maxFontSizeMultiplier);
+                return allowFontScaling === false ? 1 : `min(${SCALE}, ${maxFontSizeMultiplier})`;
             }
         }
-        return fontScale;
+        return SCALE;
     };
     const enlarge = () =>
         [...document.querySelectorAll(':is([dir="auto"], input, textarea):not([data-enlarged])')]
@@ -41,7 +42,7 @@ export const enlargeText = (fontScale) => {
                 element.dataset.enlarged = scale;
                 element.style.fontSize = `calc(${fontSize} * ${scale})`;
                 // Paper's badge has a set height, and on a phone it undoes the scale of its line.
-                if (!element.style.height) {
+                if (!element.style.height && lineHeight !== 'normal') {
                     element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
                 }
             });
@@ -49,10 +50,12 @@ export const enlargeText = (fontScale) => {
     enlarge();
 };
 
+export const setFontScale = (scale) => document.documentElement.style.setProperty('--font-scale', scale);
+
 // Resolves once nothing has been added, removed or reworded for some frames, and no dialog is sliding.
 export const stillness = async () => {
     const look = () =>
-        `${document.body.textContent} ${document.querySelector('[aria-modal] [role="heading"]')?.getBoundingClientRect().top}`;
+        `${document.body.textContent} ${document.querySelector('[aria-modal]:not([aria-hidden="true"]) [role="heading"]')?.getBoundingClientRect().top}`;
     for (let still = 0; still < 4;) {
         const before = look();
         await new Promise(requestAnimationFrame);
@@ -69,12 +72,14 @@ export const countInSight = (elements) =>
             !each.closest('[aria-hidden="true"]'),
     ).length;
 
-// How much taller the phone would have to be to show all that scrolls.
-export const heightOutOfSight = () =>
-    Math.max(
-        0,
-        ...[...(document.querySelector('[aria-modal]') ?? document).querySelectorAll('div')]
-            .filter((box) => box.scrollHeight > box.clientHeight && !box.closest('[aria-hidden="true"]'))
-            .filter((box) => getComputedStyle(box).overflowY === 'auto')
-            .map((box) => box.scrollHeight - box.clientHeight),
-    );
+// The part of the top screen or dialog that has most to scroll: how much of it is `shown` and `hidden`.
+export const scrollingPart = () =>
+    [
+        ...(document.querySelector('[aria-modal]:not([aria-hidden="true"])') ?? document).querySelectorAll(
+            'div',
+        ),
+    ]
+        .filter((box) => box.scrollHeight > box.clientHeight && !box.closest('[aria-hidden="true"]'))
+        .filter((box) => getComputedStyle(box).overflowY === 'auto')
+        .map((box) => ({ shown: box.clientHeight, hidden: box.scrollHeight - box.clientHeight }))
+        .sort((one, other) => other.hidden - one.hidden)[0] ?? { shown: innerHeight, hidden: 0 };

@@ -1,16 +1,12 @@
-// Opens one person's screens in one variant, and resolves to the `name` and `faults` of each.
-import AxeBuilder from '@axe-core/playwright';
+// Opens one person's screens in one language and state, and resolves to the `name` and `faults` of each
+// screen on each phone.
 import { expect } from '@playwright/test';
-import { COMPANIES } from '../../../dev/sample/cast.js';
 import { standing } from '../support/atWork.js';
 import { openPhone } from '../support/phone.js';
-import { faultsInText } from './faultsInText.js';
-import { countInSight, enlargeText, heightOutOfSight, openRoute, stillness } from './inPage.js';
+import { countInSight, followFontScale, openRoute, stillness } from './inPage.js';
+import { faultsInAccess, faultsInLayout, faultsInState, photograph, resize } from './inspect.js';
 import { SCREENS } from './screens.js';
-import { STATES } from './states.js';
-
-const TALLEST_PICTURE = 2400;
-const COMPANY_NAMES = COMPANIES.map(({ companyName }) => companyName);
+import { GONE, neverSaid, STATES } from './states.js';
 
 // Returns a wait for the screen to have all its answers. Listeners never end, so their spinners tell.
 const watchLoading = ({ page, t }) => {
@@ -27,45 +23,28 @@ const watchLoading = ({ page, t }) => {
         expect.poll(waiting, { message: 'never stops loading', intervals: [50], timeout: 30_000 }).toBe(0);
 };
 
-const faultsInAccess = async (page) => {
-    // Axe is large, so a page that has it is not sent it again.
-    const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'window.axe' : undefined;
-    const { violations } = await new AxeBuilder({ page, axeSource })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'], iframes: false, preload: false })
-        // A phone's scroll views take a keyboard by themselves.
-        .disableRules('scrollable-region-focusable')
-        .analyze();
-    return violations
-        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .map(({ help, nodes }) => `${help}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`);
+const closeDialogs = (page) => {
+    const dismiss = async () => {
+        await page.keyboard.press('Escape');
+        return page.locator('[aria-modal]').count();
+    };
+    return expect
+        .poll(dismiss, { message: 'its dialog never closes', intervals: [200], timeout: 30_000 })
+        .toBe(0);
 };
 
-const faultsInState = async (phone, { never }) => {
-    const counts = await Promise.all(never.map((words) => phone.text(words).count()));
-    return never.filter((_, index) => counts[index] > 0).map((words) => `says “${phone.t(words)}”`);
-};
-
-// The phone grows, so that the picture shows what would be scrolled to.
-const photograph = async (page, path) => {
-    const size = page.viewportSize();
-    const height = Math.min(TALLEST_PICTURE, size.height + (await page.evaluate(heightOutOfSight)));
-    await page.mouse.move(0, 0);
-    await page.setViewportSize({ ...size, height });
-    await page.evaluate(stillness);
-    await page.screenshot({ path });
-    await page.setViewportSize(size);
-};
-
-export const tour = async ({ browser, world, stage }, { who, variant, wanted, pictures }) => {
-    const { language, width, fontScale } = variant;
-    const state = STATES[variant.state];
-    const ids = state.gone ? new Proxy({}, { get: () => 'gone' }) : stage.ids;
-    const screens = SCREENS[who](ids, stage.site);
-    const nameOf = (screen) => `${variant.name}/${who}-${screen}`;
-    const chosen = Object.keys(screens).filter(
-        (screen) => (state.withViews || !screen.includes('-')) && wanted.test(nameOf(screen)),
-    );
+export const tour = async ({ browser, world, stage }, plan) => {
+    const { who, language, sizes, wanted, pictures } = plan;
+    const state = STATES[plan.state];
+    const ids = state.gone ? new Proxy({}, { get: () => GONE }) : stage.ids;
+    const listed = Object.entries(SCREENS[who](ids, stage.site));
+    const screens = {
+        ...Object.fromEntries(listed.filter(([screen]) => state.withViews || !screen.includes('-'))),
+        ...state.moreViews?.[who],
+    };
+    const nameOf = (screen, size) => `${language}-${size.name}-${plan.state}/${who}-${screen}`;
+    const sizesOf = (screen) => sizes.filter((size) => wanted.test(nameOf(screen, size)));
+    const chosen = Object.keys(screens).filter((screen) => sizesOf(screen).length > 0);
     if (chosen.length === 0 || !(who in stage[state.cast])) {
         return [];
     }
@@ -73,7 +52,7 @@ export const tour = async ({ browser, world, stage }, { who, variant, wanted, pi
     const phone = await openPhone(browser, world, {
         as: stage[state.cast][who],
         language,
-        width,
+        width: sizes[0].width,
         handset: standing(18),
         permissions: ['camera', 'microphone'],
     });
@@ -84,7 +63,7 @@ export const tour = async ({ browser, world, stage }, { who, variant, wanted, pi
         const navigation = window.handset.navigationRef.current;
         return navigation?.isReady() && navigation.getCurrentRoute().name === name;
     }, home);
-    await page.evaluate(enlargeText, fontScale);
+    await page.evaluate(followFontScale);
     await loaded();
 
     const unlisted = new Set();
@@ -98,33 +77,40 @@ export const tour = async ({ browser, world, stage }, { who, variant, wanted, pi
     }
     await state.before?.(phone);
 
-    const visits = [];
+    const found = {};
+    const note = (name, faults) =>
+        (found[name] = [...(found[name] ?? []), ...faults, ...phone.errors.splice(0)]);
     const visit = async (screen) => {
-        const [, ...taps] = screens[screen];
+        const [params, ...taps] = screens[screen];
+        const itsSizes = sizesOf(screen);
+        await resize(page, itsSizes[0]);
         await open(screen);
         for (const words of taps) {
             await phone.tap(words);
+            await page.mouse.move(0, 0);
             await loaded();
         }
-        const faults = [
-            ...(await page.evaluate(faultsInText, COMPANY_NAMES)),
-            ...(await faultsInState(phone, state)),
-            ...(await faultsInAccess(page)),
-        ];
-        await (pictures && photograph(page, `${pictures}/${nameOf(screen)}.png`));
-        if (taps.length > 0) {
-            await phone.tap('common.close');
-            await expect(page.locator('[aria-modal]')).toHaveCount(0);
+        for (const size of itsSizes) {
+            if (size !== itsSizes[0]) {
+                await resize(page, size);
+                await loaded();
+            }
+            note(nameOf(screen, size), [
+                ...(await faultsInLayout(page, size)),
+                ...(await faultsInState(phone, neverSaid(state, params))),
+                // Contrast is most of axe's work. Colours are the same on each phone, and small text needs most.
+                ...(await faultsInAccess(page, { colours: size === itsSizes.at(-1) })),
+            ]);
+            await (pictures && photograph(page, size, `${pictures}/${nameOf(screen, size)}.png`));
         }
-        return faults;
+        await (taps.length > 0 && closeDialogs(page));
     };
     for (const screen of chosen) {
-        const faults = await visit(screen).catch((error) => [error.message.split('\n')[0]]);
-        visits.push({ name: nameOf(screen), faults: [...new Set([...faults, ...phone.errors.splice(0)])] });
+        await visit(screen).catch((error) =>
+            note(nameOf(screen, sizesOf(screen)[0]), [error.message.split('\n')[0]]),
+        );
     }
+    unlisted.forEach((route) => note(nameOf(route, sizes[0]), ['has no entry in the gallery']));
     await phone.close();
-    return [
-        ...visits,
-        ...[...unlisted].map((route) => ({ name: nameOf(route), faults: ['has no entry in the gallery'] })),
-    ];
+    return Object.entries(found).map(([name, faults]) => ({ name, faults: [...new Set(faults)] }));
 };

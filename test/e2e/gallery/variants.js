@@ -1,22 +1,16 @@
-// Each language on each phone in each state, named as in "en-320-large-full".
+// Each language on each phone in each state, named as in "en-320-large-full". One tour takes a language
+// and a state, and shows each screen on all the phones before it goes on.
 import { STATES } from './states.js';
 
-const PHONES = {
-    390: { width: 390, fontScale: 1 },
-    320: { width: 320, fontScale: 1 },
-    '320-large': { width: 320, fontScale: 1.3 },
-};
+// From the least room to the most.
+const SIZES = [
+    { name: '320-large', width: 320, height: 640, fontScale: 1.3 },
+    { name: '320', width: 320, height: 640, fontScale: 1 },
+    { name: '390', width: 390, height: 844, fontScale: 1 },
+];
 
-export const VARIANTS = Object.keys(STATES).flatMap((state) =>
-    ['zh', 'en'].flatMap((language) =>
-        Object.entries(PHONES).map(([size, phone]) => ({
-            name: `${language}-${size}-${state}`,
-            state,
-            language,
-            ...phone,
-        })),
-    ),
+export const TOURS = Object.keys(STATES).flatMap((state) =>
+    ['en', 'zh'].map((language) => ({ state, language, sizes: SIZES })),
 );
 
-// The one with the least room.
-export const TIGHTEST = VARIANTS.find(({ name }) => name === 'en-320-large-full');
+export const TIGHTEST = { state: 'full', language: 'en', sizes: SIZES.slice(0, 1) };
