@@ -1,5 +1,5 @@
 // How values are written. Each is format.NAME(value) in a screen and {{value, NAME}} in a string.
-import { chinaDate, chinaTime, MINUTE_MS } from '@gongdao/functions/domain/dates.js';
+import { chinaDate, chinaTime, MINUTE_MS, monthOf } from '@gongdao/functions/domain/dates.js';
 import { formatYuan } from '@gongdao/functions/domain/money.js';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -14,6 +14,16 @@ const calendar = (pattern) => (date, t, language) =>
 
 const day = calendar('day');
 
+const period = ([first, last], ...words) => {
+    if (first === last) {
+        return day(first, ...words);
+    }
+    // Days of one month name it once, and a word joiner keeps them on one line.
+    return monthOf(first) === monthOf(last)
+        ? `${calendar('fromDay')(first, ...words)}–\u2060${calendar('toDay')(last, ...words)}`
+        : `${day(first, ...words)} – ${day(last, ...words)}`;
+};
+
 export const FORMATS = {
     money: (fen) => formatYuan(fen),
     rate: (fen) => formatYuan(fen, { short: true }),
@@ -24,8 +34,7 @@ export const FORMATS = {
     date: calendar('date'),
     month: calendar('month'),
     shortMonth: calendar('shortMonth'),
-    period: ([first, last], ...words) =>
-        first === last ? day(first, ...words) : `${day(first, ...words)} – ${day(last, ...words)}`,
+    period,
     time: (instant) => chinaTime(instant),
     moment: (instant, ...words) => `${day(chinaDate(instant), ...words)} ${chinaTime(instant)}`,
     duration: (ms, t) => {

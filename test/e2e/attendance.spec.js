@@ -201,6 +201,14 @@ test('a worker reads their calendar, asks for a correction and sees the decision
     await phone.sees('attendance.calendar.emptyDay');
     await phone.look('calendar-empty');
 
+    // On a small phone the grid fills the screen, yet an alert opens with its shift in sight.
+    await phone.page.setViewportSize({ width: 320, height: 640 });
+    await phone.back();
+    await phone.tap('alerts.title');
+    await phone.tap('alertKinds.shift-corrected.title');
+    await expect(phone.control('08:00 – 18:00')).toBeInViewport({ ratio: 1 });
+    await phone.look('calendar-from-alert');
+
     // More workers wait than the list's first page holds.
     const outAt = world.clock.now();
     const shiftsOf = () => [{ date: '2027-03-08', inAt: outAt - 3_600_000, outAt, reasons: ['late'] }];

@@ -91,7 +91,7 @@ describe('a list', () => {
         await setSignal(false);
         await settle(listeners.at(-1).onUnreachable);
         expect(screen.getByText('王强')).toBeOnTheScreen();
-        expect(screen.getByText(/This is a saved copy/)).toBeOnTheScreen();
+        expect(screen.getByText(/Updates are paused/)).toBeOnTheScreen();
 
         await settle(() => store.dispatch(userChanged('another')));
         expect(screen.queryByText('王强')).toBeNull();

@@ -21,8 +21,13 @@ export const hoursIn = (ms) => Math.round((10 * ms) / HOUR_MS) / 10;
 export const timeFrom = (date, at, { t, format }) =>
     [chinaTime(at), t('attendance.nextDay', { at })][daysBetween(date, chinaDate(at))] ?? format.moment(at);
 
-export const spanOf = ({ date, inAt, outAt }, words) =>
-    [inAt, outAt !== inAt && outAt].map((at) => (at ? timeFrom(date, at, words) : '--:--')).join(' – ');
+export const spanOf = ({ date, inAt, outAt }, words) => {
+    const [from, to] = [inAt, outAt !== inAt && outAt].map((at) => at && timeFrom(date, at, words));
+    if (from && to) {
+        return `${from} – ${to}`;
+    }
+    return words.t(from ? 'attendance.onlyFrom' : 'attendance.onlyTo', { time: from || to });
+};
 
 export const workWords = ({ timeMs, pieces }, { t, format }) =>
     dotted(timeMs > 0 && format.duration(timeMs), pieces > 0 && t('attendance.pieces', { count: pieces }));

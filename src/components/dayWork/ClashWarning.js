@@ -1,29 +1,33 @@
 // Warns a worker whose new work falls in the hours of another employer's. It shows nothing otherwise.
+// The `brief` form fits a footer.
 import { clashOf } from '@gongdao/functions/domain/dayWork/clashes.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useValue } from '../../hooks/useValue.js';
 import { useWords } from '../../hooks/useWords.js';
 import { employersOf } from '../../services/crew.service.js';
 import { useJobWords } from '../jobs/useJobWords.js';
-import { Callout } from '../ui/index.js';
+import { Callout, Pill } from '../ui/index.js';
 
-const ClashWarning = ({ values, employerId }) => {
-    const { t } = useWords();
+const ClashWarning = ({ values, employerId, brief }) => {
+    const { t, format } = useWords();
     const words = useJobWords();
     const { uid, role } = useAccount();
     const { value: crews = [] } = useValue(role === 'seeker' && employersOf(uid));
     const clash = clashOf(values, employerId, crews);
-    return clash ? (
+    if (!clash) {
+        return null;
+    }
+    const title = t('dayWork.clash.title');
+    const hours = words.shift(clash);
+    return brief ? (
+        <Pill tone="wait" icon="alert-triangle" label={`${title}\n${format.day(clash.date)} ${hours}`} />
+    ) : (
         <Callout
             tone="wait"
-            title={t('dayWork.clash.title')}
-            message={t('dayWork.clash.message', {
-                companyName: clash.companyName,
-                date: clash.date,
-                hours: words.shift(clash),
-            })}
+            title={title}
+            message={t('dayWork.clash.message', { companyName: clash.companyName, date: clash.date, hours })}
         />
-    ) : null;
+    );
 };
 
 export default ClashWarning;

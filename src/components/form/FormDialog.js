@@ -2,7 +2,7 @@
 // sending, stays open on a refusal and closes when done. It asks before typed text is lost.
 import { useState } from 'react';
 import { closingWhenDone } from '../ui/ConfirmDialog.js';
-import { BottomDialog, Button, Callout } from '../ui/index.js';
+import { ActionTrouble, BottomDialog, Button } from '../ui/index.js';
 import ActionForm from './ActionForm.js';
 import { filledIn } from './filledIn.js';
 import UnsavedDialog from './UnsavedDialog.js';
@@ -33,7 +33,7 @@ const FormDialog = ({ open, onClose, title, label, tone, options, children, ...f
                     title={title}
                     footer={
                         <>
-                            <Callout tone="bad" message={state.error} />
+                            <ActionTrouble action={state.action} error={state.error} />
                             <Button label={label} tone={tone} {...state.submitButton} />
                         </>
                     }

@@ -1,7 +1,7 @@
 // A screen that is one form (see ActionForm), with its button pinned below. It asks before typed
 // text is left behind. `children` and `footer` may be functions of the form's state.
 import { useRef } from 'react';
-import { Button, Callout, Page } from '../ui/index.js';
+import { ActionTrouble, Button, Page } from '../ui/index.js';
 import ActionForm from './ActionForm.js';
 import { filledIn } from './filledIn.js';
 import LeaveGuard from './LeaveGuard.js';
@@ -18,7 +18,7 @@ const FormPage = ({ label, footer, options, children, ...form }) => {
                 <Page
                     footer={
                         <>
-                            <Callout tone="bad" message={state.error} />
+                            <ActionTrouble action={state.action} error={state.error} />
                             {footer ? (
                                 filledIn(footer, state)
                             ) : (

@@ -1,8 +1,6 @@
 // A form's fields that are chosen, not typed.
-import { StyleSheet } from 'react-native';
-import { gap } from '../../theme/look.js';
 import { toggled } from '../../utils/toggled.js';
-import { ChoiceChip, DateBox, Dropdown, Inline, SwitchItem } from '../ui/index.js';
+import { Chips, ChoiceChip, DateBox, Dropdown, SwitchItem } from '../ui/index.js';
 import Labelled from './Labelled.js';
 import { useFormField } from './useFormField.js';
 
@@ -16,10 +14,10 @@ export const FormControl = ({ Control, name, label, optional, hint, ...control }
     );
 };
 
-const Chips = ({ label, options, many, value, onChange, disabled }) => {
+const ChipChoice = ({ label, options, many, value, onChange, disabled }) => {
     const chosen = many ? (value ?? []) : [value];
     return (
-        <Inline role="group" aria-label={label} style={styles.chips}>
+        <Chips role="group" aria-label={label}>
             {options.map((option) => (
                 <ChoiceChip
                     key={option.value}
@@ -29,7 +27,7 @@ const Chips = ({ label, options, many, value, onChange, disabled }) => {
                     onPress={() => onChange(many ? toggled(chosen, option.value) : option.value)}
                 />
             ))}
-        </Inline>
+        </Chips>
     );
 };
 
@@ -40,11 +38,9 @@ export const FormDate = (field) => <FormControl Control={DateBox} {...field} />;
 export const FormTime = (field) => <FormControl Control={DateBox} mode="time" {...field} />;
 
 // All the options at a glance: one of them, or with `many` a list.
-export const FormChips = (field) => <FormControl Control={Chips} {...field} />;
+export const FormChips = (field) => <FormControl Control={ChipChoice} {...field} />;
 
 export const FormSwitch = ({ name, ...row }) => {
     const { value, onChange } = useFormField(name);
     return <SwitchItem value={value} onChange={onChange} {...row} />;
 };
-
-const styles = StyleSheet.create({ chips: { rowGap: gap.sm } });

@@ -1,11 +1,11 @@
 // Chips that fill in a text field, for those who would rather not type.
-import { ChoiceChip, Inline } from '../ui/index.js';
+import { Chips, ChoiceChip } from '../ui/index.js';
 import { useFormField } from './useFormField.js';
 
 const UsualAnswers = ({ name, answers }) => {
     const { value, onChange } = useFormField(name);
     return (
-        <Inline>
+        <Chips>
             {answers.map((answer) => (
                 <ChoiceChip
                     key={answer}
@@ -14,7 +14,7 @@ const UsualAnswers = ({ name, answers }) => {
                     onPress={() => onChange(answer)}
                 />
             ))}
-        </Inline>
+        </Chips>
     );
 };
 

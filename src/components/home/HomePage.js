@@ -6,9 +6,8 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useWords } from '../../hooks/useWords.js';
 import { gap, hue } from '../../theme/look.js';
-import { dotted } from '../../utils/dotted.js';
 import InboxBell from '../alerts/InboxBell.js';
-import { AppText, BrandMark, Page } from '../ui/index.js';
+import { AppText, BrandMark, Inline, Page } from '../ui/index.js';
 
 const partOfDay = (time) => (time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening');
 
@@ -33,9 +32,12 @@ const HomePage = ({ children, ...page }) => {
                             ? t('home.greetingByName', { greeting, name: profile.displayName })
                             : greeting}
                     </AppText>
-                    <AppText tone="secondary">
-                        {dotted(format.weekday(chinaDate(now)), employer?.companyName)}
-                    </AppText>
+                    <Inline style={styles.facts}>
+                        <AppText tone="secondary">{format.weekday(chinaDate(now))}</AppText>
+                        {employer?.companyName ? (
+                            <AppText tone="secondary">{employer.companyName}</AppText>
+                        ) : null}
+                    </Inline>
                 </View>
                 {children}
             </Page>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
         backgroundColor: hue.surface,
     },
     brand: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gap.sm, minHeight: 56 },
+    facts: { columnGap: gap.md, rowGap: 0 },
     greeting: { paddingHorizontal: gap.xs },
 });
 

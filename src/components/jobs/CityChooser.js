@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords.js';
 import { gap } from '../../theme/look.js';
 import { Labelled } from '../form/index.js';
-import { AppText, ChoiceChip, Dropdown, Inline, SearchBox } from '../ui/index.js';
+import { AppText, Chips, ChoiceChip, Dropdown, SearchBox } from '../ui/index.js';
 
 // Shenzhen, Guangzhou, Dongguan, Shanghai, Beijing, Hangzhou, Chengdu and Chongqing.
 const BUSIEST = ['440300', '440100', '441900', '310100', '110100', '330100', '510100', '500100'];
@@ -27,7 +27,7 @@ const CityChooser = ({ value, onChange, onChoose }) => {
                 <AppText tone="secondary">{t('jobs.city.none')}</AppText>
             ) : (
                 <>
-                    <Inline style={styles.chips}>
+                    <Chips>
                         {likeliest.map((code) => (
                             <ChoiceChip
                                 key={code}
@@ -36,7 +36,7 @@ const CityChooser = ({ value, onChange, onChoose }) => {
                                 onPress={() => onChoose(code)}
                             />
                         ))}
-                    </Inline>
+                    </Chips>
                     <Labelled label={pickerLabel}>
                         <Dropdown label={pickerLabel} options={options} value={value} onChange={onChange} />
                     </Labelled>
@@ -46,6 +46,6 @@ const CityChooser = ({ value, onChange, onChoose }) => {
     );
 };
 
-const styles = StyleSheet.create({ chooser: { gap: gap.md }, chips: { rowGap: gap.sm } });
+const styles = StyleSheet.create({ chooser: { gap: gap.md } });
 
 export default CityChooser;

@@ -9,7 +9,7 @@ import { useOnline } from '../../hooks/useOnline.js';
 import { useWords } from '../../hooks/useWords.js';
 import { inviteToInterview } from '../../services/interviews.service.js';
 import { FieldPair, FormDate, FormDialog, FormText, FormTime } from '../form/index.js';
-import { Button, ChoiceChip, Inline } from '../ui/index.js';
+import { Button, Chips, ChoiceChip } from '../ui/index.js';
 
 const fieldsOf = (at) => ({ date: chinaDate(at), time: chinaTime(at) });
 
@@ -34,7 +34,7 @@ const TimeChoice = ({ form, values, now }) => {
     };
     return (
         <>
-            <Inline>{Object.entries(usualTimes(now)).map(chipFor)}</Inline>
+            <Chips>{Object.entries(usualTimes(now)).map(chipFor)}</Chips>
             <FieldPair>
                 <FormDate
                     name="date"

@@ -30,6 +30,7 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
         <Modal
             isVisible={turn.visible}
             aria-label={title}
+            aria-hidden={turn.covered}
             onBackdropPress={() => sticky || dismiss()}
             onBackButtonPress={dismiss}
             backdropColor={hue.scrim}
@@ -37,6 +38,7 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
             animationInTiming={200}
             animationOutTiming={150}
             backdropTransitionOutTiming={1}
+            deviceWidth={frame.width}
             deviceHeight={frame.height}
             statusBarTranslucent
             style={styles.modal}
@@ -48,7 +50,7 @@ const BottomDialog = ({ open, onClose, locked, sticky, ...content }) => {
                 >
                     <View style={[styles.dialog, { paddingBottom: insets.bottom + gap.md }]}>
                         <View style={styles.heading}>
-                            <AppText kind="title" role="heading">
+                            <AppText kind="title" role="heading" style={styles.title}>
                                 {title}
                             </AppText>
                             <IconButton
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
         padding: gap.xs,
         paddingLeft: gap.lg,
     },
+    title: { paddingVertical: gap.md },
     content: { gap: gap.lg, paddingHorizontal: gap.lg, paddingBottom: gap.sm },
     footer: { gap: gap.sm, paddingHorizontal: gap.lg, paddingTop: gap.sm },
 });

@@ -31,6 +31,7 @@ const Button = ({
             style={[
                 styles.button,
                 kind === 'outlined' && styles.outlined,
+                kind === 'outlined' && disabled && styles.faded,
                 large && styles.large,
                 fill,
                 style,
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
         borderRadius: corner.md,
     },
     outlined: { borderWidth: 1, borderColor: hue.outline, backgroundColor: hue.surface },
+    faded: { borderColor: hue.line },
     large: { minHeight: 64, borderRadius: corner.lg },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: gap.sm },
 });

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
         backgroundColor: hue.surface,
     },
     chosen: { borderColor: hue.accent, backgroundColor: wash.accent },
-    content: { flexDirection: 'row', alignItems: 'center', gap: gap.xs },
+    content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
 
 export default ChoiceChip;

@@ -3,11 +3,11 @@
 import { useAction } from '../../hooks/useAction.js';
 import { useWords } from '../../hooks/useWords.js';
 import ActionButton from './ActionButton.js';
+import ActionTrouble from './ActionTrouble.js';
 import AppText from './AppText.js';
 import BottomDialog from './BottomDialog.js';
 import Button from './Button.js';
 import ButtonBar from './ButtonBar.js';
-import Callout from './Callout.js';
 
 export const closingWhenDone = (options, onClose) => ({
     ...options,
@@ -27,7 +27,7 @@ const ConfirmDialog = ({ open, onClose, title, message, label, tone, service, in
     };
     const footer = (
         <>
-            <Callout tone="bad" message={action.error} />
+            <ActionTrouble action={action} />
             <ButtonBar>
                 <Button
                     kind="outlined"

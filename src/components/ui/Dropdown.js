@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords.js';
 import ChoiceBox from './ChoiceBox.js';
 
-const Dropdown = ({ label, options, value, onChange, faulty, disabled }) => {
+const Dropdown = ({ label, options, value, onChange, marked, faulty, disabled }) => {
     const { t } = useWords();
     const [open, setOpen] = useState(false);
     const chosen = options.findIndex((option) => option.value === value);
@@ -16,6 +16,7 @@ const Dropdown = ({ label, options, value, onChange, faulty, disabled }) => {
             <ChoiceBox
                 label={label}
                 text={options[chosen]?.label}
+                marked={marked}
                 faulty={faulty}
                 disabled={disabled}
                 onPress={wheel ? () => setOpen(!open) : undefined}

@@ -5,17 +5,15 @@ import { TouchableRipple } from 'react-native-paper';
 import { gap } from '../../theme/look.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import Initials from './Initials.js';
 import Inline from './Inline.js';
 import { useNarrow } from './useNarrow.js';
 
 const tickOf = (radio, checked) =>
     (radio ? ['circle', 'check-circle'] : ['square', 'check-square'])[Number(checked)];
 
-// Where room is short, a row that ends in a value gives the chevron's place to its words.
-const Chevron = ({ crowded }) => {
-    const narrow = useNarrow();
-    return crowded && narrow ? null : <Icon name="chevron-right" size={18} tone="outline" />;
-};
+// Where room is short, a row with something at its end gives its words the place of its initials and chevron.
+const Ornament = ({ crowded, children }) => (useNarrow() && crowded ? null : children);
 
 const Item = ({
     title,
@@ -35,12 +33,19 @@ const Item = ({
     onPress,
 }) => {
     const ticks = checked !== undefined;
+    const ended = Boolean(value || status);
+    const start =
+        leading?.type === Initials ? (
+            <Ornament crowded={ended || Boolean(trailing)}>{leading}</Ornament>
+        ) : (
+            leading
+        );
     const content = (
         <View testID="item" style={styles.row}>
             {ticks ? (
                 <Icon name={tickOf(radio, checked)} size={22} tone={checked ? 'accent' : 'caption'} />
             ) : null}
-            {icon ? <Icon name={icon} tone={tone} /> : leading}
+            {icon ? <Icon name={icon} tone={tone} /> : start}
             <View style={styles.words}>
                 <AppText kind="item" tone={disabled ? 'caption' : tone}>
                     {title}
@@ -59,7 +64,11 @@ const Item = ({
                 </View>
             ) : null}
             {trailing}
-            {onPress && !ticks && !tone ? <Chevron crowded={Boolean(value || status)} /> : null}
+            {onPress && !ticks && !tone ? (
+                <Ornament crowded={ended}>
+                    <Icon name="chevron-right" size={18} tone="outline" />
+                </Ornament>
+            ) : null}
         </View>
     );
     const role = ticks ? (radio ? 'radio' : 'checkbox') : 'button';

@@ -1,4 +1,4 @@
-// Says that the screen shows the stored copy.
+// Says that the phone is offline, in words that hold for a stored copy, a form and an empty screen alike.
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useWords } from '../../hooks/useWords.js';

@@ -1,5 +1,6 @@
 // A screen's frame: the offline banner, a pinned `header`, the content, and a pinned `footer` that
 // clears the gesture bar. The content scrolls, unless it is a list that does so itself (`fixed`).
+// `scroller` comes from useReveal.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { gap, hue } from '../../theme/look.js';
 import OfflineBanner from './OfflineBanner.js';
 import { SCROLLING } from './scrolling.js';
 
-const Page = ({ header, footer, fixed, white, children }) => {
+const Page = ({ header, footer, fixed, white, scroller, children }) => {
     const { bottom } = useSafeAreaInsets();
     const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
     const clearance = aboveTabs ? 0 : bottom;
@@ -19,7 +20,7 @@ const Page = ({ header, footer, fixed, white, children }) => {
             {fixed ? (
                 <View style={styles.fill}>{children}</View>
             ) : (
-                <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
+                <ScrollView {...SCROLLING} {...scroller} contentContainerStyle={styles.content}>
                     {children}
                 </ScrollView>
             )}

@@ -42,7 +42,7 @@ export const useDialogTurn = (open) => {
     );
     const hasChild = useSyncExternalStore(offspring.subscribe, () => offspring.ids.present.length > 0);
     const active = asking && hasTurn;
-    return { id, siblings, offspring, active, visible: active || hasChild };
+    return { id, siblings, offspring, active, covered: hasChild, visible: active || hasChild };
 };
 
 // Goes inside the modal, which keeps it mounted until the system has really taken the dialog away.

@@ -1,5 +1,6 @@
 // The kit. LOOK.md says how its parts are used.
 export { default as ActionButton } from './ActionButton.js';
+export { default as ActionTrouble } from './ActionTrouble.js';
 export { default as Announcements } from './Announcements.js';
 export { default as AppText } from './AppText.js';
 export { default as BigFigure } from './BigFigure.js';
@@ -8,6 +9,7 @@ export { default as BrandMark } from './BrandMark.js';
 export { default as Button } from './Button.js';
 export { default as ButtonBar } from './ButtonBar.js';
 export { default as Callout } from './Callout.js';
+export { default as Chips } from './Chips.js';
 export { default as ChoiceBox } from './ChoiceBox.js';
 export { default as ChoiceChip } from './ChoiceChip.js';
 export { default as ConfirmButton } from './ConfirmButton.js';

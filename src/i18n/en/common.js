@@ -22,7 +22,8 @@ export default {
     pending: 'Pending',
     history: 'History',
     openSettings: 'Open Settings',
-    offlineBanner: 'Offline. This is a saved copy.',
+    offlineBanner: 'Offline. Updates are paused.',
+    needsSignal: 'Go online to continue.',
     read: {
         offline: { title: 'Not saved on this phone', message: 'This will load when you are back online.' },
         failed: { title: 'Could not load this', message: 'Check your signal, then try again.' },
@@ -60,6 +61,8 @@ export default {
     // A date, and a number with its unit, never break across lines.
     patterns: {
         day: 'd\u00a0MMM',
+        fromDay: 'd',
+        toDay: 'd\u00a0MMM',
         weekday: 'EEE, d\u00a0MMM',
         date: 'd\u00a0MMM\u00a0yyyy',
         month: 'MMMM yyyy',
@@ -68,7 +71,7 @@ export default {
     units: {
         minutes: '{{minutes}}\u00a0min',
         hours: '{{hours}}\u00a0h',
-        hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+        hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
         metres: '{{metres}}\u00a0m',
         kilometres: '{{kilometres}}\u00a0km',
     },

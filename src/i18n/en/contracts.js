@@ -6,7 +6,7 @@ export default {
     startsOn: 'From {{date, date}}',
     readOnly: 'A signed contract cannot be changed. A change needs a new contract.',
     reasonGiven: 'Reason: {{reason}}',
-    newTerms: 'New terms or renewal',
+    newTerms: 'Offer new terms',
     openSuccessor: 'Open the new contract',
     views: { all: 'All', sent: 'Waiting', signed: 'Signed', closed: 'Closed' },
     statuses: { sent: 'To be signed', signed: 'Signed', declined: 'Declined', void: 'Void' },
@@ -31,7 +31,12 @@ export default {
         shiftStart: 'Work starts',
         shiftEnd: 'Work ends',
         payType: 'Pay type',
-        wage: { hourly: 'Wage an hour', daily: 'Wage a day', monthly: 'Wage a month', piece: 'Wage a piece' },
+        wage: {
+            hourly: 'Pay per hour',
+            daily: 'Pay per day',
+            monthly: 'Pay per month',
+            piece: 'Pay per piece',
+        },
         payCycle: 'Wages are paid',
         payday: 'Payday',
         monthStartDay: 'A pay month starts on',
@@ -52,7 +57,7 @@ export default {
             6: 'Every Saturday',
             7: 'Every Sunday',
         },
-        day: 'By the day after each day’s work',
+        day: 'Daily, by the next day',
     },
     issue: {
         title: 'Issue a contract',
@@ -91,7 +96,7 @@ export default {
         pad: 'Signature pad',
         here: 'Sign here with your finger',
         meaning: 'Signing means that you have read the contract and agree to it.',
-        needsSignal: 'Get back online to sign.',
+        needsSignal: 'Go online to sign.',
         clear: 'Start again',
         confirm: 'Confirm',
         done: 'Contract signed',
@@ -140,7 +145,7 @@ export default {
         beforeStart: 'It ended before its first day.',
     },
     end: {
-        title: { employer: 'End the employment', seeker: 'Leave this job' },
+        title: { employer: 'End employment', seeker: 'Leave this job' },
         message: {
             employer:
                 '{{workerName}} is told, and cannot check in after the last day. Unpaid work is still owed. This cannot be undone.',

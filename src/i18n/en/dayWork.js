@@ -50,7 +50,7 @@ export default {
         done: 'Booking cancelled',
     },
     record: {
-        title: 'Work record and proof',
+        title: 'Record and proof',
         onCard: 'Work record',
         daysWorked: 'Days worked',
         jobsCompleted: 'Jobs completed',

@@ -1,6 +1,6 @@
 export default {
     title: 'Disputes and reports',
-    progress: 'Progress',
+    progress: 'The case',
     staff: 'Gongdao’s staff',
     kinds: {
         shift: 'Shift',

@@ -1,6 +1,7 @@
 export default {
     workTab: 'Work',
     greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+    notLoaded: 'Could not load what is waiting for you. Check your signal.',
     greetingByName: '{{greeting}}, {{name}}',
     today: {
         title: 'Today',

@@ -62,7 +62,7 @@ export default {
     },
     reasons: {
         city: 'Your city',
-        payType: '{{payType}} pay, as you chose before',
+        payType: '{{payType}} pay, as before',
         flexible: 'Flexible, as you like',
         trade: 'Your trade',
         chosenCity: 'In the city you picked',
@@ -209,7 +209,7 @@ export default {
         edit: 'Edit job',
         pay: 'Pay',
         when: 'When',
-        titleExample: 'Like: Warehouse sorter',
+        titleExample: 'Like Warehouse sorter',
         descriptionHint: 'Say what the work is, what it takes, and whether meals or a bed come with it.',
         addressHint: 'Start with the district.',
         nextDay: 'The next day',
@@ -270,7 +270,7 @@ export default {
     suggested: {
         title: 'Suggested people',
         see: 'See suggested people',
-        about: 'Verified workers in the city of “{{jobTitle}}”, best match first.',
+        about: 'Verified workers in the same city, best match for “{{jobTitle}}” first.',
         invite: 'Invite',
         invited: 'Invited',
         applied: 'Applied',

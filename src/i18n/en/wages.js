@@ -94,6 +94,7 @@ export default {
         clear: 'Nothing overdue',
     },
     due: {
+        empty: { title: 'No wages are due', message: 'Unpaid work shows here, by its payday.' },
         title: 'Wages due',
         menu: 'Paydays and record',
         total: 'Earned and not yet paid',

@@ -70,10 +70,10 @@ export default {
         send: 'Send request',
         sent: 'Request sent',
         obstacles: {
-            offline: 'Go online to ask for an advance',
-            open: 'You can ask again once your last request is settled',
-            usedUp: 'You have had half of your pay. Earn more to ask again',
-            nothingEarned: 'You can ask once you have earned something',
+            offline: 'Go online to ask for an advance.',
+            open: 'You can ask again once your last request is settled.',
+            usedUp: 'You have had half of your pay. Earn more to ask again.',
+            nothingEarned: 'You can ask once you have earned something.',
         },
     },
     advances: {

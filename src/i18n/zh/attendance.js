@@ -5,6 +5,8 @@ export default {
     site: '打卡地点',
     start: '上班时间',
     end: '下班时间',
+    onlyFrom: '{{time}}上班',
+    onlyTo: '{{time}}下班',
     nextDay: '次日{{at, time}}',
     pieces: '{{count}}件',
     previous: { day: '前一天', month: '上个月' },

@@ -16,7 +16,7 @@ export default {
         title: '今天',
         notYet: { label: '未打卡', detail: '到了地点记得打卡' },
         early: { label: '未开工', detail: '{{startDate, day}}开工' },
-        working: { label: '上班中', detail: '{{at, time}} 上班' },
+        working: { label: '上班中', detail: '{{at, time}}上班' },
         lapsed: { label: '缺下班卡', detail: '{{at, moment}} 上班' },
         done: { label: '已下班', detail: '{{at, time}} 下班' },
     },

@@ -22,7 +22,8 @@ export default {
     pending: '待处理',
     history: '记录',
     openSettings: '打开设置',
-    offlineBanner: '网络未连接，显示的是已保存的内容',
+    offlineBanner: '网络未连接，内容暂停更新',
+    needsSignal: '连上网络后才能继续。',
     read: {
         offline: { title: '手机里还没有这些内容', message: '连上网络后会自动加载。' },
         failed: { title: '加载失败', message: '请检查网络后重试。' },
@@ -47,6 +48,8 @@ export default {
     },
     patterns: {
         day: 'M月d日',
+        fromDay: 'M月d',
+        toDay: 'd日',
         weekday: 'M月d日 EEE',
         date: 'yyyy年M月d日',
         month: 'yyyy年M月',

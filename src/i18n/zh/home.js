@@ -1,6 +1,7 @@
 export default {
     workTab: '上工',
     greetings: { morning: '早上好', afternoon: '下午好', evening: '晚上好' },
+    notLoaded: '待办事项没能加载，请检查网络。',
     greetingByName: '{{name}}，{{greeting}}',
     today: {
         title: '今天',

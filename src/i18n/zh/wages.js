@@ -90,6 +90,7 @@ export default {
         clear: '没有拖欠',
     },
     due: {
+        empty: { title: '没有待发的工资', message: '还没发的工资会按发薪日列在这里。' },
         title: '待发工资',
         menu: '发薪日与记录',
         total: '工人已挣、还没发',

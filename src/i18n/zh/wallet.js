@@ -69,10 +69,10 @@ export default {
         send: '提交申请',
         sent: '申请已提交',
         obstacles: {
-            offline: '连上网络后才能申请',
-            open: '上一笔预支办完后才能再申请',
-            usedUp: '额度已用完，再挣一些就能申请',
-            nothingEarned: '挣到工资后就能申请',
+            offline: '连上网络后才能申请。',
+            open: '上一笔预支办完后才能再申请。',
+            usedUp: '额度已用完，再挣一些就能申请。',
+            nothingEarned: '挣到工资后就能申请。',
         },
     },
     advances: {

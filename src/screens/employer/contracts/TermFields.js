@@ -1,7 +1,7 @@
 // A contract's first and last days, with the usual lengths a tap away.
 import { endOfTerm } from '@gongdao/functions/domain/contracts/prefill.js';
 import { FieldPair, FormDate } from '../../../components/form/index.js';
-import { Callout, ChoiceChip, Inline, Section } from '../../../components/ui/index.js';
+import { Callout, Chips, ChoiceChip, Section } from '../../../components/ui/index.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 
@@ -16,7 +16,7 @@ const TermFields = ({ form, values: { startDate, endDate }, earliestStart }) => 
                 <FormDate name="startDate" label={t('contracts.fields.startDate')} min={earliestStart} />
                 <FormDate name="endDate" label={t('contracts.fields.endDate')} min={startDate} />
             </FieldPair>
-            <Inline>
+            <Chips>
                 {USUAL_MONTHS.map((months) => (
                     <ChoiceChip
                         key={months}
@@ -25,7 +25,7 @@ const TermFields = ({ form, values: { startDate, endDate }, earliestStart }) => 
                         onPress={() => form.change('endDate', endOfTerm(startDate, months))}
                     />
                 ))}
-            </Inline>
+            </Chips>
             {startDate < today ? <Callout tone="wait" message={t('contracts.issue.backdated')} /> : null}
         </Section>
     );

@@ -19,12 +19,7 @@ const DraftSummary = ({ run, refresh }) => {
                 <MoneyStatus of="run" status={run.status} />
             </RunTotal>
             <ButtonBar>
-                <Button
-                    kind="outlined"
-                    tone="secondary"
-                    label={discard}
-                    onPress={() => setDiscarding(true)}
-                />
+                <Button kind="outlined" tone="bad" label={discard} onPress={() => setDiscarding(true)} />
                 <ActionButton
                     kind="outlined"
                     action={refresh}

@@ -1,6 +1,6 @@
 // What a draft points out about its lines: as tags on a row, as filters, and in full on a line.
 import { LINE_FLAGS } from '@gongdao/functions/domain/pay/lines.js';
-import { Callout, ChoiceChip, Inline, Pill } from '../../../components/ui/index.js';
+import { Callout, Chips, ChoiceChip, Pill } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 
 const TONES = { edited: 'quiet', 'back-pay': 'info', changed: 'info', 'over-deducted': 'bad' };
@@ -23,7 +23,7 @@ export const FlagFilter = ({ counts, value, onChange }) => {
     const flags = flagsIn(counts);
     return flags.length === 0 ? null : (
         <>
-            <Inline>
+            <Chips>
                 {flags.map((flag) => (
                     <ChoiceChip
                         key={flag}
@@ -33,7 +33,7 @@ export const FlagFilter = ({ counts, value, onChange }) => {
                         onPress={() => onChange(flag === value ? undefined : flag)}
                     />
                 ))}
-            </Inline>
+            </Chips>
             <Callout tone={toneOf(value)} message={value && t(`payroll.flags.${value}.meaning`)} />
         </>
     );

@@ -40,6 +40,7 @@ const CourseCompletionScreen = ({ course }) => {
 
     const header = (
         <>
+            <SearchBox label={t('common.crewPicker.search')} value={typed} onChange={setTyped} />
             <Segments
                 value={status}
                 onChange={setStatus}
@@ -49,7 +50,6 @@ const CourseCompletionScreen = ({ course }) => {
                     label: t(`training.views.${value}`),
                 }))}
             />
-            <SearchBox label={t('common.crewPicker.search')} value={typed} onChange={setTyped} />
         </>
     );
     const footer = (

@@ -1,7 +1,7 @@
 // Unpaid wages by payday, each a tap from its run, and the pay record that seekers see.
 import { totalOf } from '@gongdao/functions/domain/pay/earnings.js';
 import AmountCard from '../../../components/money/AmountCard.js';
-import { Callout, Loaded, Page, Section } from '../../../components/ui/index.js';
+import { Callout, Guidance, Loaded, Page, Section } from '../../../components/ui/index.js';
 import PayRecord from '../../../components/wages/PayRecord.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -12,6 +12,13 @@ import PaydayItem from './PaydayItem.js';
 import { useDraftOpener } from './useDraftOpener.js';
 
 const PAYDAYS_SHOWN = 30;
+
+const NothingDue = () => {
+    const { t } = useWords();
+    return (
+        <Guidance icon="calendar" title={t('wages.due.empty.title')} message={t('wages.due.empty.message')} />
+    );
+};
 
 const WagesDue = ({ due: { employerId, paydays, countedAt, outdated } }) => {
     const { t, format } = useWords();
@@ -41,15 +48,24 @@ const WagesDue = ({ due: { employerId, paydays, countedAt, outdated } }) => {
                     />
                 ))}
             </Section>
+            {paydays.length === 0 ? <NothingDue /> : null}
             <PayRecord employerId={employerId} title={t('wages.record.yours')} />
         </Page>
     );
 };
 
-const WagesDueScreen = () => (
-    <Loaded page read={useValue(wagesDueOf(useAccount().uid))}>
-        {(due) => <WagesDue due={due} />}
-    </Loaded>
-);
+const WagesDueScreen = () => {
+    const read = useValue(wagesDueOf(useAccount().uid));
+    // Nothing is counted for an employer until someone has worked.
+    return read.value === null ? (
+        <Page>
+            <NothingDue />
+        </Page>
+    ) : (
+        <Loaded page read={read}>
+            {(due) => <WagesDue due={due} />}
+        </Loaded>
+    );
+};
 
 export default WagesDueScreen;

@@ -1,4 +1,5 @@
-// One worker's month with one employer, as either of them sees it.
+// One worker's month with one employer, as either of them sees it. With `onDay` it opens with the chosen
+// day's entries in sight, which on a small phone lie below the grid.
 import { datesOfMonth, dayOf } from '@gongdao/functions/domain/attendance/days.js';
 import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import AskCorrectionButton from '../../../components/attendance/AskCorrectionBut
 import MonthFigures from '../../../components/attendance/MonthFigures.js';
 import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { Page, ReadState } from '../../../components/ui/index.js';
+import { useReveal } from '../../../components/ui/useReveal.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
@@ -15,7 +17,7 @@ import AddShiftButton from './AddShiftButton.js';
 import DayEntries from './DayEntries.js';
 import MonthGrid from './MonthGrid.js';
 
-const CrewCalendar = ({ crew, date, onChange, header }) => {
+const CrewCalendar = ({ crew, date, onDay, onChange, header }) => {
     const DayButton = useAccount().role === 'employer' ? AddShiftButton : AskCorrectionButton;
     const now = useNow();
     const today = chinaDate(now);
@@ -24,8 +26,13 @@ const CrewCalendar = ({ crew, date, onChange, header }) => {
     const { value: sheet } = read;
     const days =
         read.state === 'ready' && datesOfMonth(month).map((one) => dayOf(crew, sheet, one, { now, today }));
+    const { scroller, onLayout } = useReveal(onDay);
     return (
-        <Page header={header} footer={<DayButton crew={crew} sheet={sheet} date={date} />}>
+        <Page
+            scroller={scroller}
+            header={header}
+            footer={<DayButton crew={crew} sheet={sheet} date={date} />}
+        >
             <View style={styles.calendar}>
                 <PeriodStepper by="month" date={date} onChange={onChange} />
                 {days ? <MonthGrid days={days} date={date} today={today} onChange={onChange} /> : null}
@@ -33,7 +40,9 @@ const CrewCalendar = ({ crew, date, onChange, header }) => {
             <ReadState {...read} />
             {days ? (
                 <>
-                    <DayEntries crew={crew} sheet={sheet} day={days.find((day) => day.date === date)} />
+                    <View onLayout={onLayout}>
+                        <DayEntries crew={crew} sheet={sheet} day={days.find((day) => day.date === date)} />
+                    </View>
                     <MonthFigures crew={crew} month={month} />
                 </>
             ) : null}

@@ -58,13 +58,14 @@ const MemberCalendar = ({ crewId, navigation, ...calendar }) => {
 
 const WorkCalendarScreen = ({ route, navigation }) => {
     const today = useToday();
-    const { crewId, date = today } = route.params ?? {};
+    const { crewId, date } = route.params ?? {};
     const Calendar = useAccount().role === 'employer' ? MemberCalendar : OwnCalendar;
     return (
         <Calendar
             crewId={crewId}
             navigation={navigation}
-            date={earlierOf(date, today)}
+            date={earlierOf(date ?? today, today)}
+            onDay={Boolean(date)}
             onChange={(chosen) => navigation.setParams({ date: chosen })}
         />
     );

@@ -2,7 +2,15 @@
 import { isEarly, isPresent } from '@gongdao/functions/domain/talk/interviews.js';
 import { otherRole, partyNameOf } from '@gongdao/functions/domain/talk/parties.js';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Callout, Item, Page, Section, StatusDot } from '../../../components/ui/index.js';
+import {
+    ActionButton,
+    ActionTrouble,
+    Callout,
+    Item,
+    Page,
+    Section,
+    StatusDot,
+} from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -21,10 +29,7 @@ const CallPreview = ({ interview, camera, onJoined }) => {
     const there = isPresent(interview, them, now);
     const footer = (
         <>
-            {isEarly(interview, now) && !there ? (
-                <Callout icon="clock" message={t('talk.call.early')} />
-            ) : null}
-            <Callout tone="bad" message={join.error} />
+            <ActionTrouble action={join} />
             <ActionButton
                 action={join}
                 input={{ interviewId: interview.id, ...camera.on }}
@@ -35,6 +40,9 @@ const CallPreview = ({ interview, camera, onJoined }) => {
     );
     return (
         <Page footer={footer}>
+            {isEarly(interview, now) && !there ? (
+                <Callout icon="clock" message={t('talk.call.early')} />
+            ) : null}
             <Section>
                 <Item
                     title={partyNameOf(interview, them)}

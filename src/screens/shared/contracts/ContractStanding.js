@@ -15,7 +15,7 @@ const Sent = ({ contract: { employerId, lapsesAt, replaces, values } }) => {
     return (
         <>
             <Callout
-                tone="wait"
+                icon="edit-3"
                 title={t(`contracts.waiting.${role}`)}
                 message={t('contracts.waiting.until', { lapsesAt })}
             />

@@ -23,6 +23,7 @@ const AlertItem = ({ alert }) => {
             title={title}
             detail={body}
             tags={<AppText kind="caption">{format.time(alert.createdAt)}</AppText>}
+            tone="text"
             onPress={() => openAlert(alert)}
         />
     );

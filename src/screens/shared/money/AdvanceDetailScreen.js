@@ -12,7 +12,6 @@ import { useAccount } from '../../../hooks/useAccount.js';
 import { useListedValue } from '../../../hooks/useListedValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { advanceById, advancesOf } from '../../../services/advances.service.js';
-import { dotted } from '../../../utils/dotted.js';
 import { EmployerActions, WorkerActions } from './AdvanceActions.js';
 
 const AdvanceDetailScreen = ({ route, navigation }) => {
@@ -28,7 +27,7 @@ const AdvanceDetailScreen = ({ route, navigation }) => {
                 <Page>
                     <AmountCard
                         fen={advance.amountFen}
-                        caption={dotted(advance.workerName, advance.companyName)}
+                        caption={`${advance.workerName}\n${advance.companyName}`}
                     >
                         <MoneyStatus of="advance" status={advanceStateOf(advance)} />
                     </AmountCard>

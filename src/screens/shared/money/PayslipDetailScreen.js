@@ -14,7 +14,6 @@ import { useAccount } from '../../../hooks/useAccount.js';
 import { useListedValue } from '../../../hooks/useListedValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { payslipById, payslipsOf } from '../../../services/payroll.service.js';
-import { dotted } from '../../../utils/dotted.js';
 
 const PayslipDetailScreen = ({ route }) => {
     const { payslipId } = route.params;
@@ -37,7 +36,7 @@ const PayslipDetailScreen = ({ route }) => {
                             .map(format.date)
                             .join(' – ')}
                         fen={payslip.netFen}
-                        caption={dotted(payslip.workerName, payslip.companyName)}
+                        caption={`${payslip.workerName}\n${payslip.companyName}`}
                     >
                         <PayslipStatus payslip={payslip} />
                     </AmountCard>

@@ -18,7 +18,7 @@ const BookBar = ({ job, values, fromTomorrow, onClosed }) => {
     const when = { days: format.period([values.startDate, values.endDate]), date: values.startDate };
     return (
         <>
-            <ClashWarning values={values} employerId={job.employerId} />
+            <ClashWarning brief values={values} employerId={job.employerId} />
             <AppText kind="detail" centred>
                 {book.disabled ? t('jobs.detail.offline') : t(`dayWork.book.${kind}.about`, when)}
             </AppText>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useJobOptions } from '../../../components/jobs/useJobOptions.js';
 import { ChoiceChip, Dropdown } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { corner, gap, hue, wash } from '../../../theme/look.js';
+import { gap } from '../../../theme/look.js';
 
 export const NO_FILTERS = { payType: null, trade: null, flexible: false, wagesHeld: false };
 
@@ -11,11 +11,12 @@ const FeedFilters = ({ filters, onChange }) => {
     const { t } = useWords();
     const { trades, payTypes } = useJobOptions();
     const picker = (name, options) => (
-        <View style={[styles.picker, filters[name] && styles.chosen]}>
+        <View style={styles.picker}>
             <Dropdown
                 label={t(`jobs.fields.${name}`)}
                 options={[{ value: null, label: t(`jobs.feed.any.${name}`) }, ...options]}
                 value={filters[name]}
+                marked={Boolean(filters[name])}
                 onChange={(value) => onChange({ ...filters, [name]: value })}
             />
         </View>
@@ -33,6 +34,7 @@ const FeedFilters = ({ filters, onChange }) => {
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.strip}
             contentContainerStyle={styles.filters}
         >
             {chip('flexible', t('jobs.flexible'))}
@@ -44,9 +46,10 @@ const FeedFilters = ({ filters, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-    filters: { flexGrow: 1, gap: gap.sm },
-    picker: { flexGrow: 1, borderRadius: corner.md, backgroundColor: hue.surface },
-    chosen: { backgroundColor: wash.accent },
+    // It runs to the screen's edges, so that a filter cut off there is seen to scroll.
+    strip: { marginHorizontal: -gap.lg },
+    filters: { flexGrow: 1, gap: gap.sm, paddingHorizontal: gap.lg },
+    picker: { flexGrow: 1 },
 });
 
 export default FeedFilters;

@@ -6,12 +6,10 @@ import { TouchableRipple } from 'react-native-paper';
 import ApplicationStatus from '../../../components/jobs/ApplicationStatus.js';
 import JobBadges from '../../../components/jobs/JobBadges.js';
 import { useJobWords } from '../../../components/jobs/useJobWords.js';
-import { AppText, Inline, Pill } from '../../../components/ui/index.js';
+import { AppText, Inline } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { gap } from '../../../theme/look.js';
 import { dotted } from '../../../utils/dotted.js';
-
-const TONES = { payType: 'accent', flexible: 'accent', trade: 'accent' };
 
 // The strongest come first, and more would bury the job.
 const MOST_REASONS = 2;
@@ -19,9 +17,12 @@ const MOST_REASONS = 2;
 const Reasons = ({ job }) => {
     const { t } = useWords();
     const payType = t(`common.payTypes.${job.payType}`);
-    return (job.reasons.length > 0 ? job.reasons.slice(0, MOST_REASONS) : ['chosenCity']).map((reason) => (
-        <Pill key={reason} tone={TONES[reason]} label={t(`jobs.reasons.${reason}`, { payType })} />
-    ));
+    const reasons = job.reasons.length > 0 ? job.reasons.slice(0, MOST_REASONS) : ['chosenCity'];
+    return (
+        <AppText kind="detail" tone="accent" style={styles.reasons}>
+            {dotted(...reasons.map((reason) => t(`jobs.reasons.${reason}`, { payType })))}
+        </AppText>
+    );
 };
 
 const FeedRow = ({ job, onPress }) => {
@@ -40,8 +41,11 @@ const FeedRow = ({ job, onPress }) => {
                 <AppText tone="secondary" numberOfLines={1}>
                     {job.companyName}
                 </AppText>
-                <AppText kind="detail">{dotted(districtOf(job), words.shift(job), words.dates(job))}</AppText>
-                <Inline style={styles.reasons}>
+                <Inline style={styles.facts}>
+                    <AppText kind="detail">{dotted(districtOf(job), words.shift(job))}</AppText>
+                    {job.flexible ? <AppText kind="label">{words.dates(job)}</AppText> : null}
+                </Inline>
+                <Inline style={styles.tags}>
                     {application ? <ApplicationStatus application={application} /> : null}
                     <JobBadges job={job} />
                     {application ? null : <Reasons job={job} />}
@@ -54,7 +58,9 @@ const FeedRow = ({ job, onPress }) => {
 const styles = StyleSheet.create({
     row: { gap: 2, paddingHorizontal: gap.lg, paddingVertical: gap.md },
     top: { justifyContent: 'space-between', rowGap: 0 },
-    reasons: { marginVertical: gap.xs },
+    facts: { rowGap: 0 },
+    tags: { marginVertical: gap.xs },
+    reasons: { width: '100%' },
 });
 
 export default FeedRow;
