@@ -147,7 +147,7 @@ test('a worker with two employers mends a failed payout, and their advances end 
     const other = await newEmployer(world, { companyName: '东莞顺发物流有限公司' });
     await hire(world, other, worker, { payType: 'monthly', wageFen: 310_000 });
     await runPayroll(world, employer, { period: ['2027-01-01', '2027-01-31'] });
-    world.payouts.script(worker.uid, ['no-account']);
+    world.payouts.script(worker.uid, ['no-account', 'account-limit']);
     const edits = [{ worker, deductions: [{ amountFen: 90_000 }] }];
     await runPayroll(world, employer, { period: ['2027-02-01', '2027-02-28'], edits });
     await setTime('2027-03-10T18:00');
@@ -169,6 +169,8 @@ test('a worker with two employers mends a failed payout, and their advances end 
         await phone.tap('wallet.payout.seeWhy');
         await phone.sees('wallet.failures.no-account');
         await phone.look('payslip-failed');
+        await phone.tap('wallet.payout.resend');
+        await phone.sees('wallet.failures.account-limit');
         await phone.tap('wallet.payout.checkAccount');
         await phone.look('payout-account');
         await phone.tap('wallet.account.change');
