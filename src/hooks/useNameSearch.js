@@ -4,10 +4,10 @@ import { containsSearch, indexTermFor } from '@gongdao/functions/domain/searchTe
 import { useList } from './useList.js';
 import { useSettled } from './useSettled.js';
 
-export const useNameSearch = (typed, sourceFor, nameField = 'workerName') => {
+export const useNameSearch = (typed, sourceFor, { nameField = 'workerName', pageRows } = {}) => {
     const name = useSettled(typed);
     const term = indexTermFor(name);
-    const list = useList(sourceFor(term && ['nameTerms', 'array-contains', term]));
+    const list = useList(sourceFor(term && ['nameTerms', 'array-contains', term]), { pageRows });
     const rows = list.rows.filter((row) => containsSearch(row[nameField], name));
     return { list, rows, filtered: Boolean(term) };
 };

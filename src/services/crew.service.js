@@ -4,6 +4,7 @@ import { headOf, liveDoc, liveQuery } from './sources.service.js';
 const LATEST_EMPLOYERS = 30;
 // How many of them the app follows from its start, whatever screen is open.
 export const FOLLOWED_EMPLOYERS = 8;
+const BY_NAME = ['workerName', 'asc'];
 
 // A worker's employers, those with the latest work first.
 export const employersOf = (workerId) =>
@@ -38,7 +39,7 @@ export const workersOf = (employerId, { since, nameFilter } = {}) =>
         'crew',
         {
             where: [['employerId', '==', employerId], nameFilter, since && ['lastDate', '>=', since]],
-            orderBy: [['lastDate', 'desc']],
+            orderBy: [['lastDate', 'desc'], BY_NAME],
         },
         { stored: !nameFilter },
     );
@@ -49,7 +50,7 @@ export const pieceWorkersOf = (employerId, date, nameFilter) =>
         'crew',
         {
             where: [['employerId', '==', employerId], nameFilter, ['lastPieceDate', '>=', date]],
-            orderBy: [['lastPieceDate', 'desc']],
+            orderBy: [['lastPieceDate', 'desc'], BY_NAME],
         },
         { stored: !nameFilter },
     );

@@ -2,7 +2,7 @@
 import { partyFieldOf } from '@gongdao/functions/domain/crew.js';
 import { subjectKeyOf } from '@gongdao/functions/domain/disputes.js';
 import { serverCall } from './calls.service.js';
-import { liveDoc, liveQuery } from './sources.service.js';
+import { countOf, liveDoc, liveQuery } from './sources.service.js';
 
 export const openDispute = serverCall('disputes.open');
 export const addToDispute = serverCall('disputes.add');
@@ -12,6 +12,9 @@ const own = ({ uid, role }) => [partyFieldOf(role), '==', uid];
 
 export const disputesOf = (account) =>
     liveQuery('disputes', { where: [own(account)], orderBy: [['createdAt', 'desc']] });
+
+export const openDisputeCount = (account) =>
+    countOf('disputes', { where: [own(account), ['status', '==', 'open']] });
 
 export const openDisputesOn = (subject, account) =>
     liveQuery(

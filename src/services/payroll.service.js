@@ -85,10 +85,28 @@ export const netByMonth = (workerId, months, latestPayslipId) =>
 
 const forWholeRun = (name) => serverCall(name, { timeoutMs: 300_000 });
 
-export const draftRun = forWholeRun('payroll.draft');
+const draftRun = forWholeRun('payroll.draft');
 export const refreshRun = forWholeRun('payroll.refresh');
 export const confirmRun = forWholeRun('payroll.confirm');
+export const addToLines = forWholeRun('payroll.addToLines');
 export const retryRun = forWholeRun('payroll.retry');
 export const discardRun = serverCall('payroll.discard');
 export const editLine = serverCall('payroll.editLine');
 export const refreshLine = serverCall('payroll.refreshLine');
+
+// A second draft of everyone for the same days would lack the items that were entered in the first.
+export const draftOrResume = async (order, context) => {
+    const { periodStart, periodEnd, siteId, workerIds } = order;
+    const same = {
+        employerId: context.uid,
+        status: 'draft',
+        selection: 'all',
+        automatic: false,
+        periodStart,
+        periodEnd,
+    };
+    const where = Object.entries(same).map(([field, value]) => [field, '==', value]);
+    const [begun] =
+        siteId || workerIds ? [] : await liveQuery('payrollRuns', { where, limit: 1 }).readOnce(context);
+    return begun ? refreshRun({ runId: begun.id }, context) : draftRun(order, context);
+};

@@ -67,6 +67,7 @@ test('an employer reads the table, clears what waits, enters work and manages a 
     await phone.look('attendance-review');
     await phone.tap('attendance.standings.lapsed');
     await phone.tap('attendance.actions.correct');
+    await expect(phone.control('attendance.end')).toContainText('17:00');
     await phone.pick('attendance.end', '16:00');
     await phone.look('attendance-correct');
     await phone.tap('common.save');
@@ -211,11 +212,20 @@ test('a worker reads their calendar, asks for a correction and sees the decision
 
     // More workers wait than the list's first page holds.
     const outAt = world.clock.now();
-    const shiftsOf = () => [{ date: '2027-03-08', inAt: outAt - 3_600_000, outAt, reasons: ['late'] }];
+    const shiftsOf = (index) => [
+        {
+            date: '2027-03-08',
+            inAt: outAt - 3_600_000,
+            outAt,
+            reasons: index === 0 ? ['mocked', 'late'] : ['late'],
+        },
+    ];
     await addCrew(world, employer, { count: 25, random: seededRandom(1), shiftsOf });
     await closeDialog(office);
     await office.tap('attendance.review.several');
-    await office.tap('attendance.review.all', { number: 25 });
-    await office.tap('attendance.review.approve', { number: 25 });
-    await office.sees('attendance.review.emptyTitle');
+    await office.sees('attendance.review.all', { number: 25 });
+    await office.tap(`${office.t('attendance.anomalies.late')} 24`);
+    await office.tap('attendance.review.approve', { number: 24 });
+    await expect(rowsOn(office)).toHaveCount(1);
+    await office.sees('attendance.anomalies.mocked');
 });

@@ -32,7 +32,10 @@ test('payday: a flagged draft is mended, topped up, goes stale, and is paid with
             await phone.tap('payroll.setup.presets.dates');
             await phone.pick('payroll.setup.first', '2027-03-02');
             await phone.tap('payroll.setup.selections.chosen');
-            await phone.tap(wang.name);
+            await phone.tap('common.crewPicker.many');
+            await phone.tap(`${phone.t('common.all')} 2`);
+            await phone.tap(ayinur.name);
+            await phone.sees('payroll.setup.ticked', { count: 1 });
             await phone.look('payroll-setup-workers');
         });
         await phone.tap('payroll.flagCount', { flag: 'earlier', workers: 1 });

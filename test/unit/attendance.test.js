@@ -2,7 +2,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { metresNorthOf, SHENZHEN } from '../../dev/actors/places.js';
 import { circlesFor, placeAmong } from '../../functions/domain/attendance/circles.js';
-import { clockTimesOf, instantsOf } from '../../functions/domain/attendance/clockTimes.js';
+import { clockTimesOf, instantsOf, withUsualHours } from '../../functions/domain/attendance/clockTimes.js';
 import { dayOf, earnedInMonth, shiftAskedAbout } from '../../functions/domain/attendance/days.js';
 import { added, approved, corrected, rejected } from '../../functions/domain/attendance/decisions.js';
 import { crewChangesOf, judgePunch, nextPunchType } from '../../functions/domain/attendance/punch.js';
@@ -276,4 +276,14 @@ test('a request is about the shift it names, overlaps or that has no end, or els
     expect(about({ inAt: march(1, '07:00'), outAt: march(1, '12:00') }, [morning, evening])).toBe(morning);
     expect(about({ outAt: march(1, '22:00') }, [morning, evening])).toBe(evening);
     expect(about({ inAt: march(1, '13:00'), outAt: march(1, '17:00') }, [morning])).toBeUndefined();
+});
+
+test('missing times are filled in from the contract, unless that would make too long a shift', () => {
+    const night = { shiftStart: '20:00', shiftEnd: '06:00' };
+    const known = [{}, { inAt: '19:55' }, { inAt: '19:55', outAt: '23:00' }, { inAt: '08:00' }];
+    expect(known.map((times) => withUsualHours(times, night))).toEqual([
+        { inAt: '20:00', outAt: '06:00' },
+        { inAt: '19:55', outAt: '06:00' },
+        ...known.slice(2),
+    ]);
 });

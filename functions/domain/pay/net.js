@@ -6,6 +6,12 @@ export const ADDITION_KINDS = ['overtime', 'allowance', 'bonus', 'mend'];
 
 export const DEDUCTION_KINDS = ['tax', 'insurance', 'board', 'absence', 'overpaid', 'other'];
 
+// What many workers can be given at once. A day's wage is mended for one.
+export const SHARED_KINDS = {
+    additions: ADDITION_KINDS.filter((kind) => kind !== 'mend'),
+    deductions: DEDUCTION_KINDS,
+};
+
 export const netOf = ({ workFen, additions, deductions }, owedAdvances) => {
     const grossFen = workFen + totalOf(additions);
     const otherDeductFen = totalOf(deductions);

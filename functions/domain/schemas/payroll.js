@@ -1,7 +1,7 @@
 // The inputs of payroll's calls. docs/pay.md lists their replies and refusals.
 import { daysBetween } from '../dates.js';
 import { LIMITS } from '../limits.js';
-import { ADDITION_KINDS, DEDUCTION_KINDS } from '../pay/net.js';
+import { ADDITION_KINDS, DEDUCTION_KINDS, SHARED_KINDS } from '../pay/net.js';
 import { refuse } from '../refusal.js';
 import { amountFen, date, documentId, readWith, reasonText, v, wholeNumber } from './fields.js';
 
@@ -16,13 +16,15 @@ const checkPeriod = (draft) => {
     return draft.siteId && draft.workerIds ? refuse('invalid', { field: 'siteId' }) : draft;
 };
 
+const workerIds = v.pipe(v.array(documentId), v.minLength(1), v.maxLength(LIMITS.workersPerRun));
+
 // With neither a site nor workers, the run selects everyone.
 export const draftInput = readWith(
     v.object({
         periodStart: date,
         periodEnd: date,
         siteId: v.optional(documentId),
-        workerIds: v.optional(v.pipe(v.array(documentId), v.minLength(1), v.maxLength(LIMITS.workersPerRun))),
+        workerIds: v.optional(workerIds),
     }),
     checkPeriod,
 );
@@ -37,7 +39,9 @@ export const additionInput = readWith(
     },
 );
 
-export const deductionInput = v.object({ kind: v.picklist(DEDUCTION_KINDS), amountFen, reason: reasonText });
+const itemOf = (kinds) => v.object({ kind: v.picklist(kinds), amountFen, reason: reasonText });
+
+export const deductionInput = itemOf(DEDUCTION_KINDS);
 
 const items = (item) => v.pipe(v.array(item), v.maxLength(LIMITS.itemsPerPayslip));
 
@@ -50,6 +54,14 @@ export const editLineInput = v.object({
     additions: items(additionInput),
     deductions: items(deductionInput),
 });
+
+// One item for many of a draft's lines.
+export const sharedItemInput = v.variant(
+    'list',
+    Object.entries(SHARED_KINDS).map(([list, kinds]) =>
+        v.object({ ...runInput.entries, list: v.literal(list), item: itemOf(kinds), workerIds }),
+    ),
+);
 
 // `revision` is that of the run on the screen, so that what is confirmed is what was shown.
 export const confirmInput = v.object({

@@ -4,9 +4,11 @@ import {
     editLineInput,
     lineInput,
     runInput,
+    sharedItemInput,
 } from '../../domain/schemas/payroll.js';
 import { gatherPay, payWhenFunded, resumeGatherings } from './checkOut/gather.js';
 import { confirmRun, resumeConfirms } from './confirming/confirmRun.js';
+import { addToLines } from './drafts/addToLines.js';
 import { editLine, refreshLine } from './drafts/changeLine.js';
 import { discardRun, draftRun, refreshRun } from './drafts/draftRun.js';
 import { clearScrappedDrafts } from './drafts/writeDraft.js';
@@ -26,6 +28,7 @@ export default {
     calls: {
         draft: byEmployer(draftInput, draftRun),
         editLine: byEmployer(editLineInput, editLine),
+        addToLines: byEmployer(sharedItemInput, addToLines),
         refreshLine: byEmployer(lineInput, refreshLine),
         refresh: byEmployer(runInput, refreshRun),
         discard: byEmployer(runInput, discardRun),

@@ -1,6 +1,7 @@
 // The employer sets a `shift`'s times, or without one adds a shift. Saving also answers a `request`.
-import { clockTimesOf, instantsOf } from '@gongdao/functions/domain/attendance/clockTimes.js';
+import { clockTimesOf, instantsOf, withUsualHours } from '@gongdao/functions/domain/attendance/clockTimes.js';
 import { entriesOf } from '@gongdao/functions/domain/attendance/timesheet.js';
+import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
 import { addShiftSchema, correctShiftSchema } from '@gongdao/functions/domain/schemas/attendance.js';
 import { useValue } from '../../hooks/useValue.js';
@@ -21,6 +22,7 @@ const ShiftTimesDialog = ({ open, onClose, onDone, crew, date, shift, request })
     const others = entriesOf(useValue(open && timesheetOf(crew.id, monthOf(date))).value, 'shifts');
     const { name, ...call } = shift ? CORRECTING : ADDING;
     const spanIn = (values) => instantsOf(values, { date, shift, others });
+    const known = clockTimesOf({ inAt: request?.inAt ?? shift?.inAt, outAt: request?.outAt ?? shift?.outAt });
     return (
         <FormDialog
             {...call}
@@ -28,10 +30,7 @@ const ShiftTimesDialog = ({ open, onClose, onDone, crew, date, shift, request })
             onClose={onClose}
             title={t(`attendance.actions.${name}`)}
             label={t('common.save')}
-            initialValues={clockTimesOf({
-                inAt: request?.inAt ?? shift?.inAt,
-                outAt: request?.outAt ?? shift?.outAt,
-            })}
+            initialValues={crew ? withUsualHours(known, termsOn(crew, date)) : known}
             toInput={(values) => ({
                 siteId: sites.length === 1 ? sites[0].id : undefined,
                 ...values,

@@ -137,6 +137,8 @@ export default {
     },
     crew: { title: 'Crew', working: 'At work', employed: 'Employed', coming: 'To start', left: 'Left' },
     member: {
+        open: 'See or message the worker',
+        message: 'Send a message',
         title: 'Worker',
         unpaid: 'Wages not yet paid',
         advanced: 'Advances still to deduct',

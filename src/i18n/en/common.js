@@ -48,6 +48,9 @@ export default {
     checkFields: 'Check the fields marked in red.',
     crewPicker: {
         search: 'Search by name',
+        nobody: 'Tick at least one worker.',
+        many: 'Tick all, or by job',
+        onlyFirst: 'These groups cover the first {{max}} workers. Find the others by name.',
         emptyTitle: 'No workers yet',
         emptyMessage: 'Workers appear here once they sign a contract.',
     },

@@ -16,6 +16,7 @@ export default {
         failedRuns: 'Wages that did not arrive',
         failedAdvances: 'Advances that did not arrive',
         waitingPay: 'Not paid at check-out',
+        disputes: 'Open disputes',
         advances: 'Advance requests',
         review: 'Attendance to review',
         applicants: 'New applicants',

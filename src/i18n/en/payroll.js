@@ -76,6 +76,7 @@ export default {
     draft: {
         pay: 'Review and pay',
         refresh: 'Recalculate',
+        reviewAll: 'Review them together',
         refreshed: 'Recalculated',
         staleTitle: 'The records changed. Nothing was paid',
         staleMessage: 'The total was {{fen, money}}. Your edits are kept. Check the new figures.',
@@ -140,6 +141,16 @@ export default {
         remove: 'Remove this',
         removed: 'Removed',
         full: 'At most {{max}} fit. Combine some first.',
+    },
+    shared: {
+        title: 'One item for many',
+        additions: { open: 'Add for many', each: 'Add for each ticked worker' },
+        deductions: { open: 'Deduct for many', each: 'Deduct from each ticked worker' },
+        save_one: 'Save for {{count}} worker',
+        save_other: 'Save for {{count}} workers',
+        replaces: 'It replaces an item of the same kind and reason.',
+        leftOut: '{{people}} left out',
+        whyLeftOut: 'Their pay cannot take this item, or they have too many. Open each one in the draft.',
     },
     confirm: {
         title_one: 'Pay {{count}} worker',

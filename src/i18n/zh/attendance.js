@@ -127,6 +127,8 @@ export default {
     },
     crew: { title: '工人', working: '上班中', employed: '在职', coming: '待入职', left: '已离职' },
     member: {
+        open: '查看或联系工人',
+        message: '发消息',
         title: '工人详情',
         unpaid: '未发工资',
         advanced: '未扣回的预支',

@@ -36,6 +36,9 @@ export default {
     checkFields: '请检查标红的内容。',
     crewPicker: {
         search: '按姓名搜索',
+        nobody: '请至少勾选一名工人。',
+        many: '全选或按岗位选',
+        onlyFirst: '这里只含前{{max}}人，其他人请按姓名搜索。',
         emptyTitle: '还没有工人',
         emptyMessage: '工人签了合同，就会出现在这里。',
     },

@@ -16,6 +16,7 @@ export default {
         failedRuns: '有工资没到账',
         waitingPay: '下班未结的工资',
         failedAdvances: '有预支没到账',
+        disputes: '处理中的申诉',
         advances: '预支申请',
         review: '待审核的考勤',
         applicants: '新来的报名',

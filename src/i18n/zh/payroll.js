@@ -71,6 +71,7 @@ export default {
     draft: {
         pay: '去发放',
         refresh: '重新计算',
+        reviewAll: '去一起审核',
         refreshed: '已重新计算',
         staleTitle: '记录有变化，工资还没有发出',
         staleMessage: '原合计{{fen, money}}。加款和扣款都已保留，请核对新的金额。',
@@ -118,6 +119,15 @@ export default {
         remove: '删除这一笔',
         removed: '已删除',
         full: '最多{{max}}笔，请合并几笔再加。',
+    },
+    shared: {
+        title: '批量调整',
+        additions: { open: '批量加款', each: '给勾选的每个人加款' },
+        deductions: { open: '批量扣款', each: '给勾选的每个人扣款' },
+        save: '保存（{{count}}人）',
+        replaces: '已有类别和原因都相同的一笔时，改成这个金额。',
+        leftOut: '有{{people}}人没记上',
+        whyLeftOut: '他们的工资不够扣，或者笔数已满。请在工资单里逐个处理。',
     },
     confirm: {
         title: '给{{count}}人发工资',

@@ -2,6 +2,7 @@ import PayrollLineScreen from '../../screens/employer/payroll/PayrollLineScreen.
 import PayrollRunScreen from '../../screens/employer/payroll/PayrollRunScreen.js';
 import PayrollRunsScreen from '../../screens/employer/payroll/PayrollRunsScreen.js';
 import PayrollSetupScreen from '../../screens/employer/payroll/PayrollSetupScreen.js';
+import SharedItemScreen from '../../screens/employer/payroll/SharedItemScreen.js';
 import PayslipDetailScreen from '../../screens/shared/money/PayslipDetailScreen.js';
 
 const toPayslip = ({ payslipId }) => ['PayslipDetail', { payslipId }];
@@ -12,6 +13,7 @@ export default {
         PayrollRuns: { screen: () => PayrollRunsScreen, title: 'home.menu.payroll' },
         PayrollSetup: { screen: () => PayrollSetupScreen, title: 'payroll.setup.title' },
         PayrollRun: { screen: () => PayrollRunScreen, title: 'payroll.run' },
+        SharedItem: { screen: () => SharedItemScreen, title: 'payroll.shared.title' },
         PayrollLine: { screen: () => PayrollLineScreen, title: 'payroll.line.title' },
     },
     shared: { PayslipDetail: { screen: () => PayslipDetailScreen, title: 'payroll.payslip' } },

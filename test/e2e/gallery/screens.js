@@ -89,6 +89,7 @@ const employer = (ids, site) => ({
     PayrollRun: [{ runId: ids.draftId }],
     'PayrollRun-confirm': [{ runId: ids.draftId }, 'payroll.draft.pay'],
     'PayrollRun-paid': [{ runId: ids.runId }],
+    SharedItem: [{ runId: ids.draftId, list: 'deductions' }],
     PayrollLine: [{ runId: ids.draftId, workerId: ids.workerId }],
     'PayrollLine-deduct': [{ runId: ids.draftId, workerId: ids.workerId }, 'payroll.line.deductions.add'],
     WagesDue: [],

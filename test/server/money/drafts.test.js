@@ -7,6 +7,7 @@ import { confirm, draft, editLine, runPayroll, settled } from '../../../dev/acto
 import { metresNorthOf } from '../../../dev/actors/places.js';
 import { addSite } from '../../../dev/actors/sites.js';
 import { earningsIn } from '../../../functions/domain/pay/trace.js';
+import { draftOrResume } from '../../../src/services/payroll.service.js';
 import { refusalOf } from '../../support/outcomes.js';
 import { storedDoc, storedRows } from '../../support/stored.js';
 import { daily, march, payWorld } from './payWorld.js';
@@ -117,12 +118,16 @@ test('a run selects everyone, a site or chosen workers, and lets former workers 
         reviewAt: null,
     });
 
-    const next = await draft(employer, { period: march(2) });
+    const next = await draft(employer, { period: march(2, 3) });
     expect(next).toMatchObject({ lineCount: 1, count: 0 });
     const mend = (date) =>
         editLine(employer, next, { worker: b, additions: [{ kind: 'mend', date, amountFen: 500 }] });
     expect(await refusalOf(mend('2027-03-02'))).toMatchObject({ reason: 'mend-unpaid', date: '2027-03-02' });
-    await confirm(employer, await mend('2027-03-01'));
+    await mend('2027-03-01');
+    // Starting the same run again takes up its draft, with what was entered there.
+    const resumed = await employer.act(draftOrResume, { periodStart: '2027-03-02', periodEnd: '2027-03-03' });
+    expect(resumed).toMatchObject({ id: next.id, totalFen: 500 });
+    await confirm(employer, resumed);
     await settled(world);
     expect(pay.received()).toEqual([2500, 30500]);
 });
@@ -174,4 +179,33 @@ test('bad periods, amounts and ids are refused and change nothing', async (t) =>
     expect(await runNow(run)).toEqual(run);
     await employer.call('payroll.discard', input);
     expect(await runNow(run)).toBeNull();
+});
+
+test('one item goes to many lines once, and names those that cannot take it', async (t) => {
+    const { world, employer, site, workers, crewOf, runNow, received } = await payWorld(t, {
+        terms: [daily(10000), daily(30000)],
+    });
+    await work(world, workers, site, { dates: march(1) });
+    const run = await draft(employer, { period: march(1) });
+    const workerIds = [...workers, ...workers].map(({ uid }) => uid);
+    const enter = (list, kind, amountFen) =>
+        employer.call('payroll.addToLines', {
+            runId: run.id,
+            list,
+            workerIds,
+            item: { kind, amountFen, reason: '三月' },
+        });
+
+    expect(await enter('additions', 'bonus', 500)).toEqual({ leftOut: [] });
+    await enter('deductions', 'board', 20000);
+    expect(await enter('deductions', 'board', 10501)).toEqual({
+        leftOut: [(await crewOf(workers[0])).workerName],
+    });
+    expect(await refusalOf(enter('deductions', 'bonus', 1))).toMatchObject({ reason: 'invalid' });
+    expect(await refusalOf(confirm(employer, run))).toEqual({ reason: 'stale-draft' });
+
+    expect(await confirm(employer, await runNow(run))).toMatchObject({ totalFen: 30499 });
+    await settled(world);
+    expect(received()).toEqual([10500, 19999]);
+    expect(await refusalOf(enter('additions', 'bonus', 1))).toEqual({ reason: 'run-confirmed' });
 });

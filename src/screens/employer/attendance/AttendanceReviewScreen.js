@@ -1,10 +1,12 @@
 // All that waits for the employer, whatever its day: shifts to decide, lapsed shifts and workers' requests.
 import { waitingOn } from '@gongdao/functions/domain/attendance/days.js';
 import { canApprove } from '@gongdao/functions/domain/attendance/decisions.js';
+import { anomaliesOf } from '@gongdao/functions/domain/attendance/shifts.js';
 import { MOST_AT_ONCE } from '@gongdao/functions/domain/schemas/attendance.js';
 import { useState } from 'react';
 import EntryDialog from '../../../components/attendance/EntryDialog.js';
 import EntryItem from '../../../components/attendance/EntryItem.js';
+import GroupTicks from '../../../components/crew/GroupTicks.js';
 import {
     ActionButton,
     Button,
@@ -21,9 +23,13 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useSelection } from '../../../hooks/useSelection.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { reviewShifts, timesheetsToReview } from '../../../services/timesheets.service.js';
+import { dotted } from '../../../utils/dotted.js';
+import { ticked } from '../../../utils/toggled.js';
 import { entryRows } from './entryRows.js';
 
 const asInput = ({ sheet, entry }) => ({ workerId: sheet.workerId, date: entry.date, shiftId: entry.id });
+
+const idsOf = (rows) => rows.map(({ id }) => id);
 
 const AttendanceReviewScreen = () => {
     const { t } = useWords();
@@ -52,20 +58,33 @@ const AttendanceReviewScreen = () => {
         onDone: stopTicking,
     });
 
+    // Each mix of anomalies is a group, so that approving weak signals lets no mock location through.
+    const causeOf = ({ entry }) =>
+        dotted(...anomaliesOf(entry).map((name) => t(`attendance.anomalies.${name}`)));
     const tickAll = (
-        <Section>
-            <Item
-                title={t(
-                    list.hasMore || approvable.length === MOST_AT_ONCE
-                        ? 'attendance.review.first'
-                        : 'attendance.review.all',
-                    { number: approvable.length },
-                )}
-                disabled={!list.fresh}
-                checked={allTicked}
-                onPress={() => selection.set(allTicked ? [] : approvable.map(({ id }) => id))}
-            />
-        </Section>
+        <>
+            <Section>
+                <Item
+                    title={t(
+                        list.hasMore || approvable.length === MOST_AT_ONCE
+                            ? 'attendance.review.first'
+                            : 'attendance.review.all',
+                        { number: approvable.length },
+                    )}
+                    disabled={!list.fresh}
+                    checked={allTicked}
+                    onPress={() => selection.set(allTicked ? [] : idsOf(approvable))}
+                />
+            </Section>
+            {list.fresh && new Set(approvable.map(causeOf)).size > 1 ? (
+                <GroupTicks
+                    rows={approvable}
+                    groupsOf={(row) => [causeOf(row)]}
+                    isChosen={({ id }) => selection.has(id)}
+                    onChoose={(some, chosen) => selection.set(ticked(selection.ids, idsOf(some), chosen))}
+                />
+            ) : null}
+        </>
     );
     const footer = ticking ? (
         <ButtonBar>

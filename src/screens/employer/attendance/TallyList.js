@@ -1,4 +1,5 @@
 // The piece workers of a date, each with what is entered already and a field for more.
+import { workIn } from '@gongdao/functions/domain/attendance/days.js';
 import { entriesOf, tallyIdOf } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
@@ -21,6 +22,7 @@ const TallyField = ({ crew, date, formId }) => {
     const { value: sheet } = useValue({ ...timesheetOf(crew.id, monthOf(date)), stored: false });
     const earlier = entriesOf(sheet, 'tallies', date).filter(({ id }) => id !== tallyIdOf(formId, date));
     const pieces = sumOf(earlier, ({ count }) => count);
+    const workedMs = workIn(sheet, { date }).timeMs;
     const terms = termsOn(crew, date);
     return (
         <View style={styles.field}>
@@ -32,6 +34,7 @@ const TallyField = ({ crew, date, formId }) => {
                 hint={dotted(
                     terms.jobTitle,
                     format.pay(terms),
+                    workedMs > 0 && format.duration(workedMs),
                     pieces > 0 && t('attendance.tally.already', { pieces }),
                 )}
             />

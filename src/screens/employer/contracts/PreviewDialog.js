@@ -1,7 +1,7 @@
 // The contract as the worker will see it, and the button that sends it. `preview` is { text, workerNames, input }.
 import ContractText from '../../../components/contracts/ContractText.js';
 import KeyTerms from '../../../components/contracts/KeyTerms.js';
-import { ConfirmDialog } from '../../../components/ui/index.js';
+import { Callout, ConfirmDialog } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { issueContract } from '../../../services/contracts.service.js';
 
@@ -22,7 +22,13 @@ const PreviewDialog = ({ preview, onClose, onSent }) => {
         >
             {preview ? (
                 <>
-                    <KeyTerms values={input} party={workerNames.join(t('contracts.issue.betweenNames'))} />
+                    <KeyTerms
+                        values={input}
+                        party={people > 1 ? t('payroll.workers', { count: people }) : workerNames[0]}
+                    />
+                    {people > 1 ? (
+                        <Callout icon="users" message={workerNames.join(t('contracts.issue.betweenNames'))} />
+                    ) : null}
                     <ContractText text={text} language={input.language} />
                 </>
             ) : null}

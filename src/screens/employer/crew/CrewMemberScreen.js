@@ -1,6 +1,7 @@
 // One worker's page: this month's work, their sites and terms, new terms, and ending the employment.
 import { canEndEarly } from '@gongdao/functions/domain/contracts/terms.js';
 import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
+import { applicationIdOf } from '@gongdao/functions/domain/jobs/applications.js';
 import { useState } from 'react';
 import CrewItem from '../../../components/attendance/CrewItem.js';
 import MonthFigures from '../../../components/attendance/MonthFigures.js';
@@ -14,6 +15,7 @@ import { useWords } from '../../../hooks/useWords.js';
 import { crewRecord } from '../../../services/crew.service.js';
 import { dotted } from '../../../utils/dotted.js';
 import MemberSites from './MemberSites.js';
+import NewTermsItem from './NewTermsItem.js';
 
 const MemberPage = ({ crew }) => {
     const { t, format } = useWords();
@@ -30,6 +32,12 @@ const MemberPage = ({ crew }) => {
         <Page>
             <Section>
                 <CrewItem crew={crew} now={now} />
+                <MenuItem
+                    to="Conversation"
+                    params={{ applicationId: applicationIdOf(crew.terms.at(-1).jobId, crew.workerId) }}
+                    icon="message-circle"
+                    title={t('attendance.member.message')}
+                />
             </Section>
             <MonthFigures crew={crew} month={monthOf(today)} />
             <Section>
@@ -75,13 +83,7 @@ const MemberPage = ({ crew }) => {
                         detail={termOf(terms)}
                     />
                 ))}
-                <MenuItem
-                    to="ContractIssue"
-                    params={{ crewId }}
-                    icon="file-plus"
-                    title={t('attendance.member.newTerms')}
-                    detail={t('attendance.member.newTermsFor')}
-                />
+                <NewTermsItem crew={crew} />
             </Section>
             <Section>
                 {crew.terms.some((terms) => canEndEarly(crew, terms, today)) ? (

@@ -6,6 +6,7 @@ import { useAccount } from '../../../hooks/useAccount.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { advanceCount } from '../../../services/advances.service.js';
 import { newApplicantCount } from '../../../services/applications.service.js';
+import { openDisputeCount } from '../../../services/disputes.service.js';
 import { failedRunCount } from '../../../services/payroll.service.js';
 import { reviewCount } from '../../../services/timesheets.service.js';
 import { waitingWorkerCount } from '../../../services/wages.service.js';
@@ -13,7 +14,7 @@ import { useDashboardCount } from './useDashboardCount.js';
 
 const WaitingWork = () => {
     const { t } = useWords();
-    const { uid } = useAccount();
+    const { uid, role } = useAccount();
     const queues = {
         failedRuns: {
             count: useDashboardCount(failedRunCount(uid)),
@@ -33,6 +34,7 @@ const WaitingWork = () => {
             icon: 'pause-circle',
             to: 'WaitingPay',
         },
+        disputes: { count: useDashboardCount(openDisputeCount({ uid, role })), icon: 'flag', to: 'Disputes' },
         advances: {
             count: useDashboardCount(advanceCount(uid, 'pending')),
             icon: 'fast-forward',

@@ -19,11 +19,9 @@ const ApplicantsScreen = ({ navigation, route: { params: { jobId, status, applic
     const segment = names.find((name) => SEGMENTS[name].includes(status)) ?? 'fresh';
     const which = (name) => ({ jobId, statuses: SEGMENTS[name] });
     const [typed, setTyped] = useState('');
-    const found = useNameSearch(
-        typed,
-        (nameFilter) => applicants(uid, { ...which(segment), nameFilter }),
-        'seekerName',
-    );
+    const found = useNameSearch(typed, (nameFilter) => applicants(uid, { ...which(segment), nameFilter }), {
+        nameField: 'seekerName',
+    });
     const { list } = found;
     const counted = {
         fresh: useValue(applicantCount(uid, which('fresh'))).value,

@@ -27,6 +27,19 @@ const DraftSummary = ({ run, refresh }) => {
                     label={t('payroll.draft.refresh')}
                 />
             </ButtonBar>
+            {run.count > 1 ? (
+                <ButtonBar>
+                    {['deductions', 'additions'].map((list) => (
+                        <Button
+                            key={list}
+                            kind="outlined"
+                            label={t(`payroll.shared.${list}.open`)}
+                            disabled={refresh.disabled}
+                            onPress={() => navigation.navigate('SharedItem', { ...input, list })}
+                        />
+                    ))}
+                </ButtonBar>
+            ) : null}
             <ConfirmDialog
                 open={discarding}
                 onClose={() => setDiscarding(false)}

@@ -18,7 +18,7 @@ export const FlagPills = ({ flags }) => {
     ));
 };
 
-export const FlagFilter = ({ counts, value, onChange }) => {
+export const FlagFilter = ({ counts, value, onChange, onReview }) => {
     const { t } = useWords();
     const flags = flagsIn(counts);
     return flags.length === 0 ? null : (
@@ -34,7 +34,16 @@ export const FlagFilter = ({ counts, value, onChange }) => {
                     />
                 ))}
             </Chips>
-            <Callout tone={toneOf(value)} message={value && t(`payroll.flags.${value}.meaning`)} />
+            <Callout
+                tone={toneOf(value)}
+                message={value && t(`payroll.flags.${value}.meaning`)}
+                link={
+                    ['suspect', 'unreviewed'].includes(value) && {
+                        label: t('payroll.draft.reviewAll'),
+                        onPress: onReview,
+                    }
+                }
+            />
         </>
     );
 };

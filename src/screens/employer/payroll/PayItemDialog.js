@@ -2,11 +2,12 @@
 // `index` past its end makes a new item.
 import { ADDITION_KINDS, DEDUCTION_KINDS } from '@gongdao/functions/domain/pay/net.js';
 import { additionInput, deductionInput } from '@gongdao/functions/domain/schemas/payroll.js';
-import { FormAmount, FormChips, FormDate, FormDialog, FormText } from '../../../components/form/index.js';
-import { ActionButton, Callout, Section } from '../../../components/ui/index.js';
+import { FormDialog } from '../../../components/form/index.js';
+import { ActionButton, Callout } from '../../../components/ui/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { editLine } from '../../../services/payroll.service.js';
+import PayItemFields from './PayItemFields.js';
 
 const LISTS = {
     additions: { kinds: ADDITION_KINDS, schema: additionInput },
@@ -45,29 +46,7 @@ const PayItemDialog = ({ runId, line, list, index, open, onClose }) => {
         >
             {({ values }) => (
                 <>
-                    <Section padded>
-                        <FormChips
-                            name="kind"
-                            label={t('payroll.line.kind')}
-                            options={LISTS[list].kinds.map((value) => ({
-                                value,
-                                label: t(`payroll.kinds.${value}`),
-                            }))}
-                        />
-                        {values.kind === 'mend' ? (
-                            <FormDate
-                                name="date"
-                                label={t('payroll.line.mendDate')}
-                                hint={t('payroll.line.mendHint')}
-                            />
-                        ) : null}
-                        <FormAmount name="amountFen" label={t('wallet.amount')} />
-                        <FormText
-                            name="reason"
-                            label={t('common.reason')}
-                            hint={t('payroll.line.reasonHint')}
-                        />
-                    </Section>
+                    <PayItemFields kinds={LISTS[list].kinds} item={values} />
                     {items[index] ? <Removal service={save} onDone={onClose} /> : null}
                 </>
             )}

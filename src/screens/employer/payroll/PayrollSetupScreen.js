@@ -1,14 +1,13 @@
 // The start of a payroll run: which period, and which workers.
 import { usualPeriodsOn, usualStartDayOf } from '@gongdao/functions/domain/pay/periods.js';
 import { draftInput } from '@gongdao/functions/domain/schemas/payroll.js';
-import CrewPicker from '../../../components/crew/CrewPicker.js';
+import FormWorkers from '../../../components/crew/FormWorkers.js';
 import { ActionForm } from '../../../components/form/index.js';
 import { AppText, Button, Callout, Page } from '../../../components/ui/index.js';
 import { useCrewSearch } from '../../../hooks/useCrewSearch.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { draftRun } from '../../../services/payroll.service.js';
-import { toggled } from '../../../utils/toggled.js';
+import { draftOrResume } from '../../../services/payroll.service.js';
 import SetupFields from './SetupFields.js';
 
 const PayrollSetupScreen = ({ navigation }) => {
@@ -22,7 +21,7 @@ const PayrollSetupScreen = ({ navigation }) => {
         ...(selection === 'chosen' && { workerIds }),
     });
 
-    const renderForm = ({ form, values, error, submitButton }) => {
+    const renderForm = ({ values, error, submitButton }) => {
         const { workerIds } = values;
         const picking = values.selection === 'chosen';
         const nobody = picking && workerIds.length === 0;
@@ -46,15 +45,7 @@ const PayrollSetupScreen = ({ navigation }) => {
         );
         return (
             <Page fixed={picking} footer={footer}>
-                {picking ? (
-                    <CrewPicker
-                        header={fields}
-                        isChosen={({ workerId }) => workerIds.includes(workerId)}
-                        onToggle={({ workerId }) => form.change('workerIds', toggled(workerIds, workerId))}
-                    />
-                ) : (
-                    fields
-                )}
+                {picking ? <FormWorkers header={fields} /> : fields}
             </Page>
         );
     };
@@ -62,7 +53,7 @@ const PayrollSetupScreen = ({ navigation }) => {
     return (
         <ActionForm
             schema={draftInput}
-            service={draftRun}
+            service={draftOrResume}
             toInput={toInput}
             initialValues={{
                 preset: 'monthSoFar',

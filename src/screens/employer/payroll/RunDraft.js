@@ -1,6 +1,6 @@
 // A draft: its totals, its flags, a line for each worker, and the way to pay them all.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppText, Button, Callout, LiveList, Page, SearchBox } from '../../../components/ui/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useNameSearch } from '../../../hooks/useNameSearch.js';
@@ -32,6 +32,20 @@ const RunDraft = ({ run }) => {
         await refresh.run({ runId: run.id });
         narrow({ flag: 'changed' });
     };
+    // A draft fixes its work, so what is approved elsewhere would otherwise wait for the next run.
+    const reviewing = useRef(false);
+    const review = () => {
+        reviewing.current = true;
+        navigation.navigate('AttendanceReview');
+    };
+    useEffect(() =>
+        navigation.addListener('focus', () => {
+            if (reviewing.current) {
+                reviewing.current = false;
+                refresh.run({ runId: run.id });
+            }
+        }),
+    );
     const askToPay = () => {
         setStaleFen(null);
         setShown(run);
@@ -68,6 +82,7 @@ const RunDraft = ({ run }) => {
                         <FlagFilter
                             counts={run.flagCounts}
                             value={flag}
+                            onReview={review}
                             onChange={(next) => narrow({ flag: next })}
                         />
                         <SearchBox

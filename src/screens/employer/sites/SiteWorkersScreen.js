@@ -25,6 +25,8 @@ const SiteWorkersScreen = ({ route, navigation }) => {
     });
 
     const isChosen = ({ workerId, siteIds }) => ticks[workerId] ?? siteIds.includes(site.id);
+    const choose = (members, chosen) =>
+        setTicks({ ...ticks, ...Object.fromEntries(members.map(({ workerId }) => [workerId, chosen])) });
     const detailOf = (member) => {
         const [alone, withOthers] = isChosen(member)
             ? ['onlyHere', 'hereAndElsewhere']
@@ -49,7 +51,7 @@ const SiteWorkersScreen = ({ route, navigation }) => {
                 header={<Callout icon="map-pin" title={site.name} message={t('sites.workers.rule')} />}
                 isChosen={isChosen}
                 detailOf={detailOf}
-                onToggle={(member) => setTicks({ ...ticks, [member.workerId]: !isChosen(member) })}
+                onChoose={choose}
             />
             <LeaveGuard dirty={changed} sent={sent} />
         </Page>

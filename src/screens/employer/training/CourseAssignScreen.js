@@ -1,34 +1,16 @@
 // Assigns a course to everyone, a site or chosen workers, with a due date.
 import { addDays } from '@gongdao/functions/domain/dates.js';
 import { assignInput } from '@gongdao/functions/domain/schemas/training.js';
-import CrewPicker from '../../../components/crew/CrewPicker.js';
-import { ActionForm, useFormField } from '../../../components/form/index.js';
+import FormWorkers from '../../../components/crew/FormWorkers.js';
+import { ActionForm } from '../../../components/form/index.js';
 import { Button, Callout, Page } from '../../../components/ui/index.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { assignCourse } from '../../../services/training.service.js';
 import { announce } from '../../../utils/announce.js';
-import { toggled } from '../../../utils/toggled.js';
 import AssignFields from './AssignFields.js';
 
 const USUAL_DAYS = 7;
-
-const ChosenWorkers = ({ today }) => {
-    const { value: workerIds = [], onChange, error } = useFormField('workerIds');
-    return (
-        <CrewPicker
-            since={today}
-            isChosen={({ workerId }) => workerIds.includes(workerId)}
-            onToggle={({ workerId }) => onChange(toggled(workerIds, workerId))}
-            header={
-                <>
-                    <AssignFields to="workers" today={today} />
-                    <Callout tone="bad" message={error} />
-                </>
-            }
-        />
-    );
-};
 
 const CourseAssignScreen = ({ navigation, route }) => {
     const { t } = useWords();
@@ -41,6 +23,7 @@ const CourseAssignScreen = ({ navigation, route }) => {
     const renderForm = ({ values: { to, workerIds }, error, submitButton }) => {
         const choosing = to === 'workers';
         const count = choosing && workerIds?.length;
+        const fields = <AssignFields to={to} today={today} />;
         const footer = (
             <>
                 <Callout tone="bad" message={error} />
@@ -52,7 +35,7 @@ const CourseAssignScreen = ({ navigation, route }) => {
         );
         return (
             <Page fixed={choosing} footer={footer}>
-                {choosing ? <ChosenWorkers today={today} /> : <AssignFields to={to} today={today} />}
+                {choosing ? <FormWorkers since={today} header={fields} /> : fields}
             </Page>
         );
     };

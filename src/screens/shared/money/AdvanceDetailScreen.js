@@ -1,5 +1,6 @@
 // One advance and its whole history. Both parties see the same.
 import { advanceStateOf, stillOwedOf } from '@gongdao/functions/domain/pay/advances.js';
+import WorkerLink from '../../../components/crew/WorkerLink.js';
 import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import AdvanceHistory from '../../../components/money/AdvanceHistory.js';
 import AmountCard from '../../../components/money/AmountCard.js';
@@ -32,6 +33,7 @@ const AdvanceDetailScreen = ({ route, navigation }) => {
                         <MoneyStatus of="advance" status={advanceStateOf(advance)} />
                     </AmountCard>
                     <PayoutFailure payout={advance} />
+                    <WorkerLink of={advance} />
                     <Section>
                         <Item title={t('wallet.advances.reason')} detail={advance.reason} />
                         {advance.payoutStatus ? (

@@ -1,6 +1,7 @@
 // One payslip, traced to the fen. Both parties see the same.
 import { crewIdOf } from '@gongdao/functions/domain/crew.js';
 import { earningsIn } from '@gongdao/functions/domain/pay/trace.js';
+import WorkerLink from '../../../components/crew/WorkerLink.js';
 import DisputeButton from '../../../components/disputes/DisputeButton.js';
 import AmountCard from '../../../components/money/AmountCard.js';
 import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
@@ -41,6 +42,7 @@ const PayslipDetailScreen = ({ route }) => {
                         <PayslipStatus payslip={payslip} />
                     </AmountCard>
                     <PayoutFailure payout={payslip} />
+                    <WorkerLink of={payslip} />
                     <PayBreakdown pay={payslip} />
                     <PayoutFacts payout={payslip} />
                     <WorkTrace
