@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import { parseISO } from 'date-fns/parseISO';
+import { unbroken } from '../utils/unbroken.js';
 
 const LOCALES = { zh: zhCN, en: enUS };
 
@@ -18,9 +19,8 @@ const period = ([first, last], ...words) => {
     if (first === last) {
         return day(first, ...words);
     }
-    // Days of one month name it once, and a word joiner keeps them on one line.
     return monthOf(first) === monthOf(last)
-        ? `${calendar('fromDay')(first, ...words)}–\u2060${calendar('toDay')(last, ...words)}`
+        ? unbroken(`${calendar('fromDay')(first, ...words)}–${calendar('toDay')(last, ...words)}`)
         : `${day(first, ...words)} – ${day(last, ...words)}`;
 };
 
@@ -35,6 +35,9 @@ export const FORMATS = {
     month: calendar('month'),
     shortMonth: calendar('shortMonth'),
     period,
+    // A period with its years.
+    term: (dates, ...words) =>
+        [...new Set(dates)].map((date) => unbroken(calendar('date')(date, ...words))).join(' – '),
     time: (instant) => chinaTime(instant),
     moment: (instant, ...words) => `${day(chinaDate(instant), ...words)} ${chinaTime(instant)}`,
     duration: (ms, t) => {

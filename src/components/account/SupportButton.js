@@ -1,7 +1,9 @@
 // Dials the platform's staff. The number is in the label too, for a tablet that cannot dial.
+import { StyleSheet } from 'react-native';
 import { useBackend, useDevice } from '../../context/OutsideContext.js';
 import { useWords } from '../../hooks/useWords.js';
 import { announce } from '../../utils/announce.js';
+import { unbroken } from '../../utils/unbroken.js';
 import { Button, Item } from '../ui/index.js';
 
 const SupportButton = ({ row }) => {
@@ -15,8 +17,16 @@ const SupportButton = ({ row }) => {
     return row ? (
         <Item icon="phone" title={t('account.support.title')} detail={phone} onPress={dial} />
     ) : (
-        <Button kind="text" icon="phone" label={t('account.support.call', { phone })} onPress={dial} />
+        <Button
+            kind="text"
+            icon="phone"
+            label={t('account.support.call', { phone: unbroken(phone) })}
+            onPress={dial}
+            style={styles.button}
+        />
     );
 };
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 0 } });
 
 export default SupportButton;

@@ -10,7 +10,8 @@ const KeyTerms = ({ values, party }) => {
     const words = useJobWords();
     const { startDate, endDate } = values;
     const facts = {
-        term: t(startDate === endDate ? 'contracts.termDay' : 'contracts.termSpan', { startDate, endDate }),
+        term:
+            startDate === endDate ? t('contracts.termDay', { startDate }) : format.term([startDate, endDate]),
         payday: values.payAtCheckOut
             ? t('dayWork.paidAtCheckOut', { payday: paydayInWords(values, t) })
             : paydayInWords(values, t),

@@ -1,7 +1,6 @@
 export default {
     title: 'Contract',
     wholeText: 'The whole contract',
-    termSpan: '{{startDate, date}} – {{endDate, date}}',
     termDay: '{{startDate, date}}, one day',
     startsOn: 'From {{date, date}}',
     readOnly: 'A signed contract cannot be changed. A change needs a new contract.',

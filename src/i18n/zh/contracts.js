@@ -1,7 +1,6 @@
 export default {
     title: '合同详情',
     wholeText: '合同全文',
-    termSpan: '{{startDate, date}} 至 {{endDate, date}}',
     termDay: '{{startDate, date}}，共1天',
     startsOn: '{{date, date}}起',
     readOnly: '签过的合同不能修改，要改须另签新合同。',

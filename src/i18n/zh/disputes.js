@@ -38,7 +38,7 @@ export default {
     statements: '情况说明',
     outcome: '处理结果',
     verdicts: { upheld: '情况属实', partly: '部分属实', dismissed: '不予支持', agreed: '双方已协商解决' },
-    rights: '你仍然可以申请劳动仲裁，或拨打 12333 咨询。',
+    rights: '你仍然可以申请劳动仲裁，或拨打12333咨询。',
     add: { title: '补充说明', label: '说明内容', send: '发送' },
     withdraw: { label: '撤回', title: '确定撤回吗？', message: '撤回后平台不再处理，之后还可以重新提交。' },
     empty: {

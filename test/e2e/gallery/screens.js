@@ -69,6 +69,10 @@ const employer = (ids, site) => ({
     Conversation: [{ applicationId: ids.applicationId }],
     VideoCall: [{ interviewId: ids.interviewId }],
     ContractIssue: [{ jobId: ids.jobId, applicationIds: [ids.applicationId] }],
+    'ContractIssue-preview': [
+        { jobId: ids.jobId, applicationIds: [ids.applicationId] },
+        'contracts.issue.preview',
+    ],
     Sites: [],
     SiteEditor: [],
     'SiteEditor-paste': [{}, 'sites.pin.paste'],

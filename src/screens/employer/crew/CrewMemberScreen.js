@@ -25,9 +25,7 @@ const MemberPage = ({ crew }) => {
     const { id: crewId, lastWorkDate } = crew;
     const { value: figures } = useEarnedIn(crewId);
     const termOf = ({ startDate, endDate }) =>
-        endDate < startDate
-            ? t('attendance.member.neverBegan')
-            : `${format.date(startDate)} – ${format.date(endDate)}`;
+        endDate < startDate ? t('attendance.member.neverBegan') : format.term([startDate, endDate]);
     return (
         <Page>
             <Section>

@@ -3,10 +3,11 @@ import AmountCard from '../../../components/money/AmountCard.js';
 import { periodText } from '../../../components/money/wording.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { dotted } from '../../../utils/dotted.js';
+import { unbroken } from '../../../utils/unbroken.js';
 
 const RunTotal = ({ run, children }) => {
     const { t, format } = useWords();
-    const part = (name, fen) => fen > 0 && `${name}\u00a0${format.money(fen)}`;
+    const part = (name, fen) => fen > 0 && `${unbroken(name)}\u00a0${format.money(fen)}`;
     return (
         <AmountCard
             label={dotted(periodText(run, format), t('payroll.workers', { count: run.count }))}

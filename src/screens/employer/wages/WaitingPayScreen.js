@@ -30,6 +30,7 @@ const WaitingPayScreen = ({ navigation }) => {
                         title={day.workerName}
                         detail={format.day(day.date)}
                         fen={day.amountFen || null}
+                        valueKind="strong"
                         status={<StatusDot tone="wait" label={t(`wages.waits.${day.reason}.name`)} />}
                         onPress={() => show({ day, open: true })}
                     />

@@ -33,9 +33,7 @@ const PayslipDetailScreen = ({ route }) => {
                     }
                 >
                     <AmountCard
-                        label={[...new Set([payslip.periodStart, payslip.periodEnd])]
-                            .map(format.date)
-                            .join(' – ')}
+                        label={format.term([payslip.periodStart, payslip.periodEnd])}
                         fen={payslip.netFen}
                         caption={`${payslip.workerName}\n${payslip.companyName}`}
                     >
