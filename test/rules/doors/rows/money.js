@@ -3,6 +3,12 @@ import { employer, evenSuspended, LAST, seeker, verifiedEmployer, verifiedSeeker
 export default ({ employerId, workerId, date, runId, paidRun, payslipId, advanceId }) => ({
     'payroll.draft': verifiedEmployer({ periodStart: date, periodEnd: date, workerIds: [workerId] }),
     'payroll.editLine': verifiedEmployer({ runId, workerId, additions: [], deductions: [] }),
+    'payroll.addToLines': verifiedEmployer({
+        runId,
+        list: 'additions',
+        item: { kind: 'bonus', amountFen: 1, reason: '全勤奖' },
+        workerIds: [workerId],
+    }),
     'payroll.refreshLine': verifiedEmployer({ runId, workerId }),
     'payroll.refresh': verifiedEmployer({ runId }),
     'payroll.confirm': verifiedEmployer({ runId, revision: 1 }),
