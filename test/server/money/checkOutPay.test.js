@@ -67,6 +67,7 @@ test('a full day is paid at check-out less advances, and any other waits for the
     await review(employer, daily, { date: march(1)[0], verdict: 'approve' });
     await paidAtCheckOut(world);
     expect([pay.received()[0], await waitsOf(daily)]).toEqual([60000, ['2 short']]);
+    expect(await pay.toldTo(daily)).toEqual(['short']);
     await runPayroll(world, employer, { period: march(2), workers: [daily] });
     expect([pay.received()[0], await waitsOf(daily)]).toEqual([80000, []]);
     await pay.expectSoundBooks();

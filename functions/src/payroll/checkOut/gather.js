@@ -18,13 +18,12 @@ const readMarked = async (employerId, server) =>
 // Resolves to how many of the round's runs were refused.
 const payRound = async (employerId, crews, server) => {
     const workers = await sortDays(server.db, crews, server);
-    const idsOf = (some) => some.map(({ crew }) => crew.workerId);
     let refusals = 0;
     for (const date of new Set(workers.map(({ payDate }) => payDate).filter(Boolean))) {
-        const workerIds = idsOf(workers.filter(({ payDate }) => payDate === date));
+        const workerIds = workers.filter(({ payDate }) => payDate === date).map(({ crew }) => crew.workerId);
         refusals += Number(!(await payDay({ employerId, date, workerIds }, server)));
     }
-    await recordWaits(employerId, idsOf(workers), server);
+    await recordWaits(employerId, crews, server);
     return refusals;
 };
 

@@ -9,16 +9,17 @@ import { sortDays } from './sortDays.js';
 const newsOf = ({ crew, waiting }) =>
     waiting.filter(({ date, reason }) => waitingDayOn(crew, date)?.reason !== reason);
 
-const tellWorker = (transaction, { crew, waiting }, server) => {
+const tellWorker = (transaction, { crew, waiting }, crewBefore, server) => {
     const alertOf = ({ date, reason }) => ({
         to: crew.workerId,
         kind: 'pay-waits',
         key: `${crew.id} ${date}`,
         params: { crewId: crew.id, companyName: crew.companyName, date, cause: reason },
     });
-    waitingDaysOf(crew)
-        .filter(({ date }) => !waiting.some((day) => day.date === date))
-        .forEach((day) => dropAlert(transaction, alertOf(day), server));
+    // Paying a day takes it off the record, so only the earlier record shows that it waited.
+    const waited = new Set([crewBefore, crew].flatMap(waitingDaysOf).map(({ date }) => date));
+    waiting.forEach(({ date }) => waited.delete(date));
+    waited.forEach((date) => dropAlert(transaction, alertOf({ date }), server));
     newsOf({ crew, waiting }).forEach((day) => addAlert(transaction, alertOf(day), server));
 };
 
@@ -39,16 +40,17 @@ const tellEmployer = async (transaction, employerId, days, server) => {
 };
 
 // Between confirms, since work that a confirm has claimed looks paid and may yet be released.
-export const recordWaits = (employerId, workerIds, server) =>
+export const recordWaits = (employerId, crewsBefore, server) =>
     betweenConfirms(employerId, server, async (transaction) => {
+        const before = new Map(crewsBefore.map((crew) => [crew.workerId, crew]));
         const workers = await sortDays(
             transaction,
-            await readCrews(transaction, employerId, workerIds, server),
+            await readCrews(transaction, employerId, [...before.keys()], server),
             server,
         );
         await tellEmployer(transaction, employerId, workers.flatMap(newsOf), server);
         for (const worker of workers) {
-            tellWorker(transaction, worker, server);
+            tellWorker(transaction, worker, before.get(worker.crew.workerId), server);
             transaction.update(server.db.doc(`crew/${worker.crew.id}`), {
                 payDue: worker.payDate !== null,
                 ...waitingFieldsFor(worker.waiting),
