@@ -30,14 +30,19 @@ const isClosedAccount = ({ crew, line }, { periodStart }) =>
     !line.payable &&
     line.flags.length === 0;
 
-async function* wholeCrew({ employerId, siteId, periodStart }, { db }) {
-    const everyone = db.collection('crew').where('employerId', '==', employerId);
-    const employed = everyone.where('lastDate', '>=', periodStart).limit(LIMITS.workersPerRun + 1);
-    let mayBeTooLarge = !siteId;
+// Spares drafting thousands of lines when those who are sure to be selected are too many already.
+const checkHeadcount = async (everyone, { siteId, periodStart }) => {
+    const assigned = siteId ? everyone.where('siteIds', 'array-contains', siteId) : everyone;
+    const employed = assigned.where('lastDate', '>=', periodStart).limit(LIMITS.workersPerRun + 1);
+    checkRunSize((await employed.count().get()).data().count);
+};
+
+async function* wholeCrew(order, { db }) {
+    const everyone = db.collection('crew').where('employerId', '==', order.employerId);
+    let checked;
     for await (const page of pagesOf(everyone.select(...CREW_PAY_FIELDS), CREW_PAGE)) {
-        if (mayBeTooLarge && page.length === CREW_PAGE) {
-            checkRunSize((await employed.count().get()).data().count);
-            mayBeTooLarge = false;
+        if (page.length === CREW_PAGE) {
+            await (checked ??= checkHeadcount(everyone, order));
         }
         yield* chunksOf(page, CHUNK_SIZE);
     }
@@ -49,7 +54,9 @@ export const selectionOf = (order, server) => {
     if (workerIds) {
         return {
             chunks: chunksOf([...new Set(workerIds)], CHUNK_SIZE),
-            load: async (chunk) => ({ crews: await readCrews(server.db, employerId, chunk, server, CREW_PAY_FIELDS) }),
+            load: async (chunk) => ({
+                crews: await readCrews(server.db, employerId, chunk, server, CREW_PAY_FIELDS),
+            }),
             selects,
         };
     }
