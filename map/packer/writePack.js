@@ -5,7 +5,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { chunkNameOf } from '../page/chunkName.js';
 
-export const PAGE_FOLDER = path.join(import.meta.dirname, '../assets/map');
+const PAGE_FOLDER = path.join(import.meta.dirname, '../assets/map');
 
 const script = (call, ...values) => `gongdaoTiles.${call}(${JSON.stringify(values).slice(1, -1)});\n`;
 

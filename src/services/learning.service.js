@@ -2,8 +2,7 @@
 import { assignmentIdOf } from '@gongdao/functions/domain/training/assignments.js';
 import { combinedProgress, progressIdOf } from '@gongdao/functions/domain/training/progress.js';
 import { commitWrites } from './calls.service.js';
-import { liveDoc, liveQuery } from './sources.service.js';
-import { matching } from './training.service.js';
+import { liveDoc, liveQuery, matching } from './sources.service.js';
 
 const FOR_OFFLINE = { stored: 'always' };
 

@@ -32,6 +32,8 @@ export const rowOf = (snapshot) =>
 const allOf = (filters) =>
     and(...filters.filter(Boolean).map((one) => (one.anyOf ? or(...one.anyOf.map(allOf)) : where(...one))));
 
+export const matching = (fields) => Object.entries(fields).map(([field, value]) => [field, '==', value]);
+
 // `shape` is { where: [filter], orderBy: [[field, direction]] }.
 export const queryOf = (db, path, shape, limit) =>
     query(

@@ -3,11 +3,9 @@ import { LIMITS } from '@gongdao/functions/domain/limits.js';
 import { refuse } from '@gongdao/functions/domain/refusal.js';
 import { arrayRemove, serverTimestamp } from 'firebase/firestore';
 import { changeDoc, commitWrites, serverCall } from './calls.service.js';
-import { countOf, liveDoc, liveQuery } from './sources.service.js';
+import { countOf, liveDoc, liveQuery, matching } from './sources.service.js';
 
 const FOR_A_WHOLE_CREW = { timeoutMs: 300_000 };
-
-export const matching = (fields) => Object.entries(fields).map(([field, value]) => [field, '==', value]);
 
 export const coursesOf = (employerId, archived) =>
     liveQuery('courses', { where: matching({ employerId, archived }), orderBy: [['createdAt', 'desc']] });

@@ -1,24 +1,13 @@
 import { test } from 'node:test';
 import { deleteDoc, getDoc, getDocs, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
-import { CITY, USUAL_JOB } from '../../dev/actors/hiring.js';
+import { CITY } from '../../dev/actors/hiring.js';
 import { TRADES } from '../../functions/domain/jobs/trades.js';
 import { queryOf } from '../../src/services/sources.service.js';
+import { job } from './support/bossJob.js';
 import { allowed, denied, rulesWorld } from './support/rulesWorld.js';
 
 const { as, docAs, given } = await rulesWorld();
 
-const job = (changes) => ({
-    ...USUAL_JOB,
-    firstDate: null,
-    lastDate: null,
-    employerId: 'boss',
-    companyName: '宏达建筑',
-    hiredCount: 0,
-    offeredCount: 0,
-    takenDown: false,
-    createdAt: serverTimestamp(),
-    ...changes,
-});
 const post = (uid, changes, id = 'new') =>
     setDoc(docAs(uid, `jobs/${id}`), job({ employerId: uid, ...changes }));
 const edit = (changes, uid = 'boss') => updateDoc(docAs(uid, 'jobs/a'), changes);

@@ -1,14 +1,13 @@
 import { test } from 'node:test';
-import { deleteField, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteField, setDoc, updateDoc } from 'firebase/firestore';
 import { expect } from 'expect';
-import { USUAL_JOB } from '../../dev/actors/hiring.js';
 import { outgrows } from '../../functions/domain/pay/wageBill.js';
+import { job } from './support/bossJob.js';
 import { allowed, denied, rulesWorld } from './support/rulesWorld.js';
 
 const { docAs, given } = await rulesWorld();
 
-const JOB = {
-    ...USUAL_JOB,
+const JOB = job({
     payType: 'hourly',
     payFen: 2500,
     shiftStart: '20:00',
@@ -16,13 +15,7 @@ const JOB = {
     flexible: true,
     firstDate: '2027-03-02',
     lastDate: '2027-03-04',
-    employerId: 'boss',
-    companyName: '宏达建筑',
-    hiredCount: 0,
-    offeredCount: 0,
-    takenDown: false,
-    createdAt: serverTimestamp(),
-};
+});
 
 const change = (path, changes) => updateDoc(docAs('boss', path), changes);
 

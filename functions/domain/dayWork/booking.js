@@ -9,7 +9,7 @@ import { shiftOn } from '../jobs/shiftHours.js';
 export const BOOKING_LAPSE_MS = 30 * MINUTE_MS;
 
 // `invited` is someone who has the employer's code or invitation.
-export const mayBook = (job, invited) => Boolean(invited || (job.instantBooking && !job.unlisted));
+const mayBook = (job, invited) => Boolean(invited || (job.instantBooking && !job.unlisted));
 
 // A daily wage is earned by a shift of any length, so a stranger cannot take one that has begun.
 export const isDayOpen = (job, date, { now, invited }) =>

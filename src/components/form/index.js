@@ -7,6 +7,5 @@ export { default as FormPage } from './FormPage.js';
 export { FormChips, FormControl, FormDate, FormDropdown, FormSwitch, FormTime } from './FormPickers.js';
 export { default as FormText } from './FormText.js';
 export { default as Labelled } from './Labelled.js';
-export { default as TextBox } from './TextBox.js';
 export { useFormField } from './useFormField.js';
 export { default as UsualAnswers } from './UsualAnswers.js';

@@ -15,7 +15,7 @@ export const signIn = async (phone, world, number = newPhoneNumber()) => {
     return number;
 };
 
-export const chooseRole = async (phone, role) => {
+const chooseRole = async (phone, role) => {
     await phone.tap(`account.role.${role}.title`);
     await phone.tap('account.role.go');
     await expect(phone.control('account.me.title')).toBeVisible();
