@@ -24,7 +24,8 @@ export const owingEmployersBeyond = (latest) =>
         {
             where: [
                 ['workerId', '==', latest[0].workerId],
-                ['unpaidMonths', '!=', []],
+                // Monthly pay is earned with no timesheet.
+                { anyOf: [[['unpaidMonths', '!=', []]], [['everMonthly', '==', true]]] },
             ],
             limit: LATEST_EMPLOYERS,
         },

@@ -2,10 +2,12 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { newEmployer, newSeeker } from '../../dev/actors/accounts.js';
 import { askCorrection, punch, review, work } from '../../dev/actors/attendance.js';
+import { hire } from '../../dev/actors/contracts.js';
 import { bookAndSign } from '../../dev/actors/dayWork.js';
 import { apply, postJob } from '../../dev/actors/hiring.js';
 import { decideAdvance, requestAdvance, runPayroll, settled, topUp } from '../../dev/actors/money.js';
 import { hashOfText } from '../../functions/src/contracts/contractText.js';
+import { FOLLOWED_EMPLOYERS, owingEmployersBeyond } from '../../src/services/crew.service.js';
 import { eventually, reasonOf } from '../support/outcomes.js';
 import { readPdf, unspaced } from '../support/paper.js';
 import { storedDoc } from '../support/stored.js';
@@ -58,6 +60,20 @@ test('a work record takes in what is paid or rejected after it was counted', asy
     await topUp(world, employer, 500_000);
     await runPayroll(world, employer, { period: [day(1)] });
     expect(await worker.call('dayWork.ownRecord')).toEqual({ daysWorked: 1, jobsCompleted: 1 });
+});
+
+test('beyond the latest employers, the Wallet finds those with unpaid shifts or monthly pay', async (t) => {
+    const { world, employer, worker, site, post } = await dayWorld(t);
+    const latest = Array(FOLLOWED_EMPLOYERS).fill({ workerId: worker.uid });
+    const owing = async () =>
+        (await worker.read(owingEmployersBeyond(latest))).map(({ employerId }) => employerId);
+    const monthly = await newEmployer(world);
+    await hire(world, monthly, worker, { payType: 'monthly', wageFen: 600_000 });
+    await bookAndSign(world, worker, await post([1]));
+    expect(await owing()).toEqual([monthly.uid]);
+
+    await work(world, worker, site, { dates: [day(1)] });
+    expect(await owing()).toEqual([monthly.uid, employer.uid]);
 });
 
 test('the proof of an ended employment holds its contract, work, pay and debt, and no other’s', async (t) => {

@@ -29,6 +29,7 @@ export const crewFieldsFor = (terms) => ({
     firstDate: terms[0].startDate,
     ...packed({ terms }, 'Terms'),
     lastDate: lastDateOfTerms(terms),
+    everMonthly: terms.some(({ payType }) => payType === 'monthly'),
     lastPieceDate: lastDateOfTerms(terms.filter(({ payType }) => payType === 'piece')),
 });
 

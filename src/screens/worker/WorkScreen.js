@@ -14,12 +14,13 @@ import { useEarnedEverywhere } from '../../hooks/useEarned.js';
 import { useList } from '../../hooks/useList.js';
 import { useWords } from '../../hooks/useWords.js';
 import { contractsToSign } from '../../services/contracts.service.js';
+import { followedEmployersOf } from '../../services/crew.service.js';
 
 const WorkScreen = () => {
     const { t, format } = useWords();
     const { uid } = useAccount();
     const { rows: offers } = useList(contractsToSign(uid));
-    const { value: earnings } = useEarnedEverywhere(uid);
+    const { value: earnings } = useEarnedEverywhere(uid, followedEmployersOf);
     const { rows: dueCourses } = useDueCourses();
     return (
         <HomePage>

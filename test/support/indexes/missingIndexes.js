@@ -5,7 +5,7 @@
 const MATCHED = [
     ...['active', 'archived', 'automatic', 'booked', 'city', 'flexible', 'kind', 'month', 'payDue'],
     ...['payType', 'payoutStatus', 'read', 'status', 'subjectKey', 'takenDown', 'trade', 'unlisted'],
-    ...['ending', 'siteIds', 'vacancy', 'verifyStatus', 'wagesHeld'],
+    ...['ending', 'everMonthly', 'siteIds', 'vacancy', 'verifyStatus', 'wagesHeld'],
     ...['periodEnd', 'periodStart', 'selection'],
 ];
 
