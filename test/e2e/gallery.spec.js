@@ -23,7 +23,9 @@ test('every screen fits its phone, is worded, and can be used with a screen read
     const visits = [];
     for (const plan of pictures ? TOURS : [TIGHTEST]) {
         await putWorldIn(world, plan.state);
-        const tourOf = (who) => tour({ browser, world, stage }, { ...plan, who, wanted, pictures });
+        // Outside a step, Playwright searches all the earlier calls at each new one, and a long run crawls.
+        const tourOf = (who) =>
+            test.step(who, () => tour({ browser, world, stage }, { ...plan, who, wanted, pictures }));
         const seen = (await pMap(Object.keys(SCREENS), tourOf, { concurrency: 2 })).flat();
         visits.push(...seen);
         if (pictures && seen.length > 0) {
