@@ -1,23 +1,19 @@
 // Carries payouts' steps over to their payslips and their run's progress. The run is not read, so
 // chunks do not wait for each other.
-import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { sumOf } from '../../domain/numbers.js';
+import { packed } from '../../domain/packed.js';
 import { payoutFieldsOf } from '../wallet/payouts/shown.js';
 import { runRefOf } from './runRecords.js';
 
-const changedFieldsOf = ({ before, payout }) => {
-    const shown = payoutFieldsOf(before);
-    return Object.fromEntries(
-        Object.entries(payoutFieldsOf(payout)).filter(
-            ([field, value]) => !isDeepStrictEqual(value, shown[field]),
-        ),
-    );
+export const payslipFieldsFor = (payout) => {
+    const { payoutStatus, payoutRef, ...details } = payoutFieldsOf(payout);
+    return { payoutStatus, payoutRef, ...packed(details, 'Payout') };
 };
 
 export const followRunPayouts = (transaction, runId, steps, server) => {
-    steps.forEach((step) =>
-        transaction.update(server.db.doc(`payslips/${step.payout.id}`), changedFieldsOf(step)),
+    steps.forEach(({ payout }) =>
+        transaction.update(server.db.doc(`payslips/${payout.id}`), payslipFieldsFor(payout)),
     );
     const rise = (status, weightOf = () => 1) =>
         FieldValue.increment(

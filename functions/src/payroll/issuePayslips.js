@@ -8,8 +8,8 @@ import { readDoc, readDocs } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
 import { changeAdvance } from '../wallet/advances/record.js';
 import { newPayout, PAYEE_FIELDS, storedPayoutOf } from '../wallet/payouts/attempts.js';
-import { payoutFieldsOf } from '../wallet/payouts/shown.js';
 import { payslipIdOf } from './confirming/claim.js';
+import { payslipFieldsFor } from './followPayouts.js';
 import { aheadInLanes } from './longWork.js';
 import { partsOf, readLines, readParts, runRefOf } from './runRecords.js';
 
@@ -44,7 +44,7 @@ const issuePayslip = (transaction, run, line, profile, server) => {
     const payout = line.netFen > 0 && newPayout(cause, line.netFen, profile, run.confirmedAt);
     transaction.create(db.doc(`payslips/${id}`), {
         ...storedPayslipOf(run, line),
-        ...payoutFieldsOf(payout || { status: 'paid', paidAt: run.confirmedAt }),
+        ...payslipFieldsFor(payout || { status: 'paid', paidAt: run.confirmedAt }),
     });
     if (!payout) {
         const params = { payslipId: id, companyName };
@@ -58,14 +58,10 @@ const issuePayslip = (transaction, run, line, profile, server) => {
 const issuePart = async (run, { id, workerIds }, server) => {
     const { db } = server;
     const ref = partsOf(run, server).doc(id);
-    const lines = (await readLines(run, workerIds, server)).filter(
-        ({ payable }) => payable,
-    );
-    const profiles = await readDocs(
-        db,
-        lines.map(({ workerId }) => db.doc(`profiles/${workerId}`)),
-        PAYEE_FIELDS,
-    );
+    const profileRefs = workerIds.map((workerId) => db.doc(`profiles/${workerId}`));
+    const [drafted, everyProfile] = await Promise.all([readLines(run, workerIds, server), readDocs(db, profileRefs, PAYEE_FIELDS)]);
+    const lines = drafted.filter(({ payable }) => payable);
+    const profiles = everyProfile.filter((_, index) => drafted[index].payable);
     const repayments = lines.flatMap((line) =>
         line.repayments.map((repayment) => ({ ...repayment, payslipId: payslipIdOf(run, line) })),
     );

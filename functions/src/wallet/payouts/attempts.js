@@ -33,7 +33,14 @@ export const newPayout = (cause, amountFen, profile, createdAt) => {
     };
 };
 
-export const storedPayoutOf = ({ workerName, companyName, period, createdAt, ...payout }) => ({
-    ...payout,
-    ...packed({ workerName, companyName, period, createdAt }),
+// The stored fields that a step can change.
+export const storedProgressOf = ({ id, neverSent, employerId, workerId, runId, amountFen, status, key, ...rest }) => ({
+    status,
+    key,
+    ...packed(rest),
 });
+
+export const storedPayoutOf = (payout) => {
+    const { employerId, workerId, runId, amountFen } = payout;
+    return { employerId, workerId, runId, amountFen, ...storedProgressOf(payout) };
+};

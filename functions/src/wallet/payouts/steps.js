@@ -8,6 +8,7 @@ import { followRunPayouts } from '../../payroll/followPayouts.js';
 import { followAdvancePayout } from '../advances/followPayout.js';
 import { moveMoney, readWallet } from '../ledger.js';
 import { alertOfStep } from './alerts.js';
+import { storedProgressOf } from './attempts.js';
 
 const STARTS_FROM = { paid: 'pending', failed: 'pending', retried: 'failed', 'paid-outside': 'failed' };
 
@@ -50,8 +51,9 @@ export const takeSteps = async (transaction, steps, server) => {
         : { id: first.employerId };
 
     const taken = steps.map(({ payout, event, by, changes }) => {
-        transaction.update(db.doc(`payouts/${payout.id}`), changes);
-        return { event, by, before: payout, payout: { ...payout, ...changes } };
+        const after = { ...payout, ...changes };
+        transaction.update(db.doc(`payouts/${payout.id}`), storedProgressOf(after));
+        return { event, by, before: payout, payout: after };
     });
     for (const [event, kind] of Object.entries(LEDGER_KINDS)) {
         const payouts = taken.filter((step) => step.event === event).map(({ payout }) => payout);
