@@ -261,7 +261,7 @@ test('one call approves two hundred shifts, and refuses more', async (t) => {
     const shifts = (await storedRows(world, 'timesheets')).map((sheet) => ({
         workerId: sheet.workerId,
         date,
-        shiftId: Object.keys(sheet.shifts)[0],
+        shiftId: sheet.shifts[0].id,
     }));
     const approve = (some) => employer.call('attendance.review', { verdict: 'approve', shifts: some });
     expect(await refusalOf(approve(shifts))).toMatchObject({

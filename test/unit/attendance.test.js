@@ -257,7 +257,7 @@ test('a calendar day is paid, unpaid, in review, under way or without pay', () =
     ];
     for (const [one, state, amountFen] of cases) {
         const clock = { now: march(1, '22:00'), today: '2027-03-01' };
-        expect(dayOf(crewOn(), { shifts: { one } }, one.date, clock)).toMatchObject({ state, amountFen });
+        expect(dayOf(crewOn(), { shifts: [one] }, one.date, clock)).toMatchObject({ state, amountFen });
     }
 });
 

@@ -117,18 +117,18 @@ test('a crew code is read however it is typed or pasted', () => {
 });
 
 test('a record counts each real day once, and jobs that ran to their end', () => {
-    const doubtful = {
-        c: shift(3, { verdict: 'reject' }),
-        d: shift(4, { reasons: ['mocked'] }),
-        e: shift(5, { outAt: at(5, '08:10') }),
-    };
+    const doubtful = [
+        shift(3, { verdict: 'reject' }),
+        shift(4, { reasons: ['mocked'] }),
+        shift(5, { outAt: at(5, '08:10') }),
+    ];
     const timesheets = [
-        { employerId: 'one', month: '2027-03', shifts: { a: shift(1), b: shift(2), ...doubtful } },
+        { employerId: 'one', month: '2027-03', shifts: [shift(1), shift(2), ...doubtful] },
         {
             employerId: 'two',
             month: '2027-03',
-            shifts: { a: shift(2) },
-            tallies: { t: { date: day(6), count: 5 } },
+            shifts: [shift(2)],
+            tallies: [{ date: day(6), count: 5 }],
         },
     ];
     const employments = [
@@ -165,9 +165,7 @@ test('work stays owed until a payslip shows it and its money has arrived', () =>
     expect(owed('monthly', 3100, { payslips: [payslip] })).toBe(600);
     expect(owed('monthly', 3100, { payslips: [{ ...payslip, payoutStatus: 'failed' }] })).toBe(1000);
 
-    const timesheets = [
-        { shifts: { a: shift(1, { payslipId: 'p' }), b: shift(2, { payslipId: 'being made' }) } },
-    ];
+    const timesheets = [{ shifts: [shift(1, { payslipId: 'p' }), shift(2, { payslipId: 'being made' })] }];
     const advance = {
         employmentId: 'e',
         status: 'approved',

@@ -42,10 +42,12 @@ const shift = (number, changes, lengthMs = 8 * HOUR_MS) => {
     return { ...newShift({ date: day(number), inAt }), outAt: inAt + lengthMs, ...changes };
 };
 
+const withIds = (entries) => entries.map((entry, index) => ({ ...entry, id: String(index) }));
+
 const sheet = (shifts, tallies = []) => ({
     month: '2027-03',
-    shifts: { ...shifts },
-    tallies: { ...tallies },
+    shifts: withIds(shifts),
+    tallies: withIds(tallies),
 });
 
 const SUSPECT = { reasons: ['accuracy'] };

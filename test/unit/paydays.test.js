@@ -53,10 +53,10 @@ test('a suspect day that nobody reviews falls due, and a rejected one does not',
     };
     const crew = { terms: [terms], paidSpans: [], owedAdvances: [] };
     const late = { inAt: 0, outAt: 1, reasons: ['late'] };
-    const shifts = {
-        a: { ...late, date: '2027-03-01' },
-        b: { ...late, date: '2027-03-02', verdict: 'reject' },
-    };
+    const shifts = [
+        { ...late, date: '2027-03-01' },
+        { ...late, date: '2027-03-02', verdict: 'reject' },
+    ];
     expect(accountOf(crew, [{ shifts }], '2027-03-09').dues).toMatchObject([
         { payday: '2027-03-02', amountFen: 20000 },
     ]);

@@ -4,7 +4,7 @@ import { sumOf } from '../numbers.js';
 import { earningsOf, totalOf } from '../pay/earnings.js';
 import { earnedOn } from '../pay/figures.js';
 import { anomaliesOf, lengthOf, needsEmployer, overlapOf, takesTime, timeWorkedIn } from './shifts.js';
-import { entriesOf, isUnanswered } from './timesheet.js';
+import { entriesOf, isUnanswered, withEntry } from './timesheet.js';
 
 const KINDS = ['shifts', 'tallies', 'requests'];
 
@@ -54,8 +54,8 @@ export const earnedInMonth = (crew, sheet, month, today) => {
 };
 
 // What a shift's date would earn under a verdict.
-export const earnedIf = (verdict, crew, sheet, { id, ...shift }) => {
-    const shifts = { ...sheet.shifts, [id]: { ...shift, verdict, evidence: false } };
+export const earnedIf = (verdict, crew, sheet, shift) => {
+    const shifts = withEntry(sheet.shifts, { ...shift, verdict, evidence: false });
     return earnedOn(crew, { ...sheet, shifts }, shift.date).amountFen;
 };
 

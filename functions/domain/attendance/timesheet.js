@@ -10,19 +10,26 @@ export const newTimesheet = ({ employerId, workerId, workerName }, month) => ({
     workerName,
     nameTerms: searchTermsOf(workerName),
     month,
-    shifts: {},
-    tallies: {},
-    requests: {},
+    shifts: [],
+    tallies: [],
+    requests: [],
 });
 
 const startOf = (entry) => entry.inAt ?? entry.createdAt;
 
-// A sheet's 'shifts', 'tallies' or 'requests' with their ids, earliest first; with `date`, that day's.
+// A sheet's 'shifts', 'tallies' or 'requests', earliest first; with `date`, that day's.
 export const entriesOf = (sheet, kind, date) =>
-    Object.entries(sheet?.[kind] ?? {})
-        .filter(([, entry]) => !date || entry.date === date)
-        .map(([id, entry]) => ({ ...entry, id }))
+    (sheet?.[kind] ?? [])
+        .filter((entry) => !date || entry.date === date)
         .sort((one, other) => startOf(one) - startOf(other));
+
+export const entryIn = (entries, id) => entries?.find((entry) => entry.id === id);
+
+// In place of the one with its id, or else at the end.
+export const withEntry = (entries, entry) =>
+    entryIn(entries, entry.id)
+        ? entries.map((old) => (old.id === entry.id ? entry : old))
+        : [...entries, entry];
 
 // A form gives a worker one tally for a date, however often it is saved.
 export const tallyIdOf = (formId, date) => `${formId}-${date}`;
@@ -59,13 +66,13 @@ const reviewAtOf = (shifts, requests) => {
 // The stored fields that change when work is marked as paid, since paid work waits for nobody.
 export const storedEntriesOf = ({ shifts, tallies, requests }) => ({
     ...packed({ shifts, tallies, requests }),
-    reviewAt: reviewAtOf(Object.values(shifts), Object.values(requests)),
+    reviewAt: reviewAtOf(shifts, requests),
 });
 
 // The stored fields that change with any entry.
 export const storedWorkOf = (sheet) => {
-    const marksIn = (kind) => Object.values(sheet[kind]).flatMap((entry) => marksOf(kind, entry));
-    const open = Object.values(sheet.shifts).find(({ outAt }) => outAt === null);
+    const marksIn = (kind) => sheet[kind].flatMap((entry) => marksOf(kind, entry));
+    const open = sheet.shifts.find(({ outAt }) => outAt === null);
     return {
         ...storedEntriesOf(sheet),
         marks: [...new Set([...marksIn('shifts'), ...marksIn('tallies')])],

@@ -11,13 +11,8 @@ export const earningsUnder = (employmentId, payslip) =>
     earningsIn(payslip).filter((earning) => earning.employmentId === employmentId);
 
 const asPayslipsShow = (timesheet, payslipIds) => {
-    const checked = (records = {}) =>
-        Object.fromEntries(
-            Object.entries(records).map(([id, record]) => [
-                id,
-                payslipIds.has(record.payslipId) ? record : { ...record, payslipId: null },
-            ]),
-        );
+    const checked = (records = []) =>
+        records.map((record) => (payslipIds.has(record.payslipId) ? record : { ...record, payslipId: null }));
     return { shifts: checked(timesheet.shifts), tallies: checked(timesheet.tallies) };
 };
 

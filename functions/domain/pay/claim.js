@@ -1,4 +1,5 @@
 // What paying a draft line changes in a worker's records.
+import { entryIn } from '../attendance/timesheet.js';
 import { latestOf, monthOf } from '../dates.js';
 import { waitingDaysOf, waitingFieldsFor } from './checkOutPay.js';
 import { spanOf, workIn } from './lines.js';
@@ -14,7 +15,7 @@ export const markPaid = (timesheet, earnings, payslipId) => {
         const records = timesheet[payType === 'piece' ? 'tallies' : 'shifts'];
         for (const { ids } of work.filter(({ date }) => date.startsWith(timesheet.month))) {
             for (const id of ids) {
-                records[id].payslipId = payslipId;
+                entryIn(records, id).payslipId = payslipId;
                 any = true;
             }
         }

@@ -9,17 +9,11 @@ const inOrder = (one, other) =>
     compare(one.date, other.date) || compare(one.inAt, other.inAt) || compare(one.id, other.id);
 
 // `kind` is 'shifts' or 'tallies'. A month with no timesheet may be given as null.
-export const recordsIn = (timesheets, kind, spans) => {
-    const records = [];
-    for (const timesheet of spans.length > 0 ? timesheets : []) {
-        for (const [id, record] of Object.entries(timesheet?.[kind] ?? {})) {
-            if (covers(spans, record.date)) {
-                records.push({ id, ...record });
-            }
-        }
-    }
-    return records.sort(inOrder);
-};
+export const recordsIn = (timesheets, kind, spans) =>
+    []
+        .concat(...timesheets.map((timesheet) => timesheet?.[kind] ?? []))
+        .filter(({ date }) => covers(spans, date))
+        .sort(inOrder);
 
 // The unpaid work dated in `spans`, as one earning for each contract that has any. A quantity is
 // milliseconds, days or pieces. `withPaid` counts paid work too; `takes` narrows the records.

@@ -13,11 +13,8 @@ export const recordStartOn = (today) => addDays(today, 1 - RECORD_DAYS);
 // A suspect shift is owed until it is rejected, or an employer who never reviews would never be late.
 const asIfReviewed = (timesheet) => ({
     ...timesheet,
-    shifts: Object.fromEntries(
-        Object.entries(timesheet.shifts).map(([id, shift]) => [
-            id,
-            standingOf(shift) === 'suspect' ? { ...shift, verdict: 'approve' } : shift,
-        ]),
+    shifts: timesheet.shifts.map((shift) =>
+        standingOf(shift) === 'suspect' ? { ...shift, verdict: 'approve' } : shift,
     ),
 });
 

@@ -5,7 +5,7 @@ import { standingOf } from '../attendance/standing.js';
 import { termsOn } from '../crew.js';
 import { covers } from './spans.js';
 
-const valuesIn = (timesheet, kind) => Object.values(timesheet?.[kind] ?? {});
+const valuesIn = (timesheet, kind) => timesheet?.[kind] ?? [];
 
 const payTypeOn = (crew, date) => termsOn(crew, date)?.payType;
 
@@ -28,10 +28,9 @@ const hasOkShiftOn = (timesheet, date) =>
 // one whose check-out never came: on a worker's last day, no later check-in closes it.
 export const waitingShiftsOf = (crew, timesheets, now) =>
     timesheets.flatMap((timesheet) =>
-        Object.entries(timesheet?.shifts ?? {})
-            .filter(([, shift]) => WAITING[payTypeOn(crew, shift.date)]?.includes(standingAt(shift, now)))
-            .filter(([, { date }]) => payTypeOn(crew, date) === 'hourly' || !hasOkShiftOn(timesheet, date))
-            .map(([id, shift]) => ({ ...shift, id })),
+        valuesIn(timesheet, 'shifts')
+            .filter((shift) => WAITING[payTypeOn(crew, shift.date)]?.includes(standingAt(shift, now)))
+            .filter(({ date }) => payTypeOn(crew, date) === 'hourly' || !hasOkShiftOn(timesheet, date)),
     );
 
 // A shift that still waits would come again as back pay, even if the rest of its date is paid.

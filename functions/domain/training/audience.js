@@ -8,7 +8,7 @@ export const isInAudience = ({ siteId }, member, timesheets = []) => {
     }
     return member.siteIds.length > 0
         ? member.siteIds.includes(siteId)
-        : timesheets.some(({ shifts }) => Object.values(shifts).some((shift) => shift.siteId === siteId));
+        : timesheets.some(({ shifts }) => shifts.some((shift) => shift.siteId === siteId));
 };
 
 // Those who join later get as many days as the first were given, from their first day of work.

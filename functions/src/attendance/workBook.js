@@ -6,6 +6,7 @@ import {
     newTimesheet,
     storedTimesheetOf,
     storedWorkOf,
+    withEntry,
 } from '../../domain/attendance/timesheet.js';
 import { storedCrewFields, timesheetIdOf } from '../../domain/crew.js';
 import { addDays, laterOf, monthOf } from '../../domain/dates.js';
@@ -73,9 +74,9 @@ export const workBookOf = (transaction, db, crew, read) => {
             months.forEach((month, index) => keep(month, found[index]));
         },
 
-        put(kind, { id, ...entry }) {
+        put(kind, entry) {
             const page = sheets.get(monthOf(entry.date));
-            page.sheet[kind][id] = entry;
+            page.sheet[kind] = withEntry(page.sheet[kind], entry);
             page.changed = true;
             if (kind !== 'requests') {
                 noteWorkOn(entry.date);

@@ -49,6 +49,7 @@ const attempt = async (db, work) => {
             }
             return snapshots;
         },
+        knows: (ref, updateTime) => seen.set(ref.path, { ref, updateTime }),
         mayChange: (...refs) => refs.forEach(({ path }) => waived.add(path)),
     };
     for (const kind of ['create', 'set', 'update', 'delete']) {
@@ -69,4 +70,5 @@ const attempt = async (db, work) => {
 
 // `work` gets a transaction with `getAll`, `create`, `set`, `update` and `delete`, and writes each document once.
 // Guarding a document that is only read costs a write. `mayChange` spares that; what is written stays guarded.
+// `knows` guards a document by a version that the caller has already, and spares reading it.
 export const withoutLocks = (db, work) => untilUnopposed(() => attempt(db, work));

@@ -1,6 +1,7 @@
 // Finds what a dispute is about, if that is the caller's to dispute. Each finder gives the two
 // `parties`, a few facts to say what it is `about`, and for a report a `copy`, since a job can be
 // edited and a conversation deleted with an account.
+import { entryIn } from '../../domain/attendance/timesheet.js';
 import { timesheetIdOf } from '../../domain/crew.js';
 import { chinaDate, monthOf } from '../../domain/dates.js';
 import { refuse } from '../../domain/refusal.js';
@@ -14,7 +15,9 @@ const FINDERS = {
     async shift({ id, crewId, date }, caller, db) {
         const crew = await ownRecord(`crew/${crewId}`, caller, db);
         const sheet = await readDoc(db, db.doc(`timesheets/${timesheetIdOf(crewId, monthOf(date))}`));
-        return sheet?.shifts[id]?.date === date ? { parties: crew, about: { date } } : refuse('not-found');
+        return entryIn(sheet?.shifts, id)?.date === date
+            ? { parties: crew, about: { date } }
+            : refuse('not-found');
     },
     async payslip({ id }, caller, db) {
         const payslip = await ownRecord(`payslips/${id}`, caller, db);

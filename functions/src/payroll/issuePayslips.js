@@ -52,21 +52,24 @@ const issuePayslip = (transaction, run, line, profile, server) => {
         return null;
     }
     transaction.create(db.doc(`payouts/${id}`), storedPayoutOf(payout));
-    return { ...payout, id, neverSent: true };
+    return { ...payout, id };
 };
 
 const issuePart = async (run, { id, workerIds }, server) => {
     const { db } = server;
     const ref = partsOf(run, server).doc(id);
     const profileRefs = workerIds.map((workerId) => db.doc(`profiles/${workerId}`));
-    const [drafted, everyProfile] = await Promise.all([readLines(run, workerIds, server), readDocs(db, profileRefs, PAYEE_FIELDS)]);
+    const [drafted, everyProfile] = await Promise.all([
+        readLines(run, workerIds, server),
+        readDocs(db, profileRefs, PAYEE_FIELDS),
+    ]);
     const lines = drafted.filter(({ payable }) => payable);
     const profiles = everyProfile.filter((_, index) => drafted[index].payable);
     const repayments = lines.flatMap((line) =>
         line.repayments.map((repayment) => ({ ...repayment, payslipId: payslipIdOf(run, line) })),
     );
 
-    return withoutLocks(db, async (transaction) => {
+    const made = await withoutLocks(db, async (transaction) => {
         const advanceRefs = repayments.map(({ advanceId }) => db.doc(`advances/${advanceId}`));
         const [part, ...advances] = await readDocs(transaction, [ref, ...advanceRefs]);
         if (part.stage !== 'claimed') {
@@ -94,6 +97,9 @@ const issuePart = async (run, { id, workerIds }, server) => {
         transaction.update(ref, { stage: 'issued', undo: null });
         return payouts;
     });
+    // All that one commit writes has one version, and an issued part is never written again.
+    const [{ updateTime }] = await db.getAll(ref, { fieldMask: [] });
+    return made.map((payout) => ({ ...payout, justIssuedAt: updateTime }));
 };
 
 // Yields the payouts of each part that this call issues. It does not wait for them to be taken.

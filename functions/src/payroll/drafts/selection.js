@@ -17,7 +17,7 @@ export const checkRunSize = (workerCount) => {
 const isAtSite = ({ crew, timesheets }, { siteId, periodStart, periodEnd }) =>
     crew.siteIds.includes(siteId) ||
     timesheets
-        .flatMap(({ shifts }) => Object.values(shifts))
+        .flatMap(({ shifts }) => shifts)
         .some(
             ({ date, ...shift }) =>
                 shift.siteId === siteId && !shift.payslipId && periodStart <= date && date <= periodEnd,

@@ -34,7 +34,17 @@ export const newPayout = (cause, amountFen, profile, createdAt) => {
 };
 
 // The stored fields that a step can change.
-export const storedProgressOf = ({ id, neverSent, employerId, workerId, runId, amountFen, status, key, ...rest }) => ({
+export const storedProgressOf = ({
+    id,
+    justIssuedAt,
+    employerId,
+    workerId,
+    runId,
+    amountFen,
+    status,
+    key,
+    ...rest
+}) => ({
     status,
     key,
     ...packed(rest),

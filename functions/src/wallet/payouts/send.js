@@ -11,7 +11,7 @@ const answerFor = async (payout, { payouts: provider }) => {
     if (!payout.payee) {
         return { status: 'failed', failure: 'unverified' };
     }
-    let answer = payout.neverSent ? { status: 'missing' } : await provider.statusOf(payout);
+    let answer = payout.justIssuedAt ? { status: 'missing' } : await provider.statusOf(payout);
     for (let sends = 0; answer.status === 'missing' && sends < MOST_SENDS; sends += 1) {
         answer = await provider.transfer(payout);
         if (answer.doubt) {
@@ -21,11 +21,23 @@ const answerFor = async (payout, { payouts: provider }) => {
     return answer;
 };
 
-const record = (outcomes, server) =>
-    withoutLocks(server.db, async (transaction) => {
+// Those that this process has just issued are read only after a commit has found that something changed.
+const currentOf = (transaction, payouts, firstTry, { db }) => {
+    const refs = payouts.map(({ id }) => db.doc(`payouts/${id}`));
+    if (firstTry && payouts.every(({ justIssuedAt }) => justIssuedAt)) {
+        refs.forEach((ref, index) => transaction.knows(ref, payouts[index].justIssuedAt));
+        return payouts;
+    }
+    return readDocs(transaction, refs, ['key', 'status']);
+};
+
+const record = (outcomes, server) => {
+    let tries = 0;
+    return withoutLocks(server.db, async (transaction) => {
+        tries += 1;
         const now = server.clock.now();
-        const refs = outcomes.map(({ payout }) => server.db.doc(`payouts/${payout.id}`));
-        const stored = await readDocs(transaction, refs, ['key', 'status']);
+        const payouts = outcomes.map(({ payout }) => payout);
+        const stored = await currentOf(transaction, payouts, tries === 1, server);
         const steps = outcomes
             // Someone else may have recorded this answer, and even begun the next attempt.
             .filter(
@@ -42,6 +54,7 @@ const record = (outcomes, server) =>
             await takeSteps(transaction, steps, server);
         }
     });
+};
 
 // `payouts` are one chunk of a run's, or one advance's. Resolves to whether all of them are settled.
 export const sendPayouts = async (payouts, server) => {

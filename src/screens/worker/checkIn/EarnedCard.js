@@ -1,7 +1,7 @@
 // What the shift that has just ended earned. Only hourly pay goes by the shift; the rest go by the day.
 import { lengthOf } from '@gongdao/functions/domain/attendance/shifts.js';
 import { awaitsReview, standingOf } from '@gongdao/functions/domain/attendance/standing.js';
-import { entriesOf } from '@gongdao/functions/domain/attendance/timesheet.js';
+import { entriesOf, withEntry } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { HOUR_MS } from '@gongdao/functions/domain/dates.js';
 import { earnedOn } from '@gongdao/functions/domain/pay/figures.js';
@@ -22,8 +22,8 @@ const EarnedCard = ({ crew, sheet, today: { state, date, at }, now }) => {
     // Punches that waited for a signal make a suspect shift, which is valued here as if approved.
     const doubted = awaitsReview(shift) && standingOf(shift) === 'suspect';
     const expected = doubted || shift.unsent;
-    const own = { [shift.id]: doubted ? { ...shift, verdict: 'approve' } : shift };
-    const valued = hourly ? { shifts: own } : { ...sheet, shifts: { ...sheet.shifts, ...own } };
+    const own = doubted ? { ...shift, verdict: 'approve' } : shift;
+    const valued = hourly ? { shifts: [own] } : { ...sheet, shifts: withEntry(sheet.shifts, own) };
     const { amountFen } = earnedOn(crew, valued, date);
     const untallied = terms.payType === 'piece' && amountFen === 0;
     const unknown = untallied || (amountFen === 0 && awaitsReview(shift));

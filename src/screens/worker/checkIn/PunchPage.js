@@ -1,7 +1,7 @@
 // One employer's check-in: the distance and the map, today's shifts, and the pinned button.
 import { circlesFor, placeAmong } from '@gongdao/functions/domain/attendance/circles.js';
 import { nextPunchType } from '@gongdao/functions/domain/attendance/punch.js';
-import { isAskedAbout } from '@gongdao/functions/domain/attendance/timesheet.js';
+import { entryIn, isAskedAbout } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { monthOf } from '@gongdao/functions/domain/dates.js';
 import { useState } from 'react';
 import LeftAtDialog from '../../../components/attendance/LeftAtDialog.js';
@@ -46,7 +46,8 @@ const PunchPage = ({ header, others, onChoose, ...latest }) => {
     const away = Boolean(located.position) && siteList.state !== 'loading' && !place?.inside;
     const input = { crew, sites, type, forgot: swapped && type === 'in' };
     // Someone who has gone home cannot check out, but can say when they left.
-    const mayHaveLeft = away && sheet?.shifts[crew.openShift?.id] && !isAskedAbout(sheet, today.date);
+    const mayHaveLeft =
+        away && entryIn(sheet?.shifts, crew.openShift?.id) && !isAskedAbout(sheet, today.date);
     const onLeft = mayHaveLeft && (() => setLeft({ shift: crew.openShift, open: true }));
 
     return (

@@ -41,9 +41,9 @@ export default [
     ),
     {
         ...readByParties('timesheets/boss_worker_2027-03', {
-            shifts: {},
-            tallies: {},
-            requests: {},
+            shifts: [],
+            tallies: [],
+            requests: [],
             reviewAt: null,
         }),
         missing: PARTIES,
