@@ -1,6 +1,6 @@
 // What paying a draft line changes in a worker's records.
 import { entryIn } from '../attendance/timesheet.js';
-import { latestOf, monthOf } from '../dates.js';
+import { latestOf } from '../dates.js';
 import { waitingDaysOf, waitingFieldsFor } from './checkOutPay.js';
 import { spanOf, workIn } from './lines.js';
 import { owedAfter } from './net.js';
