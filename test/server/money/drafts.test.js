@@ -6,7 +6,9 @@ import { endEmployment } from '../../../dev/actors/contracts.js';
 import { confirm, draft, editLine, runPayroll, settled } from '../../../dev/actors/money.js';
 import { metresNorthOf } from '../../../dev/actors/places.js';
 import { addSite } from '../../../dev/actors/sites.js';
+import { crewIdOf } from '../../../functions/domain/crew.js';
 import { earningsIn } from '../../../functions/domain/pay/trace.js';
+import { CHUNK_SIZE } from '../../../functions/src/payroll/longWork.js';
 import { draftOrResume } from '../../../src/services/payroll.service.js';
 import { refusalOf } from '../../support/outcomes.js';
 import { storedDoc, storedRows } from '../../support/stored.js';
@@ -208,4 +210,27 @@ test('one item goes to many lines once, and names those that cannot take it', as
     await settled(world);
     expect(received()).toEqual([10500, 19999]);
     expect(await refusalOf(enter('additions', 'bonus', 1))).toEqual({ reason: 'run-confirmed' });
+});
+
+test('an item for many changes no line when its last worker is not in the draft', async (t) => {
+    const { world, employer, workers } = await payWorld(t, { terms: [daily(10000)] });
+    const crewRef = (workerId) => world.db.doc(`crew/${crewIdOf(employer.uid, workerId)}`);
+    const crew = (await crewRef(workers[0].uid).get()).data();
+    const workerIds = Array.from({ length: CHUNK_SIZE }, (_, index) => `copy${index}`);
+    const batch = world.db.batch();
+    workerIds.forEach((workerId) => batch.create(crewRef(workerId), { ...crew, workerId }));
+    await batch.commit();
+    const run = await draft(employer, { period: march(1) });
+
+    const adding = employer.call('payroll.addToLines', {
+        runId: run.id,
+        list: 'additions',
+        workerIds: [...workerIds, 'nobody'],
+        item: { kind: 'bonus', amountFen: 500, reason: '三月' },
+    });
+    expect(await refusalOf(adding)).toEqual({ reason: 'not-found' });
+    expect(await storedDoc(world, `payrollRuns/${run.id}`)).toMatchObject({
+        totalFen: 0,
+        revision: run.revision,
+    });
 });

@@ -6,7 +6,7 @@ import { refuse } from '../../../domain/refusal.js';
 import { chunksOf, readDocs } from '../../core/documents.js';
 import { betweenConfirms } from '../confirming/turns.js';
 import { CHUNK_SIZE } from '../longWork.js';
-import { lineRefOf, readOwnDraft, runRefOf, writeLine } from '../runRecords.js';
+import { lineRefOf, readOwnDraft, readParts, runRefOf, writeLine } from '../runRecords.js';
 import { readCrews } from '../workRecords.js';
 
 // It takes the place of an item of the same kind and reason, so a repeat adds nothing twice.
@@ -41,8 +41,20 @@ const addToChunk = (order, workerIds, server) =>
         return after.filter((line) => !isSound(line, order.list)).map(({ workerName }) => workerName);
     });
 
+// Each chunk is a commit of its own, so a wrong id must be found before the first.
+const checkAllLined = async (order, server) => {
+    const parts = await betweenConfirms(order.employerId, server, async (transaction) =>
+        readParts(await readOwnDraft(transaction, order, server), 'drafted', server),
+    );
+    const lined = new Set(parts.flatMap(({ workerIds }) => workerIds));
+    if (!order.workerIds.every((workerId) => lined.has(workerId))) {
+        refuse('not-found');
+    }
+};
+
 // `leftOut` names those whose line cannot take the item.
 export const addToLines = async (order, server) => {
+    await checkAllLined(order, server);
     const leftOut = [];
     for (const workerIds of chunksOf([...new Set(order.workerIds)], CHUNK_SIZE)) {
         leftOut.push(...(await addToChunk(order, workerIds, server)));
