@@ -42,3 +42,15 @@ export const unpaidTimesheetsOf = (crews) => {
 export const changePayoutAccount = serverCall('wallet.changePayoutAccount');
 
 export const resendPayouts = serverCall('wallet.resendPayouts');
+
+const failedTo = (workerId) => [
+    ['workerId', '==', workerId],
+    ['payoutStatus', '==', 'failed'],
+];
+
+// One is enough to show, since sending it again sends them all.
+export const failedPayslipOf = (workerId) => liveQuery('payslips', { where: failedTo(workerId), limit: 1 });
+export const failedAdvanceOf = (workerId) => liveQuery('advances', { where: failedTo(workerId), limit: 1 });
+
+export const failedPayslipsIn = ({ employerId, workerId }) =>
+    liveQuery('payslips', { where: [['employerId', '==', employerId], ...failedTo(workerId)] });

@@ -168,6 +168,16 @@ test('a worker with two employers mends a failed payout, and their advances end 
         await phone.back();
     });
 
+    await test.step('the calendar does not call a day paid whose wages failed', async () => {
+        await phone.tap('home.workTab');
+        await phone.tap('home.menu.calendar');
+        await phone.choose('attendance.calendar.employer', employer.companyName);
+        await phone.tap('attendance.previous.month');
+        await phone.sees('attendance.days.failed');
+        await phone.back();
+        await phone.tap('wallet.title');
+    });
+
     await test.step('a new payout account brings the wages that had failed', async () => {
         await phone.tap('wallet.payout.seeWhy');
         await phone.sees('wallet.failures.no-account');
@@ -225,8 +235,11 @@ test('a worker with two employers mends a failed payout, and their advances end 
         await office.tap(worker.name);
         await office.sees('wallet.payout.remedy.employer');
         await office.look('advance-failed');
+        await phone.back();
+        await phone.sees('alertKinds.advance-failed.title', { amountFen: 30_000 });
         await office.tap('wallet.advances.retry');
         await office.sees('wallet.advances.events.paid');
+        await phone.seesNo('wallet.payout.seeWhy');
 
         await endEmployment(employer, `${employer.uid}_${worker.uid}`, '2027-03-10');
         await setTime('2027-03-11T09:00');
@@ -241,7 +254,6 @@ test('a worker with two employers mends a failed payout, and their advances end 
         await office.sees('wallet.advances.writeOff.title', { fen: 30_000 });
         await office.look('advance-write-off');
         await office.tap('wallet.advances.writeOff.label');
-        await phone.back();
         await expect(rowWith(phone, 'payroll.statuses.advance.written-off')).toContainText('¥300.00');
     });
 });

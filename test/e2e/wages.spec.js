@@ -5,6 +5,7 @@ import { postJob, prefer } from '../../dev/actors/hiring.js';
 import { topUp } from '../../dev/actors/money.js';
 import { addSite } from '../../dev/actors/sites.js';
 import { paidAtCheckOut } from '../../dev/actors/wages.js';
+import { storedRows } from '../support/stored.js';
 import { openCheckIn, punchOn } from './steps/checkIn.js';
 import { confirmDraft } from './steps/money.js';
 import { standing } from './support/atWork.js';
@@ -86,6 +87,9 @@ test('wages are held, paid at check-out or on a payday, put on record, and the r
         await punchOn(worker, 'out');
         await worker.sees('wages.checkOut.arrived');
         await worker.look('check-out-pay-arrived');
+        await expect
+            .poll(() => storedRows(world, `profiles/${crew[0].uid}/alerts`))
+            .toContainEqual(expect.objectContaining({ kind: 'wages-paid', read: true }));
         await worker.back();
         await paidAtCheckOut(world);
     });

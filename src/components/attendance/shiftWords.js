@@ -13,7 +13,14 @@ export const STANDING_TONES = {
     evidence: 'quiet',
 };
 
-export const DAY_TONES = { paid: 'good', unpaid: 'info', review: 'wait', open: 'info', nothing: 'quiet' };
+export const DAY_TONES = {
+    paid: 'good',
+    failed: 'bad',
+    unpaid: 'info',
+    review: 'wait',
+    open: 'info',
+    nothing: 'quiet',
+};
 
 export const hoursIn = (ms) => Math.round((10 * ms) / HOUR_MS) / 10;
 

@@ -57,7 +57,14 @@ export default {
         where: '{{distanceM, distance}} from {{name}}, accurate to {{accuracyM, distance}}',
         arrived: 'sent {{receivedAt, moment}}',
     },
-    days: { paid: 'Paid', unpaid: 'Unpaid', review: 'In review', open: 'At work', nothing: 'No pay' },
+    days: {
+        paid: 'Paid',
+        unpaid: 'Unpaid',
+        failed: 'Did not arrive',
+        review: 'In review',
+        open: 'At work',
+        nothing: 'No pay',
+    },
     month: { days: 'Days this month', hours: 'Hours', earned: 'Earned' },
     calendar: {
         title: 'Calendar',

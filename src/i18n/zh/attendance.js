@@ -49,7 +49,14 @@ export default {
         where: '距{{name}}{{distanceM, distance}}，定位误差{{accuracyM, distance}}',
         arrived: '{{receivedAt, moment}}上传',
     },
-    days: { paid: '已发', unpaid: '未发', review: '待审核', open: '上班中', nothing: '没有工资' },
+    days: {
+        paid: '已发',
+        unpaid: '未发',
+        failed: '未到账',
+        review: '待审核',
+        open: '上班中',
+        nothing: '没有工资',
+    },
     month: { days: '当月出勤（天）', hours: '工时', earned: '当月工资' },
     calendar: {
         title: '考勤日历',

@@ -2,6 +2,9 @@
 // day's entries in sight, which on a small phone lie below the grid.
 import { datesOfMonth, dayOf } from '@gongdao/functions/domain/attendance/days.js';
 import { chinaDate, monthOf } from '@gongdao/functions/domain/dates.js';
+import { spanOf, workIn } from '@gongdao/functions/domain/pay/lines.js';
+import { covers } from '@gongdao/functions/domain/pay/spans.js';
+import { earningsIn } from '@gongdao/functions/domain/pay/trace.js';
 import { StyleSheet, View } from 'react-native';
 import AskCorrectionButton from '../../../components/attendance/AskCorrectionButton.js';
 import MonthFigures from '../../../components/attendance/MonthFigures.js';
@@ -9,9 +12,11 @@ import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { Page, ReadState } from '../../../components/ui/index.js';
 import { useReveal } from '../../../components/ui/useReveal.js';
 import { useAccount } from '../../../hooks/useAccount.js';
+import { useList } from '../../../hooks/useList.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { timesheetOf } from '../../../services/timesheets.service.js';
+import { failedPayslipsIn } from '../../../services/wallet.service.js';
 import { gap, hue } from '../../../theme/look.js';
 import AddShiftButton from './AddShiftButton.js';
 import DayEntries from './DayEntries.js';
@@ -24,8 +29,13 @@ const CrewCalendar = ({ crew, date, onDay, onChange, header }) => {
     const month = monthOf(date);
     const read = useValue(timesheetOf(crew.id, month));
     const { value: sheet } = read;
+    const failed = workIn(useList(failedPayslipsIn(crew)).rows.flatMap(earningsIn)).map(spanOf);
+    // A timesheet knows only that its work is on a payslip, and not whether the money arrived.
+    const withPayout = (day) =>
+        day.state === 'paid' && covers(failed, day.date) ? { ...day, state: 'failed' } : day;
     const days =
-        read.state === 'ready' && datesOfMonth(month).map((one) => dayOf(crew, sheet, one, { now, today }));
+        read.state === 'ready' &&
+        datesOfMonth(month).map((one) => withPayout(dayOf(crew, sheet, one, { now, today })));
     const { scroller, onLayout } = useReveal(onDay);
     return (
         <Page

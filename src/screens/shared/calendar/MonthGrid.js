@@ -1,5 +1,5 @@
 // A month as a grid. Each day shows its hours or pieces and its pay in whole yuan, tinted and marked by
-// whether that is paid, unpaid or awaiting review.
+// whether that is paid, unpaid, awaiting review or failed to arrive.
 import { weekdayOf } from '@gongdao/functions/domain/dates.js';
 import { shareOf } from '@gongdao/functions/domain/money.js';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { AppText, Icon, Inline, Pill } from '../../../components/ui/index.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { corner, gap, hue, TOUCH, wash } from '../../../theme/look.js';
 
-const MARKS = { paid: 'check', unpaid: undefined, review: 'alert-circle' };
+const MARKS = { paid: 'check', unpaid: undefined, review: 'alert-circle', failed: 'x' };
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const SMALL = { kind: 'caption', numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1 };
 
@@ -68,6 +68,8 @@ const MonthGrid = ({ days, date, today, onChange }) => {
     const weeks = Array.from({ length: Math.ceil((blanks + days.length) / 7) }, (_, week) =>
         WEEK.map((weekday) => days[7 * week + weekday - blanks]),
     );
+    const anyFailed = days.some(({ state }) => state === 'failed');
+    const legend = Object.entries(MARKS).filter(([state]) => state !== 'failed' || anyFailed);
     return (
         <View>
             <View aria-hidden style={styles.week}>
@@ -96,7 +98,7 @@ const MonthGrid = ({ days, date, today, onChange }) => {
                 </View>
             ))}
             <Inline style={styles.legend}>
-                {Object.entries(MARKS).map(([state, icon]) => (
+                {legend.map(([state, icon]) => (
                     <Pill
                         key={state}
                         icon={icon}

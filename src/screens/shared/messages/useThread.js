@@ -3,10 +3,8 @@ import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { useBackend } from '../../../context/OutsideContext.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useInFront } from '../../../hooks/useInFront.js';
-import { useInView } from '../../../hooks/useInView.js';
 import { useList } from '../../../hooks/useList.js';
-import { useOnline } from '../../../hooks/useOnline.js';
+import { useReading } from '../../../hooks/useReading.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { conversationById, markConversationRead, messagesIn } from '../../../services/messages.service.js';
 import { messagesDropped, selectOutgoing } from '../../../store/outbox.js';
@@ -15,7 +13,7 @@ const useReadMark = (applicationId, upTo) => {
     const backend = useBackend();
     const { role } = useAccount();
     const unread = useValue(conversationById(applicationId)).value?.unread[role];
-    const reading = [useInView(), useInFront(), useOnline()].every(Boolean);
+    const reading = useReading();
     useEffect(() => {
         if (reading && unread && upTo) {
             // If this is lost, the count stays until the next look.

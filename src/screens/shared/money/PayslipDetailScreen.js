@@ -12,6 +12,7 @@ import WorkTrace from '../../../components/money/WorkTrace.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
 import { Loaded, Page } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
+import { useArrivalSeen } from '../../../hooks/useArrivalSeen.js';
 import { useListedValue } from '../../../hooks/useListedValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { payslipById, payslipsOf } from '../../../services/payroll.service.js';
@@ -20,6 +21,7 @@ const PayslipDetailScreen = ({ route }) => {
     const { payslipId } = route.params;
     const { format } = useWords();
     const read = useListedValue(payslipById(payslipId), payslipsOf(useAccount().uid), payslipId);
+    useArrivalSeen(read.value);
     return (
         <Loaded page read={read}>
             {(payslip) => (

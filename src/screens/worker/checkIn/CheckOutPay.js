@@ -7,6 +7,7 @@ import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
 import PayoutFailure from '../../../components/money/PayoutFailure.js';
 import { accountText } from '../../../components/money/wording.js';
 import { BigFigure, Callout, Item, Section, StatusDot } from '../../../components/ui/index.js';
+import { useArrivalSeen } from '../../../hooks/useArrivalSeen.js';
 import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { payslipsOf } from '../../../services/payroll.service.js';
@@ -14,6 +15,7 @@ import { payslipsOf } from '../../../services/payroll.service.js';
 const Paid = ({ payslip }) => {
     const { t, format } = useWords();
     const navigation = useNavigation();
+    useArrivalSeen(payslip);
     const arrived = payslip.payoutStatus === 'paid' && payslip.paidTo;
     return (
         <>

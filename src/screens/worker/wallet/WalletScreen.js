@@ -5,7 +5,7 @@ import AdvanceItem from '../../../components/money/AdvanceItem.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import { PayslipStatus } from '../../../components/money/MoneyStatus.js';
 import { periodText } from '../../../components/money/wording.js';
-import { Callout, LiveList, Page, Segments } from '../../../components/ui/index.js';
+import { LiveList, Page, Segments } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useEarnedEverywhere } from '../../../hooks/useEarned.js';
 import { useList } from '../../../hooks/useList.js';
@@ -13,6 +13,7 @@ import { useWords } from '../../../hooks/useWords.js';
 import { advancesOf } from '../../../services/advances.service.js';
 import { payslipsOf } from '../../../services/payroll.service.js';
 import AdvanceRequest from './AdvanceRequest.js';
+import FailedPayouts from './FailedPayouts.js';
 import PayChart from './PayChart.js';
 import WalletSummary from './WalletSummary.js';
 
@@ -55,7 +56,6 @@ const WalletScreen = ({ navigation }) => {
     };
     const { icon, ...shown } = views[view];
     const [latestPayslip] = views.payslips.list.rows;
-    const failed = views.payslips.list.rows.find(({ payoutStatus }) => payoutStatus === 'failed');
 
     return (
         <Page fixed footer={<AdvanceRequest earned={earned} onSent={() => setView('advances')} />}>
@@ -63,16 +63,7 @@ const WalletScreen = ({ navigation }) => {
                 {...shown}
                 header={
                     <>
-                        {failed ? (
-                            <Callout
-                                tone="bad"
-                                title={t('alertKinds.wages-failed.title', { amountFen: failed.netFen })}
-                                link={{
-                                    label: t('wallet.payout.seeWhy'),
-                                    onPress: () => openPayslip(failed),
-                                }}
-                            />
-                        ) : null}
+                        <FailedPayouts />
                         <WalletSummary earned={earned} />
                         <Segments
                             value={view}
