@@ -97,6 +97,7 @@ const fixedWorkOf = (line, crew, timesheets) => {
 export const recheckLine = (line, crew, timesheets) => {
     const work = fixedWorkOf(line, crew, timesheets);
     const { advanceDeductFen, repayments } = netOf(line, crew.owedAdvances);
-    const holds = work && crew.payslipCount === line.payslipCount && advanceDeductFen === line.advanceDeductFen;
+    const holds =
+        work && crew.payslipCount === line.payslipCount && advanceDeductFen === line.advanceDeductFen;
     return holds ? { ...work, repayments } : null;
 };

@@ -13,7 +13,8 @@ const RESUMED = { perSweep: 500, atOnce: 20 };
 
 export const inLanes = (items, work) => pMap(items, work, { concurrency: LANES });
 
-export const aheadInLanes = (items, work) => pMapIterable(items, work, { concurrency: LANES, backpressure: Infinity });
+export const aheadInLanes = (items, work) =>
+    pMapIterable(items, work, { concurrency: LANES, backpressure: Infinity });
 
 // Until then the sweep leaves the work to whoever has it. A lease saves effort; no result depends on it.
 export const leaseEnd = ({ clock }) => clock.now() + LEASE_MS;

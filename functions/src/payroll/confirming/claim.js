@@ -14,7 +14,13 @@ import { earningsIn } from '../../../domain/pay/trace.js';
 import { refuse } from '../../../domain/refusal.js';
 import { idFrom, readDoc } from '../../core/documents.js';
 import { partsOf, readLines, writeLine } from '../runRecords.js';
-import { CREW_PAY_FIELDS, readCrews, readUnpaidTimesheets, timesheetRefOf, withUnpaidTimesheets } from '../workRecords.js';
+import {
+    CREW_PAY_FIELDS,
+    readCrews,
+    readUnpaidTimesheets,
+    timesheetRefOf,
+    withUnpaidTimesheets,
+} from '../workRecords.js';
 import { inTurn } from './turns.js';
 
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
@@ -85,7 +91,9 @@ export const claimPart = (turn, run, { id, workerIds }, holds, server) =>
         const funds = { holds, today: chinaDate(server.clock.now()) };
         const claim = (crew, timesheets, index) =>
             claimWorker(transaction, run, { crew, timesheets, line: lines[index] }, funds, server);
-        const toRead = crews.map((crew, index) => (lines[index].payable ? crew : { ...crew, unpaidMonths: [] }));
+        const toRead = crews.map((crew, index) =>
+            lines[index].payable ? crew : { ...crew, unpaidMonths: [] },
+        );
         const claims = await withUnpaidTimesheets(transaction, toRead, claim, server);
         const undo = JSON.stringify(claims.map((claimed) => claimed.undo));
         transaction.update(ref, { stage: 'claimed', undo, sums: sumsFor(claims) });

@@ -30,7 +30,10 @@ export const readPeriod = async (run, server) => ({
 export const writeDraft = async (run, { chunks, load, selects = () => true }, server) => {
     const { db, clock } = server;
     const draft = { employerId: run.employerId, draftId: db.collection('drafts').doc().id };
-    const [period] = await Promise.all([readPeriod(run, server), db.doc(draftPathOf(draft)).create({ scrapAt: clock.now() + HOUR_MS })]);
+    const [period] = await Promise.all([
+        readPeriod(run, server),
+        db.doc(draftPathOf(draft)).create({ scrapAt: clock.now() + HOUR_MS }),
+    ]);
 
     let totals = totalsWith({}, []);
     await inLanes(chunks, async (chunk) => {
