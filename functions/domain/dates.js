@@ -28,8 +28,8 @@ export const datesFrom = (first, last) =>
 export const monthOf = (date) => date.slice(0, 7);
 
 export const addMonths = (month, count) => {
-    const [year, number] = month.split('-').map(Number);
-    return new Date(Date.UTC(year, number - 1 + count)).toISOString().slice(0, 7);
+    const months = 12 * Number(month.slice(0, 4)) + Number(month.slice(5, 7)) - 1 + count;
+    return `${Math.floor(months / 12)}-${String((months % 12) + 1).padStart(2, '0')}`.padStart(7, '0');
 };
 
 export const lastDateOf = (month) => addDays(`${addMonths(month, 1)}-01`, -1);

@@ -37,12 +37,11 @@ const endedWaits = (crew, earnings) => {
 // `timesheets` are those of the unpaid months, with this payslip's work marked as paid.
 export const crewChangesForPayslip = (crew, timesheets, { earnings, repayments }) => {
     const monthlySpans = workIn(earnings.filter(({ payType }) => payType === 'monthly')).map(spanOf);
-    const paidSpans = joined([...crew.paidSpans, ...monthlySpans]);
     return {
         ...endedWaits(crew, earnings),
-        paidSpans,
+        ...(monthlySpans.length > 0 && { paidSpans: joined([...crew.paidSpans, ...monthlySpans]) }),
         payslipCount: crew.payslipCount + 1,
-        owedAdvances: owedAfter(crew.owedAdvances, repayments),
+        ...(repayments.length > 0 && { owedAdvances: owedAfter(crew.owedAdvances, repayments) }),
         lastPaidDate: latestOf([crew.lastPaidDate, ...workIn(earnings).map((item) => spanOf(item).last)]),
         unpaidMonths: timesheets.filter((sheet) => mayStillEarn(crew, sheet)).map(({ month }) => month),
     };

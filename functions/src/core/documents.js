@@ -1,5 +1,5 @@
 // Reads that give plain objects with their id. `reader` is the database or a transaction.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { unpacked } from '../../domain/packed.js';
 import { refuse } from '../../domain/refusal.js';
 
@@ -23,8 +23,7 @@ export const readOwnDoc = async (reader, ref, uid, ...ownerFields) => {
 };
 
 // 24 letters and digits that follow from their meaning, so that a repeat writes the same document.
-export const idFrom = (...parts) =>
-    createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 24);
+export const idFrom = (...parts) => hash('sha256', JSON.stringify(parts)).slice(0, 24);
 
 // Walks a whole query, a page of rows at a time.
 export async function* pagesOf(query, size) {

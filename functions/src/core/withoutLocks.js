@@ -38,6 +38,7 @@ const attempt = async (db, work) => {
     const seen = new Map();
     const waived = new Set();
     const writes = [];
+    let onCommit;
     const isReliedOn = ({ ref: { path } }) =>
         !waived.has(path) || writes.some(({ ref }) => ref.path === path);
     const reads = { seen, reliedOn: () => [...seen.values()].filter(isReliedOn) };
@@ -50,6 +51,7 @@ const attempt = async (db, work) => {
             return snapshots;
         },
         knows: (ref, updateTime) => seen.set(ref.path, { ref, updateTime }),
+        afterCommit: (listener) => (onCommit = listener),
         mayChange: (...refs) => refs.forEach(({ path }) => waived.add(path)),
     };
     for (const kind of ['create', 'set', 'update', 'delete']) {
@@ -64,11 +66,16 @@ const attempt = async (db, work) => {
         await checkUnchanged(db, reads);
         throw error;
     }
-    await (writes.length > 0 ? commit(db, reads, writes) : checkUnchanged(db, reads));
+    if (writes.length > 0) {
+        const written = await commit(db, reads, writes);
+        onCommit?.(written.at(-1).writeTime);
+    } else {
+        await checkUnchanged(db, reads);
+    }
     return result;
 };
 
 // `work` gets a transaction with `getAll`, `create`, `set`, `update` and `delete`, and writes each document once.
 // Guarding a document that is only read costs a write. `mayChange` spares that; what is written stays guarded.
-// `knows` guards a document by a version that the caller has already, and spares reading it.
+// `afterCommit` hears the version of the last write, and `knows` guards a document by such a version, unread.
 export const withoutLocks = (db, work) => untilUnopposed(() => attempt(db, work));

@@ -69,7 +69,7 @@ const issuePart = async (run, { id, workerIds }, server) => {
         line.repayments.map((repayment) => ({ ...repayment, payslipId: payslipIdOf(run, line) })),
     );
 
-    const made = await withoutLocks(db, async (transaction) => {
+    return withoutLocks(db, async (transaction) => {
         const advanceRefs = repayments.map(({ advanceId }) => db.doc(`advances/${advanceId}`));
         const [part, ...advances] = await readDocs(transaction, [ref, ...advanceRefs]);
         if (part.stage !== 'claimed') {
@@ -95,11 +95,9 @@ const issuePart = async (run, { id, workerIds }, server) => {
             });
         }
         transaction.update(ref, { stage: 'issued', undo: null });
+        transaction.afterCommit((version) => payouts.forEach((payout) => (payout.justIssuedAt = version)));
         return payouts;
     });
-    // All that one commit writes has one version, and an issued part is never written again.
-    const [{ updateTime }] = await db.getAll(ref, { fieldMask: [] });
-    return made.map((payout) => ({ ...payout, justIssuedAt: updateTime }));
 };
 
 // Yields the payouts of each part that this call issues. It does not wait for them to be taken.

@@ -13,6 +13,7 @@ import { duesOf } from '../../../domain/pay/paydays.js';
 import { earningsIn } from '../../../domain/pay/trace.js';
 import { refuse } from '../../../domain/refusal.js';
 import { idFrom, readDoc } from '../../core/documents.js';
+import { withoutLocks } from '../../core/withoutLocks.js';
 import { partsOf, readLines, writeLine } from '../runRecords.js';
 import {
     CREW_PAY_FIELDS,
@@ -21,7 +22,7 @@ import {
     timesheetRefOf,
     withUnpaidTimesheets,
 } from '../workRecords.js';
-import { inTurn } from './turns.js';
+import { inTurn, showTurn } from './turns.js';
 
 export const payslipIdOf = (run, { workerId }) => idFrom(run.id, workerId);
 
@@ -77,11 +78,11 @@ const sumsFor = (claims) => ({
 
 // Refuses, with nothing claimed, if any of the part's lines is stale.
 export const claimPart = (turn, run, { id, workerIds }, holds, server) =>
-    inTurn(turn, server, async (transaction) => {
+    withoutLocks(server.db, async (transaction) => {
         const ref = partsOf(run, server).doc(id);
         // During a turn no line is edited, so they are read outside the transaction.
-        const [part, crews, lines] = await Promise.all([
-            readDoc(transaction, ref),
+        const [[part], crews, lines] = await Promise.all([
+            showTurn(transaction, turn, server, ref),
             readCrews(transaction, run.employerId, workerIds, server, CREW_PAY_FIELDS),
             readLines(run, workerIds, server),
         ]);

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 import { refuse } from '../../../domain/refusal.js';
-import { readDoc } from '../../core/documents.js';
+import { readDocs } from '../../core/documents.js';
 import { withoutLocks } from '../../core/withoutLocks.js';
 import { leaseEnd } from '../longWork.js';
 
@@ -37,11 +37,16 @@ export const takeTurn = (confirm, server) =>
         return turn;
     }, PATIENCE);
 
-// A transaction that runs only while the stored turn has this token.
+// Refuses unless the stored turn has this token. Resolves to the documents of `refs`, read in the same request.
+export const showTurn = async (transaction, turn, server, ...refs) => {
+    const [stored, ...found] = await readDocs(transaction, [turnRefOf(turn, server), ...refs]);
+    return stored?.token === turn.token ? found : refuse('payroll-busy');
+};
+
 export const inTurn = (turn, server, work) =>
     withoutLocks(server.db, async (transaction) => {
-        const stored = await readDoc(transaction, turnRefOf(turn, server));
-        return stored?.token === turn.token ? work(transaction) : refuse('payroll-busy');
+        await showTurn(transaction, turn, server);
+        return work(transaction);
     });
 
 export const takeTurnOver = (lapsed, server) =>

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { chunksOf, readDocs, rowsOf } from '../../core/documents.js';
 import { closeRun } from '../../payroll/closeRun.js';
 import { issuePayslips } from '../../payroll/issuePayslips.js';
-import { CHUNK_SIZE, inLanes, leaseEnd, resumeEach } from '../../payroll/longWork.js';
+import { CHUNK_SIZE, inLanes, LEASE_MS, leaseEnd, resumeEach } from '../../payroll/longWork.js';
 import { sendPayouts } from './send.js';
 
 // Yields them a chunk at a time.
@@ -30,10 +30,15 @@ export const runPayoutJob = async ({ id, ...job }, server) => {
     const ref = server.db.doc(`payoutJobs/${id}`);
     // The job is gone if someone else finished it. Any other failure only changes when the sweep comes.
     const resumeAt = (instant) => ref.update({ resumeAt: instant }).catch(() => null);
+    let leasedUntil = job.resumeAt;
+    const keepLease = () => {
+        const until = leaseEnd(server);
+        return until - leasedUntil >= LEASE_MS / 4 && resumeAt((leasedUntil = until));
+    };
 
-    await resumeAt(leaseEnd(server));
+    await keepLease();
     const settled = await inLanes(pendingPayoutsOf(job, server), async (payouts) => {
-        const [allSettled] = await Promise.all([sendPayouts(payouts, server), resumeAt(leaseEnd(server))]);
+        const [allSettled] = await Promise.all([sendPayouts(payouts, server), keepLease()]);
         return allSettled;
     });
     const runEnded = job.runId && (await closeRun(job.runId, server));
