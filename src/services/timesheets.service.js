@@ -11,6 +11,21 @@ import { countOf, fetched, liveDoc, liveQuery } from './sources.service.js';
 // Null for a month with no work.
 export const timesheetOf = (crewId, month) => liveDoc(`timesheets/${timesheetIdOf(crewId, month)}`);
 
+// `crews` are crew records of one employer, no more than an `in` filter takes.
+export const timesheetsOf = (crews, month) =>
+    liveQuery(
+        'timesheets',
+        {
+            where: [
+                ['workerId', 'in', crews.map(({ workerId }) => workerId)],
+                ['employerId', '==', crews[0].employerId],
+                ['month', '==', month],
+            ],
+            limit: crews.length,
+        },
+        { stored: false },
+    );
+
 export const punchesOn = ({ employerId, workerId }, date) =>
     liveQuery('attendance', {
         where: [

@@ -109,6 +109,11 @@ test('an employer reads the table, clears what waits, enters work and manages a 
     await phone.look('attendance-tally');
     await closeDialog(phone);
     expect(await unpaidFenOf(world, zhao)).toBe(23600);
+    await phone.tap('attendance.tally.title');
+    await phone.sees('attendance.tally.already', { pieces: 610 });
+    await phone.sees('attendance.tally.already', { pieces: 590 });
+    await phone.look('attendance-tallies-entered');
+    await phone.back();
 
     await phone.tap('attendance.actions.add');
     await phone.tap(wang.name);
