@@ -2,7 +2,7 @@
 import { linesPathOf } from '@gongdao/functions/domain/pay/runs.js';
 import { getAggregateFromServer, sum } from 'firebase/firestore';
 import { serverCall } from './calls.service.js';
-import { countOf, fetched, liveDoc, liveQuery, queryOf } from './sources.service.js';
+import { countOf, fetched, liveDoc, liveQuery, matching, queryOf } from './sources.service.js';
 
 const MOST_PAYSLIPS_A_MONTH = 1000;
 
@@ -23,11 +23,15 @@ export const failedRunCount = (employerId) => countOf('payrollRuns', withFailure
 export const runById = (runId) => liveDoc(`payrollRuns/${runId}`);
 
 // A query takes one array filter, so a search by name looks through every line.
-export const linesOf = (run, { flag, nameFilter } = {}) =>
+// `payable` is asked as a range, which the same indexes serve.
+export const linesOf = (run, { flag, nameFilter, payable } = {}) =>
     liveQuery(
         linesPathOf(run),
         {
-            where: [nameFilter || (flag && ['flags', 'array-contains', flag])],
+            where: [
+                nameFilter || (flag && ['flags', 'array-contains', flag]),
+                payable && ['payable', '>', false],
+            ],
             orderBy: [
                 ['payable', 'desc'],
                 ['workerName', 'asc'],
@@ -97,15 +101,14 @@ export const refreshLine = serverCall('payroll.refreshLine');
 // A second draft of everyone for the same days would lack the items that were entered in the first.
 export const draftOrResume = async (order, context) => {
     const { periodStart, periodEnd, siteId, workerIds } = order;
-    const same = {
+    const where = matching({
         employerId: context.uid,
         status: 'draft',
         selection: 'all',
         automatic: false,
         periodStart,
         periodEnd,
-    };
-    const where = Object.entries(same).map(([field, value]) => [field, '==', value]);
+    });
     const [begun] =
         siteId || workerIds ? [] : await liveQuery('payrollRuns', { where, limit: 1 }).readOnce(context);
     return begun ? refreshRun({ runId: begun.id }, context) : draftRun(order, context);

@@ -134,6 +134,26 @@ test('payday: a flagged draft is mended, topped up, goes stale, and is paid with
     });
 });
 
+test('a bonus for everyone in a draft goes only to those whom it pays', async ({ world, newPhone }) => {
+    const terms = { 王建国: daily(30_000), 李秀兰: daily(20_000), 赵铁柱: daily(10_000) };
+    const { employer, workers, site } = await payCrew(world, terms, { balanceFen: 0 });
+    await work(world, workers.slice(0, 2), site, { dates: march(1) });
+    const phone = await newPhone({ as: employer, width: 320 });
+
+    await draftPayroll(phone);
+    await phone.sees('¥500.00');
+    await phone.tap('payroll.draft.more');
+    await phone.tap('payroll.shared.additions.open');
+    await phone.tap('payroll.kinds.bonus');
+    await phone.type('wallet.amount', '50');
+    await phone.type('common.reason', '全勤');
+    await phone.tap('common.crewPicker.many');
+    await phone.tap(`${phone.t('common.all')} 2`);
+    await phone.look('payroll-shared-item');
+    await phone.tap('payroll.shared.save', { count: 2 });
+    await phone.sees('¥600.00');
+});
+
 test('a worker with two employers mends a failed payout, and their advances end in every way', async ({
     world,
     newPhone,

@@ -28,6 +28,7 @@ export { default as Item } from './Item.js';
 export { default as LiveList } from './LiveList.js';
 export { default as Loaded } from './Loaded.js';
 export { default as Meter } from './Meter.js';
+export { default as MoreItem } from './MoreItem.js';
 export { default as Page } from './Page.js';
 export { default as Pill } from './Pill.js';
 export { default as ReadState } from './ReadState.js';

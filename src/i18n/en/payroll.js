@@ -76,6 +76,7 @@ export default {
     draft: {
         pay: 'Review and pay',
         refresh: 'Recalculate',
+        more: 'More',
         reviewAll: 'Review them together',
         refreshed: 'Recalculated',
         staleTitle: 'The records changed. Nothing was paid',

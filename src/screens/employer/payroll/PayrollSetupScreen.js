@@ -3,7 +3,7 @@ import { usualPeriodsOn, usualStartDayOf } from '@gongdao/functions/domain/pay/p
 import { draftInput } from '@gongdao/functions/domain/schemas/payroll.js';
 import FormWorkers from '../../../components/crew/FormWorkers.js';
 import { ActionForm } from '../../../components/form/index.js';
-import { AppText, Button, Callout, Page } from '../../../components/ui/index.js';
+import { ActionTrouble, AppText, Button, Page } from '../../../components/ui/index.js';
 import { useCrewSearch } from '../../../hooks/useCrewSearch.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -21,14 +21,14 @@ const PayrollSetupScreen = ({ navigation }) => {
         ...(selection === 'chosen' && { workerIds }),
     });
 
-    const renderForm = ({ values, error, submitButton }) => {
+    const renderForm = ({ action, values, error, submitButton }) => {
         const { workerIds } = values;
         const picking = values.selection === 'chosen';
         const nobody = picking && workerIds.length === 0;
         const fields = <SetupFields values={values} periods={periods} />;
         const footer = (
             <>
-                <Callout tone="bad" message={!nobody && error} />
+                <ActionTrouble action={action} error={!nobody && error} />
                 {picking ? (
                     <AppText kind="detail" centred>
                         {nobody

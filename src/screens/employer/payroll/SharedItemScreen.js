@@ -7,7 +7,15 @@ import { useRef, useState } from 'react';
 import FormWorkers from '../../../components/crew/FormWorkers.js';
 import { ActionForm } from '../../../components/form/index.js';
 import LeaveGuard from '../../../components/form/LeaveGuard.js';
-import { AppText, BottomDialog, Button, Callout, Loaded, Page } from '../../../components/ui/index.js';
+import {
+    ActionTrouble,
+    AppText,
+    BottomDialog,
+    Button,
+    Callout,
+    Loaded,
+    Page,
+} from '../../../components/ui/index.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { addToLines, linesOf, runById } from '../../../services/payroll.service.js';
@@ -16,8 +24,9 @@ import PayItemFields from './PayItemFields.js';
 // Unpacked once for each line, and not at every key that is typed.
 const jobOf = weakMapMemoize((line) => earningsIn(line).at(-1)?.jobTitle);
 
+// A draft also lists those who have left or are yet to start, and a bonus for all must not pay them.
 const linesIn = (run) => ({
-    sourceFor: (nameFilter) => linesOf(run, { nameFilter }),
+    sourceFor: (nameFilter) => linesOf(run, { nameFilter, payable: true }),
     jobOf,
 });
 
@@ -35,12 +44,12 @@ const SharedItemScreen = ({
         return names.length > 0 ? setLeftOut(names) : navigation.goBack();
     };
 
-    const renderForm = (run, { values: { workerIds }, dirty, error, submitButton }) => (
+    const renderForm = (run, { action, values: { workerIds }, dirty, error, submitButton }) => (
         <Page
             fixed
             footer={
                 <>
-                    <Callout tone="bad" message={error} />
+                    <ActionTrouble action={action} error={error} />
                     <Button {...submitButton} label={t('payroll.shared.save', { count: workerIds.length })} />
                 </>
             }

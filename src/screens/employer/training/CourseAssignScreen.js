@@ -3,7 +3,7 @@ import { addDays } from '@gongdao/functions/domain/dates.js';
 import { assignInput } from '@gongdao/functions/domain/schemas/training.js';
 import FormWorkers from '../../../components/crew/FormWorkers.js';
 import { ActionForm } from '../../../components/form/index.js';
-import { Button, Callout, Page } from '../../../components/ui/index.js';
+import { ActionTrouble, Button, Page } from '../../../components/ui/index.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { assignCourse } from '../../../services/training.service.js';
@@ -20,13 +20,13 @@ const CourseAssignScreen = ({ navigation, route }) => {
         navigation.goBack();
     };
 
-    const renderForm = ({ values: { to, workerIds }, error, submitButton }) => {
+    const renderForm = ({ action, values: { to, workerIds }, error, submitButton }) => {
         const choosing = to === 'workers';
         const count = choosing && workerIds?.length;
         const fields = <AssignFields to={to} today={today} />;
         const footer = (
             <>
-                <Callout tone="bad" message={error} />
+                <ActionTrouble action={action} error={error} />
                 <Button
                     label={count ? t('training.assign.toCount', { count }) : t('training.assign.confirm')}
                     {...submitButton}

@@ -1,7 +1,7 @@
 // How many have finished a course, and the groups whose newcomers get it by themselves.
 import { useState } from 'react';
 import MenuItem from '../../../components/home/MenuItem.js';
-import { ConfirmDialog, Item, Section } from '../../../components/ui/index.js';
+import { ConfirmDialog, Item, MoreItem, Section } from '../../../components/ui/index.js';
 import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { audiencesOf, closeAudience } from '../../../services/training.service.js';
@@ -39,14 +39,7 @@ const CourseTrainees = ({ course }) => {
                         onPress={() => setClosing({ audienceId: audience.id })}
                     />
                 ))}
-                {audiences.hasMore ? (
-                    <Item
-                        icon="chevron-down"
-                        tone="accent"
-                        title={t('common.more')}
-                        onPress={audiences.loadMore}
-                    />
-                ) : null}
+                {audiences.hasMore ? <MoreItem onPress={audiences.loadMore} /> : null}
             </Section>
             <ConfirmDialog
                 open={closing}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import AmountCard from '../../../components/money/AmountCard.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import { TopUpButton } from '../../../components/money/WalletEffect.js';
-import { BottomDialog, Item, LiveList, Page, Section } from '../../../components/ui/index.js';
+import { BottomDialog, Item, LiveList, MoreItem, Page, Section } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -55,12 +55,7 @@ const CompanyWalletScreen = ({ navigation }) => {
                                 />
                             ))}
                             {shownHolds.length < holds.length ? (
-                                <Item
-                                    icon="chevron-down"
-                                    tone="accent"
-                                    title={t('common.more')}
-                                    onPress={() => setAllHolds(true)}
-                                />
+                                <MoreItem onPress={() => setAllHolds(true)} />
                             ) : null}
                         </Section>
                     </>
