@@ -60,7 +60,8 @@ const prepare = async ({ projectId, functionsPort, keepIn, settings }) => {
 
 // An empty world, in this process, on Auth and Firestore emulators that are running already.
 // With `triggers: false`, triggers run only when the caller runs them.
-export const startWorld = async ({ settings, triggers = true } = {}) => {
+// With `dropsData: false`, its data stays in the emulator after it stops.
+export const startWorld = async ({ settings, triggers = true, dropsData = true } = {}) => {
     const app = express();
     const http = await listen(app);
     const projectId = `${PROJECT_ID}-${randomBytes(4).toString('hex')}`;
@@ -70,7 +71,7 @@ export const startWorld = async ({ settings, triggers = true } = {}) => {
     app.use(functionsRouter(server));
     const world = assemble(server, () => hosted.stop().finally(http.stop));
     await loadRules(projectId);
-    world.onStop(() => dropData(projectId));
+    world.onStop(() => dropsData && dropData(projectId));
     return { ...world, triggersDone: hosted.done };
 };
 

@@ -63,9 +63,12 @@ export const readFeed = async (page, read) => asFeedRows(await bestJobs(page, re
 // The key leaves out the pay types applied for, so that the stored copy outlives an application.
 export const jobFeed = (seeker, { search = '', ...chosen }) => {
     const filters = { ...chosen, term: titleTermFor(search) };
+    const { city, ...narrowing } = filters;
+    const opensTheApp = city === seeker.city && !Object.values(narrowing).some(Boolean);
+    const storing = opensTheApp ? { stored: 'always', slot: 'feed' } : { stored: filters.term === '' };
     return fetched(
         ['feed', filters, seeker.city, seeker.trades, seeker.prefersFlexible],
         ({ backend, limit }) => readFeed({ seeker, filters, limit }, (query) => query.readOnce({ backend })),
-        { freshFor: 30, stored: filters.term === '', variant: seeker.appliedPayTypes?.join() },
+        { freshFor: 30, ...storing, variant: seeker.appliedPayTypes?.join() },
     );
 };

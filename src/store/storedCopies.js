@@ -1,25 +1,46 @@
 // The last answer of each source, kept on the phone for the next start and for reading offline.
+import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import { createSlice, original } from '@reduxjs/toolkit';
 import { userChanged } from './session.js';
 
 // Android cannot read back a key of over 2 MB, and a Chinese character takes three bytes.
 const MOST_CHARS = 600_000;
 const MOST_ROWS = 100;
+// A hundred timesheets would take all the room.
+const MOST_LIST_CHARS = MOST_CHARS / 4;
+const SHORT_LIST_CHARS = MOST_CHARS / 12;
+// The last of the room is for small copies, so that long lists cannot push out a first screen's counts.
+const SMALL_CHARS = 1000;
+const ROOM_FOR_SMALL = MOST_CHARS / 12;
 
-// A hundred timesheets would take all the room, so a list gets at most a quarter of it.
-const firstRowsOf = (rows, always) => {
-    let room = MOST_CHARS / 4;
-    const end = rows.findIndex(
-        (row, index) => (index === MOST_ROWS && !always) || (room -= JSON.stringify(row).length) < 0,
-    );
+const firstRowsOf = (rows, room) => {
+    const end = rows.findIndex((row) => (room -= JSON.stringify(row).length) < 0);
     return end < 0 ? rows : rows.slice(0, end);
+};
+
+const cutTo = (room, copy) => {
+    const value = Array.isArray(copy.value) ? firstRowsOf(copy.value, room) : copy.value;
+    return { ...copy, value, chars: JSON.stringify({ key: copy.key, value }).length };
+};
+
+// Once the copies that are always kept pass half the room, their long lists lose their ends, oldest first.
+const withinHalf = (newestFirst) => {
+    let excess = sumOf(newestFirst, ({ chars }) => chars) - MOST_CHARS / 2;
+    const shortened = (copy) => {
+        const room = Math.max(SHORT_LIST_CHARS, copy.chars - excess);
+        const kept = room < copy.chars ? cutTo(room, copy) : copy;
+        excess -= copy.chars - kept.chars;
+        return kept;
+    };
+    return [...newestFirst].reverse().map(shortened).reverse();
 };
 
 const withinRoom = (newestFirst) => {
     let room = MOST_CHARS;
-    const fits = ({ chars }) => chars <= room && (room -= chars) >= 0;
+    const fits = ({ chars }) =>
+        chars <= (chars > SMALL_CHARS ? room - ROOM_FOR_SMALL : room) && (room -= chars) >= 0;
     return [
-        ...newestFirst.filter(({ always }) => always),
+        ...withinHalf(newestFirst.filter(({ always }) => always)),
         ...newestFirst.filter(({ always }) => !always),
     ].filter(fits);
 };
@@ -33,7 +54,7 @@ const storedCopies = createSlice({
     name: 'storedCopies',
     initialState: { uid: null, copies: [] },
     reducers: {
-        copyStored: (state, { payload: { key, value: answer, always, partial } }) => {
+        copyStored: (state, { payload: { key, slot, value: answer, always, partial } }) => {
             const { copies } = original(state);
             const whole = partial
                 ? withRestOf(
@@ -41,9 +62,10 @@ const storedCopies = createSlice({
                       answer,
                   )
                 : answer;
-            const value = Array.isArray(whole) ? firstRowsOf(whole, always) : whole;
-            const copy = { key, value, always, chars: JSON.stringify({ key, value }).length };
-            state.copies = withinRoom([copy, ...copies.filter((other) => other.key !== key)]);
+            const value = Array.isArray(whole) && !always ? whole.slice(0, MOST_ROWS) : whole;
+            const copy = cutTo(MOST_LIST_CHARS, { key, slot, value, always });
+            const isReplaced = (old) => old.key === key || (slot && old.slot === slot);
+            state.copies = withinRoom([copy, ...copies.filter((old) => !isReplaced(old))]);
         },
     },
     extraReducers: (builder) => builder.addCase(userChanged, (_, { payload: uid }) => ({ uid, copies: [] })),

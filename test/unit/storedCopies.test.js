@@ -34,3 +34,38 @@ test('a list of large rows keeps its first ones, and leaves room for the other l
 
     expect(copies.map(({ value }) => value.length)).toEqual([16, 1]);
 });
+
+const LONG_LIST = Array.from({ length: 5000 }, (_, id) => ({ id, text: '工'.repeat(40) }));
+
+const keptAfter = (reads) => {
+    const { copies } = reads.reduce((state, read) => storedCopies(state, copyStored(read)), undefined);
+    return Object.fromEntries(copies.map(({ key, value }) => [key, value]));
+};
+
+test('lists that fill the room do not push out an older count', () => {
+    const count = { key: 'count'.repeat(100), value: 7 };
+    const lists = Array.from({ length: 30 }, (_, list) => ({ key: `list ${10 + list}`, value: [''] }));
+    const value = ['x'.repeat(25_000 - JSON.stringify(lists[0]).length)];
+
+    expect(keptAfter([count, ...lists.map(({ key }) => ({ key, value }))])[count.key]).toBe(7);
+});
+
+test('long lists that are always kept get shorter, and leave room for the profile and for other lists', () => {
+    const names = ['feed', 'contracts', 'courses', 'payslips'];
+    const kept = keptAfter([
+        { key: 'profile', value: { about: '工'.repeat(2000) }, always: true },
+        ...names.map((key) => ({ key, value: LONG_LIST, always: true })),
+        { key: 'advances', value: LONG_LIST },
+    ]);
+
+    expect(Object.keys(kept).sort()).toEqual([...names, 'profile', 'advances'].sort());
+    expect(kept.feed[0]).toEqual(LONG_LIST[0]);
+    expect(kept.payslips.length).toBeGreaterThan(kept.feed.length);
+});
+
+test('a copy takes the place of an older one in its slot', () => {
+    const feedOf = (key) => ({ key, slot: 'feed', value: [], always: true });
+    const kept = keptAfter([{ key: 'alerts', value: [] }, feedOf('Shenzhen'), feedOf('Wuhan')]);
+
+    expect(Object.keys(kept)).toEqual(['Wuhan', 'alerts']);
+});
