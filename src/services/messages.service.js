@@ -2,7 +2,7 @@
 import { blockIdOf, PARTY_FIELDS } from '@gongdao/functions/domain/talk/parties.js';
 import { serverTimestamp } from 'firebase/firestore';
 import { commitWrites, serverCall } from './calls.service.js';
-import { countOf, liveDoc, liveQuery } from './sources.service.js';
+import { countOf, forBadge, liveDoc, liveQuery } from './sources.service.js';
 
 const own = ({ uid, role }) => [PARTY_FIELDS[role], '==', uid];
 
@@ -14,9 +14,7 @@ export const conversationsOf = (account) =>
 export const unreadConversations = (account, limit) =>
     liveQuery('conversations', { ...unreadBy(account), limit });
 
-// A badge says "99+" from there on.
-export const unreadConversationCount = (account) =>
-    countOf('conversations', { ...unreadBy(account), limit: 100 });
+export const unreadConversationCount = (account) => forBadge(countOf('conversations', unreadBy(account)));
 
 // Null until the first message.
 export const conversationById = (applicationId) => liveDoc(`conversations/${applicationId}`);

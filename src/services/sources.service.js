@@ -90,11 +90,17 @@ const MOST_COUNTED = 100_000;
 export const countOf = (path, shape, options) =>
     fetched(
         ['count', path, shape],
-        async ({ backend }) =>
-            (await getCountFromServer(queryOf(backend.db, path, shape, shape.limit ?? MOST_COUNTED))).data()
-                .count,
+        async ({ backend, mostCounted = MOST_COUNTED }) =>
+            (await getCountFromServer(queryOf(backend.db, path, shape, mostCounted))).data().count,
         options,
     );
+
+// A badge stops at "99+", and a count costs a read for each 1,000.
+export const forBadge = (count) => ({
+    ...count,
+    key: `${count.key} for a badge`,
+    load: (reader) => count.load({ ...reader, mostCounted: 100 }),
+});
 
 export const answerOf = (call, input, options) =>
     fetched([call, input], ({ backend }) => serverCall(call)(input, { backend }), options);

@@ -6,11 +6,12 @@ import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { postedJobCount } from '../../../services/jobs.service.js';
 import { siteListOf } from '../../../services/sites.service.js';
+import { forBadge } from '../../../services/sources.service.js';
 
 const FirstSteps = () => {
     const { t } = useWords();
     const { uid, verified, employer } = useAccount();
-    const { value: jobCount } = useValue(postedJobCount(uid));
+    const { value: jobCount } = useValue(forBadge(postedJobCount(uid)));
     const { value: siteList } = useValue(siteListOf(uid));
     const steps = [
         { name: 'verify', icon: 'shield', to: 'Verification', done: verified },

@@ -10,42 +10,42 @@ import { openDisputeCount } from '../../../services/disputes.service.js';
 import { failedRunCount } from '../../../services/payroll.service.js';
 import { reviewCount } from '../../../services/timesheets.service.js';
 import { waitingWorkerCount } from '../../../services/wages.service.js';
-import { useDashboardCount } from './useDashboardCount.js';
+import { useQueueCount } from './useDashboardCount.js';
 
 const WaitingWork = () => {
     const { t } = useWords();
     const { uid, role } = useAccount();
     const queues = {
         failedRuns: {
-            count: useDashboardCount(failedRunCount(uid)),
+            count: useQueueCount(failedRunCount(uid)),
             icon: 'alert-circle',
             to: 'PayrollRuns',
             urgent: true,
         },
         failedAdvances: {
-            count: useDashboardCount(advanceCount(uid, 'failed')),
+            count: useQueueCount(advanceCount(uid, 'failed')),
             icon: 'alert-circle',
             to: 'Advances',
             params: { view: 'failed' },
             urgent: true,
         },
         waitingPay: {
-            count: useDashboardCount(waitingWorkerCount(uid)),
+            count: useQueueCount(waitingWorkerCount(uid)),
             icon: 'pause-circle',
             to: 'WaitingPay',
         },
-        disputes: { count: useDashboardCount(openDisputeCount({ uid, role })), icon: 'flag', to: 'Disputes' },
+        disputes: { count: useQueueCount(openDisputeCount({ uid, role })), icon: 'flag', to: 'Disputes' },
         advances: {
-            count: useDashboardCount(advanceCount(uid, 'pending')),
+            count: useQueueCount(advanceCount(uid, 'pending')),
             icon: 'fast-forward',
             to: 'Advances',
         },
         review: {
-            count: useDashboardCount(reviewCount(uid, useDevice().clock)),
+            count: useQueueCount(reviewCount(uid, useDevice().clock)),
             icon: 'clock',
             to: 'AttendanceReview',
         },
-        applicants: { count: useDashboardCount(newApplicantCount(uid)), icon: 'user-plus', to: 'Applicants' },
+        applicants: { count: useQueueCount(newApplicantCount(uid)), icon: 'user-plus', to: 'Applicants' },
     };
     return (
         <Section title={t('home.waiting.title')}>
