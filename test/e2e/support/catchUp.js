@@ -4,18 +4,22 @@ const AFTER_MS = 3000;
 
 const AS_OWNER = { headers: { Authorization: 'Bearer owner' } };
 
-const nudge = async (document) => {
-    const { ok: exists } = await fetch(
-        `${document}?updateMask.fieldPaths=noSuchField&currentDocument.exists=true`,
-        { ...AS_OWNER, method: 'PATCH', body: '{}' },
-    );
-    if (!exists) {
-        await fetch(`${document}?currentDocument.exists=false`, { ...AS_OWNER, method: 'DELETE' });
+// A missing document is left alone: news of its deletion could overtake news of its creation.
+const nudge = (origin, { documents, query }) => {
+    if (documents) {
+        const unchanged = 'updateMask.fieldPaths=noSuchField&currentDocument.exists=true';
+        return fetch(`${origin}/v1/${documents.documents[0]}?${unchanged}`, {
+            ...AS_OWNER,
+            method: 'PATCH',
+            body: '{}',
+        });
     }
+    const collection = `${query.parent}/${query.structuredQuery.from[0].collectionId}`;
+    return fetch(`${origin}/v1/${collection}/none?currentDocument.exists=false`, {
+        ...AS_OWNER,
+        method: 'DELETE',
+    });
 };
-
-const pathOf = ({ documents, query }) =>
-    documents?.documents[0] ?? `${query.parent}/${query.structuredQuery.from[0].collectionId}/none`;
 
 const messagesIn = (request) =>
     [...new URLSearchParams(request.postData() ?? '')]
@@ -31,7 +35,7 @@ export const catchUpListeners = (page) => {
             clearTimeout(timers.get(listener));
             if (addTarget) {
                 // It fails if the phone's line has been cut meanwhile, and the listener with it.
-                const send = () => nudge(`${origin}/v1/${pathOf(addTarget)}`).catch(() => null);
+                const send = () => nudge(origin, addTarget).catch(() => null);
                 timers.set(listener, setTimeout(send, AFTER_MS));
             }
         }
