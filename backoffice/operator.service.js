@@ -37,6 +37,7 @@ export const rebindNumber = operatorCall('rebindNumber');
 export const recordBankTopUp = operatorCall('recordBankTopUp');
 export const recordReturn = operatorCall('recordReturn');
 export const closePayout = operatorCall('closePayout');
+export const resumePayout = operatorCall('resumePayout');
 
 export const waitingWork = answerTo('waiting')();
 export const waitingVerifications = answerTo('waitingVerifications');

@@ -139,6 +139,9 @@ export default {
             none: 'No failed payouts',
             advice: 'The money is held. It goes out again when the worker changes their account, or either party retries.',
         },
+        stopped: {
+            advice: 'The employer has stopped the transfer. Ask both sides for proof and close it, or send it if the worker was not paid.',
+        },
         pending: {
             name: 'No answer',
             none: 'Every payout has an answer',
@@ -155,6 +158,12 @@ export default {
         proofHint: 'Such as a bank reference, and when the worker confirmed it.',
         confirm: 'Close the payout',
         done: 'Payout closed',
+    },
+    resumePayout: {
+        button: 'Send it after all',
+        effect: 'The held money goes to the worker’s account. Check first that they were not paid another way.',
+        confirm: 'Send the payout',
+        done: 'Payout sent',
     },
     books: {
         none: {
@@ -217,6 +226,7 @@ export default {
             'money-returned': 'Recorded a return',
             'stuck-payouts': 'Opened the stuck payouts',
             'paid-outside': 'Closed a payout as paid another way',
+            'payout-resumed': 'Sent a stopped payout',
             reconciliations: 'Opened reconciliation',
             findings: 'Read a day’s differences',
             'audit-log': 'Read the audit log',

@@ -132,6 +132,7 @@ export default {
             none: '没有发放失败的款项',
             advice: '钱仍为工人保留。工人更换收款账户，或任何一方重试后，会重新发放。',
         },
+        stopped: { advice: '企业已停止转账。请向双方核实凭证后结清；工人没收到钱的，请恢复转账。' },
         pending: {
             name: '结果未知',
             none: '没有结果未知的款项',
@@ -148,6 +149,12 @@ export default {
         proofHint: '例如银行流水号，以及工人确认收款的时间。',
         confirm: '确认已线下支付',
         done: '已结清',
+    },
+    resumePayout: {
+        button: '恢复转账',
+        effect: '留出的钱会转入工人的收款账户。请先确认企业没有线下支付。',
+        confirm: '确认转账',
+        done: '已恢复转账',
     },
     books: {
         none: { title: '还没有对账记录', message: '每天零点起自动核对所有企业钱包。' },
@@ -206,6 +213,7 @@ export default {
             'money-returned': '登记退款',
             'stuck-payouts': '查看未到账款项',
             'paid-outside': '标记为已线下支付',
+            'payout-resumed': '恢复已停止的转账',
             reconciliations: '查看对账记录',
             findings: '查看对账差异',
             'audit-log': '查看审计日志',

@@ -1,41 +1,55 @@
 // Payouts that failed, or that the provider has not answered for half an hour.
+import { STOPPED } from '@gongdao/functions/domain/pay/payoutAccount.js';
 import { STUCK_STATUSES } from '@gongdao/functions/domain/schemas/operator.js';
-import { paidOutsideInput } from '@gongdao/functions/domain/schemas/wallet.js';
+import { paidOutsideInput, resumePayoutInput } from '@gongdao/functions/domain/schemas/wallet.js';
 import { useState } from 'react';
 import { FormText } from '../../src/components/form/index.js';
 import AmountCard from '../../src/components/money/AmountCard.js';
 import { accountText, periodText } from '../../src/components/money/wording.js';
-import { Callout, Item, Page, Section, Segments } from '../../src/components/ui/index.js';
+import { ButtonBar, Callout, Item, Page, Pill, Section, Segments } from '../../src/components/ui/index.js';
 import { useList } from '../../src/hooks/useList.js';
 import { useWords } from '../../src/hooks/useWords.js';
 import { dotted } from '../../src/utils/dotted.js';
 import AccountLink from '../components/AccountLink.js';
 import FormButton from '../components/FormButton.js';
 import ListAndDetail from '../components/ListAndDetail.js';
-import { closePayout, stuckPayouts } from '../operator.service.js';
+import { closePayout, resumePayout, stuckPayouts } from '../operator.service.js';
 
 const Payout = ({ payout }) => {
     const { t, format } = useWords();
     const { status, failure, amountFen, period, payee, workerName } = payout;
-    const closing = (
-        <FormButton
-            kind="filled"
-            words="office.paidOutside"
-            about={dotted(workerName, format.money(amountFen))}
-            schema={paidOutsideInput}
-            service={closePayout}
-            input={{ payoutId: payout.id }}
-        >
-            <FormText
-                multiline
-                name="proof"
-                label={t('office.paidOutside.proof')}
-                hint={t('office.paidOutside.proofHint')}
-            />
-        </FormButton>
+    const stopped = failure === STOPPED;
+    const subject = { about: dotted(workerName, format.money(amountFen)), input: { payoutId: payout.id } };
+    const actions = (
+        <ButtonBar>
+            {stopped ? (
+                <FormButton
+                    {...subject}
+                    words="office.resumePayout"
+                    schema={resumePayoutInput}
+                    service={resumePayout}
+                >
+                    <FormText name="reason" label={t('common.reason')} />
+                </FormButton>
+            ) : null}
+            <FormButton
+                {...subject}
+                kind="filled"
+                words="office.paidOutside"
+                schema={paidOutsideInput}
+                service={closePayout}
+            >
+                <FormText
+                    multiline
+                    name="proof"
+                    label={t('office.paidOutside.proof')}
+                    hint={t('office.paidOutside.proofHint')}
+                />
+            </FormButton>
+        </ButtonBar>
     );
     return (
-        <Page footer={status === 'failed' ? closing : null}>
+        <Page footer={status === 'failed' ? actions : null}>
             <AmountCard
                 fen={amountFen}
                 label={
@@ -47,7 +61,7 @@ const Payout = ({ payout }) => {
             <Callout
                 tone="wait"
                 title={failure && t(`wallet.failures.${failure}`)}
-                message={t(`office.payouts.${status}.advice`)}
+                message={t(`office.payouts.${stopped ? STOPPED : status}.advice`)}
             />
             <Section>
                 <AccountLink uid={payout.workerId} name={workerName} />
@@ -77,10 +91,11 @@ const StuckPayoutsScreen = () => {
                 title: t(`office.payouts.${status}.none`),
                 message: t('office.mailedOfNew'),
             }}
-            renderRow={({ workerName, companyName, amountFen }, choose) => (
+            renderRow={({ workerName, companyName, amountFen, failure }, choose) => (
                 <Item
                     title={workerName}
                     detail={companyName}
+                    tags={failure === STOPPED && <Pill tone="wait" label={t('wallet.failures.stopped')} />}
                     value={format.money(amountFen)}
                     valueKind="strong"
                     onPress={choose}

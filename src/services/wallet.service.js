@@ -43,14 +43,19 @@ export const changePayoutAccount = serverCall('wallet.changePayoutAccount');
 
 export const resendPayouts = serverCall('wallet.resendPayouts');
 
+export const stopPayout = serverCall('wallet.stopPayout');
+
+export const resumePayout = serverCall('wallet.resumePayout');
+
 const failedTo = (workerId) => [
     ['workerId', '==', workerId],
     ['payoutStatus', '==', 'failed'],
 ];
 
-// One is enough to show, since sending it again sends them all.
-export const failedPayslipOf = (workerId) => liveQuery('payslips', { where: failedTo(workerId), limit: 1 });
-export const failedAdvanceOf = (workerId) => liveQuery('advances', { where: failedTo(workerId), limit: 1 });
+export const someFailedPayslipsOf = (workerId) =>
+    liveQuery('payslips', { where: failedTo(workerId), limit: 3 });
+export const someFailedAdvancesOf = (workerId) =>
+    liveQuery('advances', { where: failedTo(workerId), limit: 3 });
 
 export const failedPayslipsIn = ({ employerId, workerId }) =>
     liveQuery('payslips', { where: [['employerId', '==', employerId], ...failedTo(workerId)] });

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { newEmployer, newOperator, submitCompany, submitPerson } from '../../dev/actors/accounts.js';
 import { newIdNumber, newPhoneNumber } from '../../dev/actors/identities.js';
+import { settled } from '../../dev/actors/money.js';
 import { specimensOf } from '../../dev/sample/specimens.js';
 import { revokeOperator } from '../../functions/src/operator/role.js';
 import { everyRecord, openDispute } from '../support/everyRecord.js';
@@ -198,7 +199,8 @@ test('the operator moves money, closes a payout, reads the books, suspends and r
     newPhone,
     newOffice,
 }) => {
-    const { employer, worker } = await everyRecord(world);
+    const { employer, worker, subjects } = await everyRecord(world);
+    await employer.call('wallet.stopPayout', { payoutId: subjects.payslip.id });
     const [phone, office] = await Promise.all([newPhone({ as: worker }), signedIn(newOffice())]);
 
     await office.tap('office.pages.accounts');
@@ -217,8 +219,14 @@ test('the operator moves money, closes a payout, reads the books, suspends and r
     await office.look('account');
 
     await office.tap('office.pages.payouts');
-    await office.sees('office.payouts.failed.advice');
+    await office.sees('office.payouts.stopped.advice');
     await office.look('payouts');
+    world.payouts.failNext();
+    await perform(office, 'resumePayout', { 'common.reason': '工人没有收到' });
+    await settled(world);
+    await office.tap('office.pages.books');
+    await office.tap('office.pages.payouts');
+    await office.sees('office.payouts.failed.advice');
     await perform(office, 'paidOutside', { 'office.paidOutside.proof': '现金，已电话确认' });
     await office.sees('office.payouts.failed.none');
     expect(await storedDoc(world, `employers/${employer.uid}`)).toMatchObject({

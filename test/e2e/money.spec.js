@@ -240,7 +240,7 @@ test('a worker with two employers mends a failed payout, and their advances end 
         ]);
     });
 
-    await test.step('the first employer rejects one, retries another, and writes it off', async () => {
+    await test.step('the first employer rejects one; retries, stops and resumes another; and writes it off', async () => {
         await requestAdvance(worker, employer, 90_000);
         const office = await newPhone({ as: employer });
         await office.tap('home.menu.advances');
@@ -249,7 +249,7 @@ test('a worker with two employers mends a failed payout, and their advances end 
         await office.tap('common.reject');
         await office.sees('wallet.advances.empty.pending.title');
 
-        world.payouts.script(worker.uid, ['declined']);
+        world.payouts.script(worker.uid, ['declined', 'account-limit']);
         await decideAdvance(employer, await requestAdvance(worker, employer, 30_000), 'approve');
         await office.tap(`${office.t('payroll.statuses.advance.failed')} 1`);
         await office.tap(worker.name);
@@ -258,6 +258,19 @@ test('a worker with two employers mends a failed payout, and their advances end 
         await phone.back();
         await phone.sees('alertKinds.advance-failed.title', { amountFen: 30_000 });
         await office.tap('wallet.advances.retry');
+        await office.sees('wallet.failures.account-limit');
+        await office.tap('wallet.payout.stop.button');
+        await office.tap('wallet.payout.stop.confirm');
+        await office.sees('wallet.payout.stopped.employer');
+        await office.seesNo('wallet.advances.retry');
+        await office.look('advance-stopped');
+        await phone.tap('wallet.payout.seeWhy');
+        await phone.sees('wallet.payout.stopped.seeker');
+        await phone.seesNo('wallet.payout.resend');
+        await phone.look('advance-stopped-worker');
+        await phone.back();
+        await office.tap('wallet.payout.resume.button');
+        await office.tap('wallet.payout.resume.confirm');
         await office.sees('wallet.advances.events.paid');
         await phone.seesNo('wallet.payout.seeWhy');
 

@@ -3,6 +3,9 @@ export const PAYOUT_CHANNELS = ['alipay', 'wechat'];
 
 export const PROVIDER_FAILURES = ['no-account', 'name-mismatch', 'account-limit', 'declined'];
 
+// The failure of a payout that its employer has stopped, in order to pay it another way.
+export const STOPPED = 'stopped';
+
 // Until a worker chooses otherwise, the Alipay wallet of the sign-in number.
 export const payoutAccountOf = (profile) =>
     profile.payoutAccount ?? { channel: 'alipay', phone: profile.phone };

@@ -26,7 +26,11 @@ const bankReference = readWith(line(LIMITS.addressChars), (typed) => {
     return /^[A-Z\d]{4,}$/.test(reference) ? reference : refuse('invalid');
 });
 
-// The operator's: a bank top-up or a return, and closing a payout that was paid another way.
+export const payoutInput = v.object({ payoutId: documentId });
+
+// The operator's: a bank top-up or a return, and closing or resuming a payout.
 export const bankTransferInput = v.object({ employerId: documentId, amountFen, reference: bankReference });
 
-export const paidOutsideInput = v.object({ payoutId: documentId, proof: reasonText });
+export const paidOutsideInput = v.object({ ...payoutInput.entries, proof: reasonText });
+
+export const resumePayoutInput = v.object({ ...payoutInput.entries, reason: reasonText });

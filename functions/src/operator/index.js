@@ -10,6 +10,7 @@ import {
     reconciliations,
     recordBankTopUp,
     recordReturn,
+    resumePayout,
     stuckPayouts,
 } from './money.js';
 import { sendPasscode, signIn } from './passcodes.js';
@@ -39,6 +40,7 @@ export default {
         recordReturn,
         stuckPayouts,
         closePayout,
+        resumePayout,
         reconciliations,
         findings,
         auditLog,

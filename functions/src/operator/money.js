@@ -1,11 +1,13 @@
 // The operator's part in money: bank transfers, stuck payouts and the results of reconciliation.
 import { MINUTE_MS } from '../../domain/dates.js';
 import { maskedAccountOf } from '../../domain/pay/payoutAccount.js';
+import { refuse } from '../../domain/refusal.js';
 import { findingsRequest, payoutsRequest, reconciliationsRequest } from '../../domain/schemas/operator.js';
-import { bankTransferInput, paidOutsideInput } from '../../domain/schemas/wallet.js';
+import { bankTransferInput, paidOutsideInput, resumePayoutInput } from '../../domain/schemas/wallet.js';
 import { readDoc, rowsOf } from '../core/documents.js';
 import { creditBankTopUp, returnMoney } from '../wallet/bankTransfers.js';
 import { closeAsPaidOutside } from '../wallet/payouts/paidOutside.js';
+import { sendAgain } from '../wallet/payouts/retry.js';
 import { actingCall, lookingCall } from './operatorCalls.js';
 
 const STUCK_AFTER_MS = 30 * MINUTE_MS;
@@ -20,18 +22,33 @@ export const recordBankTopUp = recording('bank-top-up', creditBankTopUp);
 
 export const recordReturn = recording('money-returned', returnMoney);
 
-export const closePayout = actingCall(paidOutsideInput, async (transaction, { input, caller }, server) => {
-    const payout = await readDoc(transaction, server.db.doc(`payouts/${input.payoutId}`));
-    const closed = await closeAsPaidOutside(transaction, { ...input, operatorId: caller.uid }, server);
-    return (
-        closed && {
-            action: 'paid-outside',
-            subjectId: payout.workerId,
-            otherIds: [payout.employerId],
-            details: { ...input, amountFen: payout.amountFen },
-        }
-    );
-});
+// `act` resolves to whether it changed anything.
+const onPayout = (action, schema, act) =>
+    actingCall(schema, async (transaction, request, server) => {
+        const { input } = request;
+        const payout =
+            (await readDoc(transaction, server.db.doc(`payouts/${input.payoutId}`))) ?? refuse('not-found');
+        return (
+            (await act(transaction, { ...request, payout }, server)) && {
+                action,
+                subjectId: payout.workerId,
+                otherIds: [payout.employerId],
+                details: { ...input, amountFen: payout.amountFen },
+            }
+        );
+    });
+
+export const closePayout = onPayout(
+    'paid-outside',
+    paidOutsideInput,
+    (transaction, { input, caller }, server) =>
+        closeAsPaidOutside(transaction, { ...input, operatorId: caller.uid }, server),
+);
+
+// For an employer who stopped a payout, and then did not pay.
+export const resumePayout = onPayout('payout-resumed', resumePayoutInput, (transaction, { payout }, server) =>
+    sendAgain(transaction, [payout], { event: 'resumed', by: 'operator' }, server),
+);
 
 // Sorted here, since an index on the time would cap the rate at which a run can write payouts.
 export const findStuckPayouts = async ({ status, limit }, { db, clock }) =>

@@ -3,6 +3,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { sumOf } from '../../domain/numbers.js';
 import { packed } from '../../domain/packed.js';
+import { STOPPED } from '../../domain/pay/payoutAccount.js';
 import { payoutFieldsOf } from '../wallet/payouts/shown.js';
 import { runRefOf } from './runRecords.js';
 
@@ -15,18 +16,13 @@ export const followRunPayouts = (transaction, runId, steps, server) => {
     steps.forEach(({ payout }) =>
         transaction.update(server.db.doc(`payslips/${payout.id}`), payslipFieldsFor(payout)),
     );
-    const rise = (status, weightOf = () => 1) =>
-        FieldValue.increment(
-            sumOf(
-                steps,
-                ({ before, payout }) =>
-                    (Number(payout.status === status) - Number(before.status === status)) * weightOf(payout),
-            ),
-        );
+    const rise = (weightOf) =>
+        FieldValue.increment(sumOf(steps, ({ before, payout }) => weightOf(payout) - weightOf(before)));
     transaction.update(runRefOf(runId, server), {
-        status: 'paying',
-        paidCount: rise('paid'),
-        paidFen: rise('paid', ({ amountFen }) => amountFen),
-        failedCount: rise('failed'),
+        ...(steps.some(({ before, payout }) => before.status !== payout.status) && { status: 'paying' }),
+        paidCount: rise(({ status }) => Number(status === 'paid')),
+        paidFen: rise(({ status, amountFen }) => (status === 'paid' ? amountFen : 0)),
+        failedCount: rise(({ status }) => Number(status === 'failed')),
+        stoppedCount: rise(({ failure }) => Number(failure === STOPPED)),
     });
 };

@@ -8,6 +8,7 @@ import { returnEndedHolds, returnHeldWages } from './jobHolds/returnWages.js';
 import { resumePayoutJobs, runPayoutJob } from './payouts/runJob.js';
 import { reconcileDaily } from './reconciliation/daily.js';
 import { resendPayouts } from './resendPayouts.js';
+import { resumePayout, stopPayout } from './stopPayout.js';
 import { payoutCallback, topUp } from './topUp.js';
 
 export default {
@@ -20,6 +21,8 @@ export default {
         writeOffAdvance,
         changePayoutAccount,
         resendPayouts,
+        stopPayout,
+        resumePayout,
         holdWages,
         returnHeldWages,
     },

@@ -1,4 +1,5 @@
 // Why the money of a payslip or an advance did not arrive, and what the reader can do about it.
+import { STOPPED } from '@gongdao/functions/domain/pay/payoutAccount.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -14,6 +15,10 @@ const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
     if (payoutStatus !== 'failed') {
         return null;
     }
+    const title = t(`wallet.failures.${payoutFailure}`);
+    if (payoutFailure === STOPPED) {
+        return <Callout tone="wait" title={title} message={t(`wallet.payout.stopped.${role}`)} />;
+    }
     const linkTo = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) });
     const links = {
         employer: runId && linkTo(t('wallet.payout.openRun'), 'PayrollRun', { runId }, { pop: true }),
@@ -26,7 +31,7 @@ const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
         <>
             <Callout
                 tone="bad"
-                title={t(`wallet.failures.${payoutFailure}`)}
+                title={title}
                 message={t(`wallet.payout.remedy.${role}`)}
                 link={links[role]}
             />

@@ -45,6 +45,7 @@ export default {
         'name-mismatch': 'The account is in another name',
         'account-limit': 'The account has reached its limit',
         declined: 'The provider declined the transfer',
+        stopped: 'To be paid another way',
     },
     payout: {
         title: 'Payment',
@@ -53,7 +54,28 @@ export default {
         outside: 'Paid another way',
         remedy: {
             seeker: 'The money is kept for you. Change your account, or fix it and have the money sent again.',
-            employer: 'The money stays held. Ask the worker to fix this, then retry. Nobody is paid twice.',
+            employer:
+                'The money stays held. Ask the worker to fix this, then retry. Before paying cash, stop the transfer.',
+        },
+        stopped: {
+            seeker: 'Your employer will pay you directly. The money is kept for you until Gongdao has seen proof. If you are not paid, open a dispute.',
+            employer:
+                'Pay the worker and keep the receipt. Once Gongdao has checked it with you, the held money returns to your balance.',
+        },
+        stop: {
+            button: 'Pay another way',
+            title: 'Pay {{workerName}} another way?',
+            message:
+                'Stop the transfer first, so that nobody can have it sent again. Then pay in cash or by bank.',
+            confirm: 'Stop transfer',
+            done: 'Transfer stopped',
+        },
+        resume: {
+            button: 'Transfer it after all',
+            title: 'Transfer it to {{workerName}} after all?',
+            message: 'Do this only if you have not paid another way. Otherwise the worker is paid twice.',
+            confirm: 'Transfer now',
+            done: 'Sent again',
         },
         resend: 'Send it to me again',
         resent: 'Sent again',
@@ -112,6 +134,8 @@ export default {
             approved: 'Approved by {{who}}',
             failed: 'The transfer failed',
             retried: 'Retried by {{who}}',
+            stopped: 'Stopped by {{who}}',
+            resumed: 'Sent after all by {{who}}',
             paid: 'The money arrived',
             'paid-outside': 'Paid another way, confirmed by {{who}}',
             deducted: 'Deducted from a payslip',
@@ -176,6 +200,7 @@ export default {
         'provider-unavailable': 'The payment provider cannot be reached. Try again later.',
         'payment-unopened': 'The payment page did not open. Check that this phone has a browser.',
         'payout-not-failed': 'Only a failed payout can be closed this way.',
+        'payout-sent': 'This money is on its way, or has been paid. Do not pay it another way.',
         'resends-used-up': 'You can do this {{max}} times a day. Check your account, or try tomorrow.',
         'reference-used': 'This reference has been used already.',
     },

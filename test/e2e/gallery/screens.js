@@ -16,6 +16,7 @@ const shared = (ids) => ({
     Contract: [{ contractId: ids.contractId }],
     WorkCalendar: [{ crewId: ids.crewId, date: YESTERDAY }],
     PayslipDetail: [{ payslipId: ids.payslipId }],
+    'PayslipDetail-failed': [{ payslipId: ids.failedId }],
     Disputes: [],
     Dispute: [{ disputeId: ids.disputeId }],
 });
@@ -93,6 +94,9 @@ const employer = (ids, site) => ({
     PayrollRun: [{ runId: ids.draftId }],
     'PayrollRun-confirm': [{ runId: ids.draftId }, 'payroll.draft.pay'],
     'PayrollRun-paid': [{ runId: ids.runId }],
+    'PayrollRun-failed': [{ runId: ids.failedRunId }],
+    'PayslipDetail-stop': [{ payslipId: ids.failedId }, 'wallet.payout.stop.button'],
+    'PayslipDetail-stopped': [{ payslipId: ids.stoppedId }],
     SharedItem: [{ runId: ids.draftId, list: 'deductions' }],
     PayrollLine: [{ runId: ids.draftId, workerId: ids.workerId }],
     'PayrollLine-deduct': [{ runId: ids.draftId, workerId: ids.workerId }, 'payroll.line.deductions.add'],

@@ -4,13 +4,14 @@ import { entriesOn, punch, work } from '../../../dev/actors/attendance.js';
 import { hire, offer } from '../../../dev/actors/contracts.js';
 import { postDayJob } from '../../../dev/actors/dayWork.js';
 import { apply } from '../../../dev/actors/hiring.js';
-import { draft } from '../../../dev/actors/money.js';
+import { draft, runPayroll } from '../../../dev/actors/money.js';
 import { invite, say } from '../../../dev/actors/talk.js';
 import { holdWages, paidAtCheckOut } from '../../../dev/actors/wages.js';
 import { makeSampleWeek } from '../../../dev/sample/sampleWeek.js';
 import { crewIdOf } from '../../../functions/domain/crew.js';
 import { addDays, MINUTE_MS } from '../../../functions/domain/dates.js';
 import { applicationIdOf } from '../../../functions/domain/jobs/applications.js';
+import { payslipIdOf } from '../../../functions/src/payroll/confirming/claim.js';
 import { saveLocationConsent } from '../../../src/services/position.service.js';
 import { storedRows } from '../../support/stored.js';
 
@@ -32,6 +33,19 @@ const shortDay = async (world, employer, site) => {
     await work(world, labourer, site, { dates: [TODAY], from: '08:00', to: '11:20' });
     await paidAtCheckOut(world);
     return job.id;
+};
+
+// A bonus reaches neither of two workers, and the second is to be paid by hand.
+const failedBonuses = async (world, employer, workers) => {
+    workers.forEach(({ uid }) => world.payouts.script(uid, ['account-limit']));
+    const run = await runPayroll(world, employer, {
+        period: [addDays(TODAY, -4)],
+        workers,
+        edits: workers.map((worker) => ({ worker, additions: [{ amountFen: 20_000 }] })),
+    });
+    const [failedId, stoppedId] = workers.map(({ uid }) => payslipIdOf(run, { workerId: uid }));
+    await employer.call('wallet.stopPayout', { payoutId: stoppedId });
+    return { failedRunId: run.id, failedId, stoppedId };
 };
 
 const interviewSoon = async (world, seeker, job) => {
@@ -62,6 +76,7 @@ export const setStage = async (world) => {
     await worker.act(saveLocationConsent, { at: world.clock.now() });
     await punch(worker, site, 'in', { metres: 18 });
     const dayJobId = await shortDay(world, employer, site);
+    const failures = await failedBonuses(world, employer, [worker, people.李大勇]);
     const [offerId, interview, run, newcomer, newWorker, newBoss] = await Promise.all([
         offer(world, warehouse, worker, { job: jobCalled('快递分拣员'), startDate: addDays(TODAY, 14) }),
         interviewSoon(world, worker, jobCalled('叉车司机')),
@@ -78,7 +93,7 @@ export const setStage = async (world) => {
             Object.entries(facts).every(([field, value]) => row[field] === value),
         );
     const his = { workerId: worker.uid, employerId: employer.uid };
-    const payslip = await stored('payslips', his);
+    const payslip = await stored('payslips', { ...his, payoutStatus: 'paid' });
     const lesson = await stored('lessons');
     return {
         regulars: { visitor: null, newcomer, worker, employer },
@@ -86,6 +101,7 @@ export const setStage = async (world) => {
         site,
         ids: {
             ...interview,
+            ...failures,
             jobId,
             dayJobId,
             otherJobId: jobCalled('临时装卸工').id,

@@ -1,4 +1,5 @@
 // Who hears of a payout's step. "Paid" is said once, when the money has arrived.
+import { STOPPED } from '../../../domain/pay/payoutAccount.js';
 import { addAlert, dropAlert } from '../../alerts/addAlert.js';
 
 const alertsOf = ({ id, runId, employerId, workerId, workerName, companyName, amountFen }) => {
@@ -13,15 +14,16 @@ const alertsOf = ({ id, runId, employerId, workerId, workerName, companyName, am
 };
 
 export const alertOfStep = (transaction, { before, payout }, server) => {
-    const { status, failure } = payout;
+    const { status, failure, workerId } = payout;
     const { paid, failed } = alertsOf(payout);
-    if (before.status === 'failed') {
-        failed.forEach((alert) => dropAlert(transaction, alert, server));
-    }
-    if (status === 'failed') {
-        failed.forEach((alert) =>
-            addAlert(transaction, { ...alert, params: { ...alert.params, failure }, urgent: true }, server),
-        );
+    // A stop is news to the worker alone, and asks nothing of them.
+    const urgent = failure !== STOPPED;
+    for (const alert of failed) {
+        if (status === 'failed' && (urgent || alert.to === workerId)) {
+            addAlert(transaction, { ...alert, params: { ...alert.params, failure }, urgent }, server);
+        } else if (before.status === 'failed') {
+            dropAlert(transaction, alert, server);
+        }
     }
     if (status === 'paid') {
         addAlert(transaction, paid, server);

@@ -7,34 +7,32 @@ import { nextAttemptOf } from './attempts.js';
 import { queuePayoutJob } from './queueJob.js';
 import { canStep, takeSteps } from './steps.js';
 
-// `ids` are at most a chunk of one run's payouts, or one advance's.
+// `payouts` are at most a chunk of one run's, or one advance's. Resolves to whether any could take the step.
+export const sendAgain = async (transaction, payouts, { event, by }, server) => {
+    const { db } = server;
+    const due = payouts.filter((payout) => payout && canStep(payout, event));
+    if (due.length === 0) {
+        return false;
+    }
+    const profiles = await readDocs(
+        db,
+        due.map(({ workerId }) => db.doc(`profiles/${workerId}`)),
+    );
+    const steps = due.map((payout, index) => ({
+        payout,
+        event,
+        by,
+        changes: nextAttemptOf(payout, profiles[index]),
+    }));
+    await takeSteps(transaction, steps, server);
+    queuePayoutJob(transaction, { runId: due[0].runId, payoutIds: due.map(({ id }) => id) }, server);
+    return true;
+};
+
 export const retryPayouts = (ids, by, server) =>
     withoutLocks(server.db, async (transaction) => {
-        const { db } = server;
-        const payouts = await readDocs(
-            transaction,
-            ids.map((id) => db.doc(`payouts/${id}`)),
-        );
-        const failed = payouts.filter((payout) => payout && canStep(payout, 'retried'));
-        if (failed.length === 0) {
-            return;
-        }
-        const profiles = await readDocs(
-            db,
-            failed.map(({ workerId }) => db.doc(`profiles/${workerId}`)),
-        );
-        const steps = failed.map((payout, index) => ({
-            payout,
-            event: 'retried',
-            by,
-            changes: nextAttemptOf(payout, profiles[index]),
-        }));
-        await takeSteps(transaction, steps, server);
-        queuePayoutJob(
-            transaction,
-            { runId: failed[0].runId, payoutIds: failed.map(({ id }) => id) },
-            server,
-        );
+        const refs = ids.map((id) => server.db.doc(`payouts/${id}`));
+        await sendAgain(transaction, await readDocs(transaction, refs), { event: 'retried', by }, server);
     });
 
 const retryAll =

@@ -1,8 +1,11 @@
 // The state machine that payslips and advances share. A step commits with all that follows from it:
 // the ledger, the payslip or advance, and the alerts.
 //
-//   pending → paid       pending → failed       failed → pending (retried)       failed → paid (paid-outside)
+//   pending → paid or failed
+//   failed  → pending (retried), stopped, or paid (paid-outside)
+//   stopped → pending (resumed) or paid (paid-outside); its status is still 'failed'
 import { sumOf } from '../../../domain/numbers.js';
+import { STOPPED } from '../../../domain/pay/payoutAccount.js';
 import { readDoc } from '../../core/documents.js';
 import { followRunPayouts } from '../../payroll/followPayouts.js';
 import { followAdvancePayout } from '../advances/followPayout.js';
@@ -10,11 +13,19 @@ import { moveMoney, readWallet } from '../ledger.js';
 import { alertOfStep } from './alerts.js';
 import { storedProgressOf } from './attempts.js';
 
-const STARTS_FROM = { paid: 'pending', failed: 'pending', retried: 'failed', 'paid-outside': 'failed' };
+const STARTS_FROM = {
+    paid: ['pending'],
+    failed: ['pending'],
+    retried: ['failed'],
+    stopped: ['failed'],
+    resumed: [STOPPED],
+    'paid-outside': ['failed', STOPPED],
+};
 
 const LEDGER_KINDS = { paid: 'payout', 'paid-outside': 'paid-outside' };
 
-export const canStep = (payout, event) => payout.status === STARTS_FROM[event];
+export const canStep = ({ status, failure }, event) =>
+    STARTS_FROM[event].includes(failure === STOPPED ? STOPPED : status);
 
 const causeOf = (payouts) => {
     const [{ id, runId, period, workerName }] = payouts;

@@ -38,7 +38,8 @@ const Progress = ({ run: { status, count, paidCount, paidFen } }) => {
 const RunPayouts = ({ run }) => {
     const { t } = useWords();
     const navigation = useNavigation();
-    const { failedCount } = run;
+    const { failedCount, stoppedCount = 0 } = run;
+    const retryCount = failedCount - stoppedCount;
     const [{ typed = '', view: wanted }, narrow] = useState({ view: 'failed' });
     const view = failedCount > 0 ? wanted : 'all';
     const found = useNameSearch(typed, (nameFilter) =>
@@ -62,11 +63,19 @@ const RunPayouts = ({ run }) => {
             <Progress run={run} />
             {failedCount > 0 ? (
                 <>
-                    <Callout
-                        tone="bad"
-                        title={t('payroll.progress.failed', { count: failedCount })}
-                        message={t('wallet.payout.remedy.employer')}
-                    />
+                    {retryCount > 0 ? (
+                        <Callout
+                            tone="bad"
+                            title={t('payroll.progress.failed', { count: failedCount })}
+                            message={t('wallet.payout.remedy.employer')}
+                        />
+                    ) : (
+                        <Callout
+                            tone="wait"
+                            title={t('wallet.failures.stopped')}
+                            message={t('wallet.payout.stopped.employer')}
+                        />
+                    )}
                     <Segments
                         value={view}
                         onChange={(next) => narrow({ view: next })}
@@ -92,11 +101,11 @@ const RunPayouts = ({ run }) => {
         </>
     );
     const footer =
-        failedCount > 0 ? (
+        retryCount > 0 ? (
             <ActionButton
                 action={retry}
                 input={{ runId: run.id }}
-                label={t('payroll.progress.retry', { count: failedCount })}
+                label={t('payroll.progress.retry', { count: retryCount })}
             />
         ) : (
             ledger

@@ -1,6 +1,7 @@
 // What each party can still do about an advance.
 import { crewIdOf } from '@gongdao/functions/domain/crew.js';
 import { canWriteOff, stillOwedOf } from '@gongdao/functions/domain/pay/advances.js';
+import { STOPPED } from '@gongdao/functions/domain/pay/payoutAccount.js';
 import { writeOffInput } from '@gongdao/functions/domain/schemas/wallet.js';
 import { useState } from 'react';
 import { FormDialog, FormText } from '../../../components/form/index.js';
@@ -12,6 +13,7 @@ import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { cancelAdvance, retryAdvance, writeOffAdvance } from '../../../services/advances.service.js';
 import { crewRecord } from '../../../services/crew.service.js';
+import PayAnotherWay from './PayAnotherWay.js';
 
 export const WorkerActions = ({ advance }) => {
     const { t } = useWords();
@@ -51,9 +53,10 @@ export const EmployerActions = ({ advance }) => {
             {advance.status === 'requested' ? (
                 <Button label={t('wallet.advances.decide')} onPress={() => setDialog('decide')} />
             ) : null}
-            {advance.payoutStatus === 'failed' ? (
+            {advance.payoutStatus === 'failed' && advance.payoutFailure !== STOPPED ? (
                 <ActionButton action={retry} input={input} label={t('wallet.advances.retry')} />
             ) : null}
+            <PayAnotherWay payout={advance} />
             {crew && canWriteOff(advance, crew, today) ? (
                 <Button kind="outlined" tone="bad" label={writeOff} onPress={() => setDialog('writeOff')} />
             ) : null}

@@ -16,6 +16,7 @@ import { useArrivalSeen } from '../../../hooks/useArrivalSeen.js';
 import { useListedValue } from '../../../hooks/useListedValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { payslipById, payslipsOf } from '../../../services/payroll.service.js';
+import PayAnotherWay from './PayAnotherWay.js';
 
 const PayslipDetailScreen = ({ route }) => {
     const { payslipId } = route.params;
@@ -42,6 +43,7 @@ const PayslipDetailScreen = ({ route }) => {
                         <PayslipStatus payslip={payslip} />
                     </AmountCard>
                     <PayoutFailure payout={payslip} />
+                    <PayAnotherWay payout={payslip} />
                     <WorkerLink of={payslip} />
                     <PayBreakdown pay={payslip} />
                     <PayoutFacts payout={payslip} />

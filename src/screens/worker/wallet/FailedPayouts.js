@@ -1,10 +1,11 @@
 // Wages and advances that did not arrive, however far down their lists they have gone since.
+import { STOPPED } from '@gongdao/functions/domain/pay/payoutAccount.js';
 import { useNavigation } from '@react-navigation/native';
 import { Callout } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useList } from '../../../hooks/useList.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { failedAdvanceOf, failedPayslipOf } from '../../../services/wallet.service.js';
+import { someFailedAdvancesOf, someFailedPayslipsOf } from '../../../services/wallet.service.js';
 
 const Failed = ({ kind, amountFen, to }) => {
     const { t } = useWords();
@@ -18,10 +19,13 @@ const Failed = ({ kind, amountFen, to }) => {
     );
 };
 
+// One is enough to show, since sending it again sends all that are not stopped.
+const mostPressingOf = ({ rows }) => rows.find(({ payoutFailure }) => payoutFailure !== STOPPED) ?? rows[0];
+
 const FailedPayouts = () => {
     const { uid } = useAccount();
-    const [payslip] = useList(failedPayslipOf(uid)).rows;
-    const [advance] = useList(failedAdvanceOf(uid)).rows;
+    const payslip = mostPressingOf(useList(someFailedPayslipsOf(uid)));
+    const advance = mostPressingOf(useList(someFailedAdvancesOf(uid)));
     return (
         <>
             {payslip ? (

@@ -22,6 +22,8 @@ export default ({ employerId, workerId, date, runId, paidRun, payslipId, advance
     'wallet.writeOffAdvance': employer({ advanceId }),
     'wallet.changePayoutAccount': verifiedSeeker(),
     'wallet.resendPayouts': verifiedSeeker(),
+    'wallet.stopPayout': verifiedEmployer({ payoutId: payslipId }),
+    'wallet.resumePayout': verifiedEmployer({ payoutId: payslipId }),
     'download payslipPdf': evenSuspended({ payslipId, language: 'zh' }),
     'download wageLedger': employer(
         { runId: paidRun.id, language: 'zh' },

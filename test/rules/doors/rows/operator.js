@@ -18,6 +18,7 @@ const CALLS = [
     'recordReturn',
     'stuckPayouts',
     'closePayout',
+    'resumePayout',
     'reconciliations',
     'findings',
     'auditLog',

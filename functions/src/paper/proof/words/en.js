@@ -60,6 +60,8 @@ export default {
         approved: 'Approved',
         failed: 'Transfer failed',
         retried: 'Transfer tried again',
+        stopped: 'Transfer stopped, to pay another way',
+        resumed: 'Transfer sent after all',
         paid: 'Money arrived',
         'paid-outside': 'Paid another way',
         deducted: 'Deducted from wages',

@@ -50,6 +50,8 @@ export default {
         approved: '企业同意',
         failed: '转账失败',
         retried: '重新转账',
+        stopped: '停止转账，改为线下支付',
+        resumed: '恢复转账',
         paid: '已到账',
         'paid-outside': '已通过其他方式支付',
         deducted: '从工资中扣回',
