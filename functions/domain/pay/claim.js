@@ -28,10 +28,12 @@ export const crewChangesForSelection = (crew, { periodEnd }) => ({
     lastPeriodEnd: latestOf([crew.lastPeriodEnd, periodEnd]),
 });
 
+export const waitingDaysPaidBy = (crew, earnings) =>
+    waitingDaysOf(crew).filter(({ date }) => covers(workIn(earnings).map(spanOf), date));
+
 const endedWaits = (crew, earnings) => {
-    const waiting = waitingDaysOf(crew);
-    const left = waiting.filter(({ date }) => !covers(workIn(earnings).map(spanOf), date));
-    return left.length < waiting.length && waitingFieldsFor(left);
+    const paid = waitingDaysPaidBy(crew, earnings);
+    return paid.length > 0 && waitingFieldsFor(waitingDaysOf(crew).filter((day) => !paid.includes(day)));
 };
 
 // `timesheets` are those of the unpaid months, with this payslip's work marked as paid.

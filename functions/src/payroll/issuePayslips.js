@@ -1,13 +1,17 @@
 // Turns a confirmed run's lines into payslips and pending payouts, a part to a commit.
 import { FieldValue } from 'firebase-admin/firestore';
+import { crewIdOf } from '../../domain/crew.js';
 import { monthOf } from '../../domain/dates.js';
 import { packed } from '../../domain/packed.js';
+import { waitingDaysPaidBy } from '../../domain/pay/claim.js';
+import { earningsIn } from '../../domain/pay/trace.js';
 import { searchTermsOf } from '../../domain/searchTerms.js';
 import { addAlert } from '../alerts/addAlert.js';
 import { readDoc, readDocs } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
 import { changeAdvance } from '../wallet/advances/record.js';
 import { newPayout, PAYEE_FIELDS, storedPayoutOf } from '../wallet/payouts/attempts.js';
+import { dropWaitAlerts } from './checkOut/waitAlerts.js';
 import { payslipIdOf } from './confirming/claim.js';
 import { payslipFieldsFor } from './followPayouts.js';
 import { aheadInLanes } from './longWork.js';
@@ -55,6 +59,16 @@ const issuePayslip = (transaction, run, line, profile, server) => {
     return { ...payout, id };
 };
 
+// A claim takes the days that it pays off their crew record, so only its undo note shows that they waited.
+const endWaits = (transaction, { employerId }, { undo }, lines, server) =>
+    JSON.parse(undo).forEach(({ waitingDays }, index) => {
+        if (waitingDays) {
+            const { workerId } = lines[index];
+            const crew = { id: crewIdOf(employerId, workerId), workerId, waitingDays };
+            dropWaitAlerts(transaction, crew, waitingDaysPaidBy(crew, earningsIn(lines[index])), server);
+        }
+    });
+
 const issuePart = async (run, { id, workerIds }, server) => {
     const { db } = server;
     const ref = partsOf(run, server).doc(id);
@@ -94,6 +108,7 @@ const issuePart = async (run, { id, workerIds }, server) => {
                 paidCount: FieldValue.increment(lines.length - payouts.length),
             });
         }
+        endWaits(transaction, run, part, drafted, server);
         transaction.update(ref, { stage: 'issued', undo: null });
         transaction.afterCommit((version) => payouts.forEach((payout) => (payout.justIssuedAt = version)));
         return payouts;

@@ -70,6 +70,7 @@ test('a full day is paid at check-out less advances, and any other waits for the
     expect(await pay.toldTo(daily)).toEqual(['short']);
     await runPayroll(world, employer, { period: march(2), workers: [daily] });
     expect([pay.received()[0], await waitsOf(daily)]).toEqual([80000, []]);
+    expect(await pay.toldTo(daily)).toEqual([]);
     await pay.expectSoundBooks();
 });
 

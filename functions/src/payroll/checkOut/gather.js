@@ -23,7 +23,11 @@ const payRound = async (employerId, crews, server) => {
         const workerIds = workers.filter(({ payDate }) => payDate === date).map(({ crew }) => crew.workerId);
         refusals += Number(!(await payDay({ employerId, date, workerIds }, server)));
     }
-    await recordWaits(employerId, crews, server);
+    await recordWaits(
+        employerId,
+        crews.map(({ workerId }) => workerId),
+        server,
+    );
     return refusals;
 };
 

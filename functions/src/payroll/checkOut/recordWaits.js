@@ -1,27 +1,11 @@
 // Takes the mark off workers who have nothing more to be paid now, and tells both sides why a day waits.
-import { waitingDayOn, waitingDaysOf, waitingFieldsFor } from '../../../domain/pay/checkOutPay.js';
-import { addAlert, alertRefOf, dropAlert } from '../../alerts/addAlert.js';
+import { waitingFieldsFor } from '../../../domain/pay/checkOutPay.js';
+import { addAlert, alertRefOf } from '../../alerts/addAlert.js';
 import { readDocs } from '../../core/documents.js';
 import { betweenConfirms } from '../confirming/turns.js';
 import { readCrews } from '../workRecords.js';
 import { sortDays } from './sortDays.js';
-
-const newsOf = ({ crew, waiting }) =>
-    waiting.filter(({ date, reason }) => waitingDayOn(crew, date)?.reason !== reason);
-
-const tellWorker = (transaction, { crew, waiting }, crewBefore, server) => {
-    const alertOf = ({ date, reason }) => ({
-        to: crew.workerId,
-        kind: 'pay-waits',
-        key: `${crew.id} ${date}`,
-        params: { crewId: crew.id, companyName: crew.companyName, date, cause: reason },
-    });
-    // Paying a day takes it off the record, so only the earlier record shows that it waited.
-    const waited = new Set([crewBefore, crew].flatMap(waitingDaysOf).map(({ date }) => date));
-    waiting.forEach(({ date }) => waited.delete(date));
-    waited.forEach((date) => dropAlert(transaction, alertOf({ date }), server));
-    newsOf({ crew, waiting }).forEach((day) => addAlert(transaction, alertOf(day), server));
-};
+import { newWaitsOf, tellWorkerOfWaits } from './waitAlerts.js';
 
 // Once for each date and reason, however many workers it is true of.
 const tellEmployer = async (transaction, employerId, days, server) => {
@@ -40,17 +24,16 @@ const tellEmployer = async (transaction, employerId, days, server) => {
 };
 
 // Between confirms, since work that a confirm has claimed looks paid and may yet be released.
-export const recordWaits = (employerId, crewsBefore, server) =>
+export const recordWaits = (employerId, workerIds, server) =>
     betweenConfirms(employerId, server, async (transaction) => {
-        const before = new Map(crewsBefore.map((crew) => [crew.workerId, crew]));
         const workers = await sortDays(
             transaction,
-            await readCrews(transaction, employerId, [...before.keys()], server),
+            await readCrews(transaction, employerId, workerIds, server),
             server,
         );
-        await tellEmployer(transaction, employerId, workers.flatMap(newsOf), server);
+        await tellEmployer(transaction, employerId, workers.flatMap(newWaitsOf), server);
         for (const worker of workers) {
-            tellWorker(transaction, worker, before.get(worker.crew.workerId), server);
+            tellWorkerOfWaits(transaction, worker, server);
             transaction.update(server.db.doc(`crew/${worker.crew.id}`), {
                 payDue: worker.payDate !== null,
                 ...waitingFieldsFor(worker.waiting),
