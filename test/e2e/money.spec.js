@@ -134,10 +134,17 @@ test('payday: a flagged draft is mended, topped up, goes stale, and is paid with
     });
 });
 
-test('a bonus for everyone in a draft goes only to those whom it pays', async ({ world, newPhone }) => {
-    const terms = { 王建国: daily(30_000), 李秀兰: daily(20_000), 赵铁柱: daily(10_000) };
+test('a bonus for everyone goes only to those whom a draft pays, and forgotten pieces are entered from it', async ({
+    world,
+    newPhone,
+}) => {
+    const terms = {
+        王建国: daily(30_000),
+        李秀兰: daily(20_000),
+        赵铁柱: { payType: 'piece', wageFen: 150 },
+    };
     const { employer, workers, site } = await payCrew(world, terms, { balanceFen: 0 });
-    await work(world, workers.slice(0, 2), site, { dates: march(1) });
+    await work(world, workers, site, { dates: march(1) });
     const phone = await newPhone({ as: employer, width: 320 });
 
     await draftPayroll(phone);
@@ -152,6 +159,22 @@ test('a bonus for everyone in a draft goes only to those whom it pays', async ({
     await phone.look('payroll-shared-item');
     await phone.tap('payroll.shared.save', { count: 2 });
     await phone.sees('¥600.00');
+
+    await phone.tap('payroll.flagCount', { flag: 'untallied', workers: 1 });
+    await phone.seesNo('王建国');
+    await phone.look('payroll-untallied');
+    await phone.tap('赵铁柱');
+    await phone.sees('payroll.flags.untallied.days');
+    await phone.look('payroll-line-untallied');
+    await phone.tap('attendance.tally.title');
+    await phone.type('赵铁柱', '100');
+    await phone.look('payroll-line-tally');
+    await phone.tap('common.save');
+    await phone.sees('payroll.line.outdated', { fen: 15_000 });
+    await phone.tap('payroll.draft.refresh');
+    await phone.seesNo('payroll.line.outdated', { fen: 15_000 });
+    await phone.back();
+    await phone.sees('¥750.00');
 });
 
 test('a worker with two employers mends a failed payout, and their advances end in every way', async ({

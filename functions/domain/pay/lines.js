@@ -3,13 +3,14 @@ import { addDays, earlierOf } from '../dates.js';
 import { earningsOf, totalOf } from './earnings.js';
 import { drawableFor } from './jobHolds.js';
 import { netOf } from './net.js';
-import { upTo, without } from './spans.js';
+import { covers, upTo, without } from './spans.js';
 import { earningsIn, traceOf } from './trace.js';
-import { waitingShiftsOf } from './unpaid.js';
+import { untalliedShiftsOf, waitingShiftsOf } from './unpaid.js';
 
 const FLAG_CHECKS = {
     suspect: (line) => line.suspectDates.length > 0,
     unreviewed: (line) => line.waitingDates.length > 0,
+    untallied: (line) => line.untalliedDates?.length > 0,
     earlier: (line) => line.earlierFen > 0,
     'back-pay': (line) => line.backPayFen > 0,
     ahead: (line) => line.paysAhead,
@@ -48,7 +49,8 @@ export const draftLineOf = (
     const eve = addDays(periodStart, -1);
     // Pay at check-out must not sweep up the earlier days that wait for the employer.
     const backPay = crew.lastPeriodEnd && !automatic ? [upTo(earlierOf(eve, crew.lastPeriodEnd))] : [];
-    const spans = [...backPay, { first: periodStart, last: periodEnd }];
+    const period = [{ first: periodStart, last: periodEnd }];
+    const spans = [...backPay, ...period];
     const earnings = earningsOf(crew, timesheets, spans);
     const earlier = earningsOf(crew, timesheets, without([upTo(eve)], backPay));
     const work = workIn(earnings);
@@ -64,6 +66,7 @@ export const draftLineOf = (
         deductions: previous?.deductions ?? [],
         suspectDates: datesOf(work.filter(({ suspect }) => suspect)),
         waitingDates: datesOf(waitingShiftsOf(crew, timesheets, now).filter(({ date }) => date <= periodEnd)),
+        untalliedDates: datesOf(untalliedShiftsOf(crew, timesheets)).filter((date) => covers(period, date)),
         backPayFen: totalOf(earningsOf(crew, timesheets, backPay)),
         earlierFen: totalOf(earlier),
         earlierFrom: datesOf(workIn(earlier))[0] ?? null,

@@ -33,6 +33,17 @@ export const waitingShiftsOf = (crew, timesheets, now) =>
             .filter(({ date }) => payTypeOn(crew, date) === 'hourly' || !hasOkShiftOn(timesheet, date)),
     );
 
+// Piece work earns nothing by its shifts, so one with no tally on its date may have been forgotten.
+export const untalliedShiftsOf = (crew, timesheets) =>
+    (crew.terms.some(({ payType }) => payType === 'piece') ? timesheets : []).flatMap((timesheet) =>
+        valuesIn(timesheet, 'shifts').filter(
+            (shift) =>
+                payTypeOn(crew, shift.date) === 'piece' &&
+                !['open', 'rejected', 'evidence'].includes(standingOf(shift)) &&
+                !valuesIn(timesheet, 'tallies').some(({ date, count }) => date === shift.date && count > 0),
+        ),
+    );
+
 // A shift that still waits would come again as back pay, even if the rest of its date is paid.
 export const canMend = (crew, timesheet, date, now) =>
     hasPaidWorkOn(crew, timesheet, date) &&

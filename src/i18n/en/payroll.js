@@ -101,6 +101,11 @@ export default {
             name: 'To review',
             meaning: 'Some shifts are not counted yet. Open a worker to approve or correct them.',
         },
+        untallied: {
+            name: 'No pieces',
+            meaning: 'These workers came on days that have no pieces entered. Open a worker to enter them.',
+            days: 'Worked, but no pieces entered',
+        },
         earlier: {
             name: 'Earlier unpaid',
             amount: '{{fen, money}} from {{date, day}} on is unpaid',

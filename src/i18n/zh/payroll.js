@@ -90,6 +90,11 @@ export default {
     flags: {
         suspect: { name: '打卡异常', meaning: '异常班次已算进工资。不认可的，点开工人驳回。' },
         unreviewed: { name: '待审核', meaning: '这些班次还没算进工资。点开工人，通过或更正后就会算上。' },
+        untallied: {
+            name: '未录件数',
+            meaning: '这些工人有出勤的日子还没录件数。点开工人即可补录。',
+            days: '有出勤，但没录件数',
+        },
         earlier: {
             name: '之前未发',
             amount: '{{date, day}}起还有{{fen, money}}没发',

@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { newEmployer } from '../../../dev/actors/accounts.js';
-import { correct, review, work } from '../../../dev/actors/attendance.js';
+import { correct, review, tally, work } from '../../../dev/actors/attendance.js';
 import { endEmployment } from '../../../dev/actors/contracts.js';
 import { confirm, draft, editLine, runPayroll, settled } from '../../../dev/actors/money.js';
 import { metresNorthOf } from '../../../dev/actors/places.js';
@@ -233,4 +233,19 @@ test('an item for many changes no line when its last worker is not in the draft'
         totalFen: 0,
         revision: run.revision,
     });
+});
+
+test('a draft points out days of piece work that have no tally', async (t) => {
+    const pay = await payWorld(t, { terms: [{ payType: 'piece', wageFen: 150 }, HOURLY] });
+    const { world, employer, workers } = pay;
+    const [worker] = workers;
+    await work(world, workers, pay.site, { dates: march(1, 2, 3, 4) });
+    await tally(employer, worker, { date: '2027-03-01', count: 100 });
+    await review(employer, worker, { date: '2027-03-03', verdict: 'reject' });
+
+    const run = await draft(employer, { period: march(1, 3) });
+    expect(run.flagCounts.untallied).toBe(1);
+    expect(await pay.lineOf(run, worker)).toMatchObject({ untalliedDates: march(2) });
+    await tally(employer, worker, { date: '2027-03-02', count: 80 });
+    expect((await employer.call('payroll.refresh', { runId: run.id })).flagCounts.untallied).toBe(0);
 });

@@ -60,7 +60,7 @@ const TalliesScreen = ({ route, navigation }) => {
                     }
                     footer={<SaveBar {...form} />}
                 >
-                    <TallyList formId={formId} date={form.values.date} />
+                    <TallyList formId={formId} date={form.values.date} name={route.params.name} />
                     <LeaveGuard dirty={Boolean(form.values.counts)} sent={sent} />
                 </Page>
             )}

@@ -1,4 +1,5 @@
 // The piece workers of a date, each with what is entered already and a field for more.
+// `name` starts it as a search for one worker.
 import { workIn } from '@gongdao/functions/domain/attendance/days.js';
 import { entriesOf, tallyIdOf } from '@gongdao/functions/domain/attendance/timesheet.js';
 import { chunksOf } from '@gongdao/functions/domain/chunks.js';
@@ -45,10 +46,10 @@ const TallyField = ({ crew, page, date, formId }) => {
     );
 };
 
-const TallyList = ({ date, formId }) => {
+const TallyList = ({ date, formId, name = '' }) => {
     const { t } = useWords();
     const { uid } = useAccount();
-    const [typed, setTyped] = useState('');
+    const [typed, setTyped] = useState(name);
     const { rows, ...found } = useNameSearch(typed, (nameFilter) => pieceWorkersOf(uid, date, nameFilter));
     const paidByPiece = rows.filter((crew) => termsOn(crew, date)?.payType === 'piece');
     const pages = chunksOf(paidByPiece, PAGE_ROWS);

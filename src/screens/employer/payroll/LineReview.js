@@ -1,4 +1,4 @@
-// The shifts behind a line's flags, decided right here. The line is worked out again after each decision.
+// The shifts and days behind a line's flags, settled from here. The line is worked out again after each decision.
 import { standingAt } from '@gongdao/functions/domain/attendance/shifts.js';
 import { awaitsReview } from '@gongdao/functions/domain/attendance/standing.js';
 import { chinaDate } from '@gongdao/functions/domain/dates.js';
@@ -7,6 +7,7 @@ import { draftLineOf } from '@gongdao/functions/domain/pay/lines.js';
 import { useState } from 'react';
 import EntryDialog from '../../../components/attendance/EntryDialog.js';
 import ShiftItem from '../../../components/attendance/ShiftItem.js';
+import MenuItem from '../../../components/home/MenuItem.js';
 import { Callout, Section } from '../../../components/ui/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useEarnedIn } from '../../../hooks/useEarned.js';
@@ -16,7 +17,7 @@ import { useWords } from '../../../hooks/useWords.js';
 import { refreshLine } from '../../../services/payroll.service.js';
 
 const LineReview = ({ run, line, crewId }) => {
-    const { t } = useWords();
+    const { t, format } = useWords();
     const now = useNow();
     const [entry, setEntry] = useState(null);
     const { value: records } = useEarnedIn(crewId);
@@ -52,6 +53,18 @@ const LineReview = ({ run, line, crewId }) => {
                         dated
                         shift={shift}
                         onPress={() => setEntry({ crewId, date: shift.date, id: shift.id })}
+                    />
+                ))}
+            </Section>
+            <Section title={t('payroll.flags.untallied.days')}>
+                {latest.untalliedDates.map((date) => (
+                    <MenuItem
+                        key={date}
+                        to="Tallies"
+                        params={{ date, name: line.workerName }}
+                        icon="package"
+                        title={format.day(date)}
+                        detail={t('attendance.tally.title')}
                     />
                 ))}
             </Section>
