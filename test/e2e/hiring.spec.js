@@ -212,6 +212,7 @@ test('an employer invites a suggested person, hires them, and rejects the rest a
     await phone.sees('jobs.applicants.selected', { people: 27 });
     await phone.look('applicants-selected');
     await phone.tap('jobs.reject.button');
+    await expect(phone.page.getByRole('dialog')).toContainText(others[0].name);
     await phone.type('common.reason', '需要会开叉车');
     await phone.look('applicants-reject');
     await phone.tap('jobs.reject.confirm');

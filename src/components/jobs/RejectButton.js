@@ -42,6 +42,11 @@ const RejectButton = ({ applications, onDone, style }) => {
                 toInput={(values) => ({ ...values, applicationIds: asked.map(({ id }) => id) })}
                 options={{ onDone: done }}
             >
+                {asked.length > 1 ? (
+                    <AppText>
+                        {asked.map(({ seekerName }) => seekerName).join(t('jobs.listSeparator'))}
+                    </AppText>
+                ) : null}
                 <AppText tone="secondary">{t('jobs.reject.effect')}</AppText>
                 {asked.some(({ status }) => status === 'offered') ? (
                     <Callout tone="wait" message={t('jobs.offerWillBeVoid')} />
