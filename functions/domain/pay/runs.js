@@ -42,6 +42,9 @@ export const totalsWith = (totals, added, removed = []) => {
     };
 };
 
+// The failed payouts that a retry sends: all but those that the employer has stopped.
+export const retryCountOf = ({ failedCount, stoppedCount = 0 }) => failedCount - stoppedCount;
+
 export const confirmedStatusOf = ({ count, paidCount, failedCount }) => {
     if (paidCount + failedCount < count) {
         return 'paying';

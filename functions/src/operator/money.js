@@ -7,7 +7,7 @@ import { bankTransferInput, paidOutsideInput, resumePayoutInput } from '../../do
 import { readDoc, rowsOf } from '../core/documents.js';
 import { creditBankTopUp, returnMoney } from '../wallet/bankTransfers.js';
 import { closeAsPaidOutside } from '../wallet/payouts/paidOutside.js';
-import { sendAgain } from '../wallet/payouts/retry.js';
+import { resumeStopped } from '../wallet/payouts/retry.js';
 import { actingCall, lookingCall } from './operatorCalls.js';
 
 const STUCK_AFTER_MS = 30 * MINUTE_MS;
@@ -47,7 +47,7 @@ export const closePayout = onPayout(
 
 // For an employer who stopped a payout, and then did not pay.
 export const resumePayout = onPayout('payout-resumed', resumePayoutInput, (transaction, { payout }, server) =>
-    sendAgain(transaction, [payout], { event: 'resumed', by: 'operator' }, server),
+    resumeStopped(transaction, payout, 'operator', server),
 );
 
 // Sorted here, since an index on the time would cap the rate at which a run can write payouts.

@@ -1,22 +1,29 @@
 // Gives a run its outcome once no payout is pending, and tells the employer.
-import { confirmedStatusOf } from '../../domain/pay/runs.js';
+import { confirmedStatusOf, retryCountOf } from '../../domain/pay/runs.js';
 import { addAlert, dropAlert } from '../alerts/addAlert.js';
 import { readDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
 import { runRefOf } from './runRecords.js';
 
+const alertOf = ({ id: runId, employerId }, kind, params) => ({
+    to: employerId,
+    kind,
+    key: runId,
+    params: { runId, ...params },
+});
+
 const tellEmployer = (transaction, run, server) => {
-    const { id: runId, employerId, count, totalFen, failedCount, automatic } = run;
-    const alert = (kind, params) => ({ to: employerId, kind, key: runId, params: { runId, ...params } });
-    const failed = alert('run-failed', { count: failedCount });
-    if (failedCount > 0) {
-        addAlert(transaction, { ...failed, urgent: true }, server);
-        return;
+    const { count, totalFen, failedCount, automatic } = run;
+    if (retryCountOf(run) > 0) {
+        addAlert(
+            transaction,
+            { ...alertOf(run, 'run-failed', { count: failedCount }), urgent: true },
+            server,
+        );
     }
-    dropAlert(transaction, failed, server);
     // Pay at check-out makes many runs a day, and only their failures are news.
-    if (!automatic) {
-        addAlert(transaction, alert('run-paid', { count, amountFen: totalFen }), server);
+    if (failedCount === 0 && !automatic) {
+        addAlert(transaction, alertOf(run, 'run-paid', { count, amountFen: totalFen }), server);
     }
 };
 
@@ -26,9 +33,15 @@ export const closeRun = (runId, server) =>
         const ref = runRefOf(runId, server);
         const run = await readDoc(transaction, ref);
         const status = confirmedStatusOf(run);
+        if (status === 'paying') {
+            return false;
+        }
         if (status !== run.status) {
             transaction.update(ref, { status });
             tellEmployer(transaction, run, server);
         }
-        return status !== 'paying';
+        if (retryCountOf(run) === 0) {
+            dropAlert(transaction, alertOf(run, 'run-failed'), server);
+        }
+        return true;
     });

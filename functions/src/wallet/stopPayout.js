@@ -5,7 +5,8 @@ import { refuse } from '../../domain/refusal.js';
 import { payoutInput } from '../../domain/schemas/wallet.js';
 import { readOwnDoc } from '../core/documents.js';
 import { withoutLocks } from '../core/withoutLocks.js';
-import { sendAgain } from './payouts/retry.js';
+import { queueRunUpdate } from './payouts/queueJob.js';
+import { resumeStopped } from './payouts/retry.js';
 import { canStep, takeSteps } from './payouts/steps.js';
 
 const onOwnPayout = (act) => ({
@@ -24,11 +25,12 @@ export const stopPayout = onOwnPayout(async (transaction, payout, server) => {
     if (canStep(payout, 'stopped')) {
         const step = { payout, event: 'stopped', by: 'employer', changes: { failure: STOPPED } };
         await takeSteps(transaction, [step], server);
+        queueRunUpdate(transaction, payout, server);
     } else if (payout.failure !== STOPPED) {
         refuse('payout-sent');
     }
 });
 
 export const resumePayout = onOwnPayout((transaction, payout, server) =>
-    sendAgain(transaction, [payout], { event: 'resumed', by: 'employer' }, server),
+    resumeStopped(transaction, payout, 'employer', server),
 );

@@ -41,7 +41,7 @@ export default {
     },
     runs: {
         start: 'Start a run',
-        toRetry: 'Payouts to retry',
+        failed: 'Wages that did not arrive',
         emptyTitle: 'Pay your first wages',
         emptyMessage: 'Pick the dates and the workers. Pay is worked out from attendance.',
     },

@@ -201,6 +201,7 @@ export default {
         'payment-unopened': 'The payment page did not open. Check that this phone has a browser.',
         'payout-not-failed': 'Only a failed payout can be closed this way.',
         'payout-sent': 'This money is on its way, or has been paid. Do not pay it another way.',
+        'payout-closed': 'This has been paid another way, so nothing was sent.',
         'resends-used-up': 'You can do this {{max}} times a day. Check your account, or try tomorrow.',
         'reference-used': 'This reference has been used already.',
     },

@@ -37,7 +37,7 @@ export default {
     },
     runs: {
         start: '新建工资单',
-        toRetry: '有工资未到账',
+        failed: '有工资未到账',
         emptyTitle: '还没有发过工资',
         emptyMessage: '选好日期和工人，工资会按考勤自动算好。',
     },

@@ -185,6 +185,7 @@ export default {
         'payment-unopened': '支付页面打不开，请确认手机装有浏览器。',
         'payout-not-failed': '这笔转账没有失败，不能这样处理。',
         'payout-sent': '这笔钱已经发出或付清，请不要再线下支付。',
+        'payout-closed': '这笔钱已线下付清，没有再转账。',
         'resends-used-up': '每天最多重发{{max}}次。请检查收款账户，或明天再试。',
         'reference-used': '这个流水号已经用过了。',
     },

@@ -20,20 +20,41 @@ test('wages that are being paid by hand go out by no retry, and the operator clo
     expect(await pay.runNow(run)).toMatchObject({ status: 'failed', failedCount: 2, stoppedCount: 1 });
     const [alert] = await pay.alertsOf(byHand, /^wages/);
     expect([alert.params.failure, alert.smsDueAt]).toEqual(['stopped', undefined]);
+    await settled(world);
+    expect(await pay.alertsOf(employer, /^run-failed/)).toHaveLength(1);
 
     await byHand.call('wallet.resendPayouts');
     await retry(world, employer);
     expect(pay.received()).toEqual([0, 20000]);
     expect(await stop(other)).toEqual({ reason: 'payout-sent' });
+    expect(await pay.alertsOf(employer, /^run-/)).toEqual([]);
 
     const operator = await newOperator(world);
     await operator.call('operator.closePayout', { ...(await payoutOf(byHand)), proof: '现金收条' });
-    await employer.call('wallet.resumePayout', await payoutOf(byHand));
+    const tooLate = employer.call('wallet.resumePayout', await payoutOf(byHand));
+    expect(await refusalOf(tooLate)).toEqual({ reason: 'payout-closed' });
     await settled(world);
     expect(pay.received()).toEqual([0, 20000]);
     expect(await pay.runNow(run)).toMatchObject({ status: 'paid', failedCount: 0, stoppedCount: 0 });
     expect(await pay.wallet()).toMatchObject({ walletBalanceFen: 30000, heldFen: 0 });
     await pay.expectSoundBooks();
+});
+
+test('stopping the last failed payout of a run takes back the call to retry', async (t) => {
+    const pay = await payWorld(t, { terms: [daily(30000)] });
+    const { world, employer, workers } = pay;
+    await work(world, workers, pay.site, { dates: march(1) });
+    world.payouts.failNext();
+    const run = await runPayroll(world, employer, { period: march(1) });
+    const payout = { payoutId: (await pay.payslipOf(run, workers[0])).id };
+
+    await employer.call('wallet.stopPayout', payout);
+    await settled(world);
+    expect(await pay.alertsOf(employer, /^run-/)).toEqual([]);
+    await employer.call('wallet.resumePayout', payout);
+    await settled(world);
+    expect(await pay.alertsOf(employer, /^run-/)).toMatchObject([{ kind: 'run-paid' }]);
+    expect(pay.received()).toEqual([30000]);
 });
 
 test('the employer or the operator resumes a stopped advance, and it arrives once', async (t) => {

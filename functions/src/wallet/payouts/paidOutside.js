@@ -1,7 +1,7 @@
 // The operator closes a payout that can never succeed, against proof that the worker was paid another way.
 import { refuse } from '../../../domain/refusal.js';
 import { readDoc } from '../../core/documents.js';
-import { queuePayoutJob } from './queueJob.js';
+import { queueRunUpdate } from './queueJob.js';
 import { canStep, takeSteps } from './steps.js';
 
 // Takes the caller's transaction, before any write, so that the audit entry commits with it, and a
@@ -22,9 +22,6 @@ export const closeAsPaidOutside = async (transaction, { payoutId, proof, operato
         outside: { proof, operatorId },
     };
     await takeSteps(transaction, [{ payout, event: 'paid-outside', by: 'operator', changes }], server);
-    if (payout.runId) {
-        // There is nothing to send; the job brings the run's status up to date.
-        queuePayoutJob(transaction, { runId: payout.runId, payoutIds: [] }, server);
-    }
+    queueRunUpdate(transaction, payout, server);
     return true;
 };

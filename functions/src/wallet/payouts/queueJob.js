@@ -8,3 +8,7 @@ export const queuePayoutJob = (transaction, { runId = null, payoutIds = null }, 
         payoutIds,
         resumeAt: leaseEnd(server),
     });
+
+// A job with nothing to send, which brings the status and the alert of a payout's run up to date.
+export const queueRunUpdate = (transaction, { runId }, server) =>
+    runId && queuePayoutJob(transaction, { runId, payoutIds: [] }, server);

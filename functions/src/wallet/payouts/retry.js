@@ -1,5 +1,6 @@
 // Tries failed payouts again, under a new key and to the worker's account as it is now.
 import { LIMITS } from '../../../domain/limits.js';
+import { refuse } from '../../../domain/refusal.js';
 import { chunksOf, readDocs, rowsOf } from '../../core/documents.js';
 import { withoutLocks } from '../../core/withoutLocks.js';
 import { CHUNK_SIZE } from '../../payroll/longWork.js';
@@ -8,7 +9,7 @@ import { queuePayoutJob } from './queueJob.js';
 import { canStep, takeSteps } from './steps.js';
 
 // `payouts` are at most a chunk of one run's, or one advance's. Resolves to whether any could take the step.
-export const sendAgain = async (transaction, payouts, { event, by }, server) => {
+const sendAgain = async (transaction, payouts, { event, by }, server) => {
     const { db } = server;
     const due = payouts.filter((payout) => payout && canStep(payout, event));
     if (due.length === 0) {
@@ -28,6 +29,11 @@ export const sendAgain = async (transaction, payouts, { event, by }, server) => 
     queuePayoutJob(transaction, { runId: due[0].runId, payoutIds: due.map(({ id }) => id) }, server);
     return true;
 };
+
+export const resumeStopped = (transaction, payout, by, server) =>
+    payout.outside
+        ? refuse('payout-closed')
+        : sendAgain(transaction, [payout], { event: 'resumed', by }, server);
 
 export const retryPayouts = (ids, by, server) =>
     withoutLocks(server.db, async (transaction) => {

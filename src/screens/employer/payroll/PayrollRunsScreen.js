@@ -1,4 +1,4 @@
-// Every payroll run, newest first, under those that have payouts to retry.
+// Every payroll run, newest first, under those that have failed payouts.
 import { chinaDate, laterOf, monthOf } from '@gongdao/functions/domain/dates.js';
 import AmountItem from '../../../components/money/AmountItem.js';
 import MoneyStatus from '../../../components/money/MoneyStatus.js';
@@ -37,7 +37,7 @@ const PayrollRunsScreen = ({ navigation }) => {
                 rows={[...failed, ...list.rows.filter((run) => !hasFailed(run))]}
                 groupOf={(run) =>
                     hasFailed(run)
-                        ? t('payroll.runs.toRetry')
+                        ? t('payroll.runs.failed')
                         : format.month(monthOf(chinaDate(run.createdAt)))
                 }
                 renderRow={(run) => (

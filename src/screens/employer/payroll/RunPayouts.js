@@ -1,4 +1,5 @@
 // A confirmed run: live progress, each payslip, the failures with their reasons, and Retry.
+import { retryCountOf } from '@gongdao/functions/domain/pay/runs.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import AmountItem from '../../../components/money/AmountItem.js';
@@ -38,8 +39,8 @@ const Progress = ({ run: { status, count, paidCount, paidFen } }) => {
 const RunPayouts = ({ run }) => {
     const { t } = useWords();
     const navigation = useNavigation();
-    const { failedCount, stoppedCount = 0 } = run;
-    const retryCount = failedCount - stoppedCount;
+    const { failedCount } = run;
+    const retryCount = retryCountOf(run);
     const [{ typed = '', view: wanted }, narrow] = useState({ view: 'failed' });
     const view = failedCount > 0 ? wanted : 'all';
     const found = useNameSearch(typed, (nameFilter) =>
