@@ -149,6 +149,7 @@ test('a dispute is heard and settled, and a reported job is taken down', async (
     await office.tap('office.pages.disputes');
     await office.sees(complaint);
     await office.sees('payroll.dayByDay');
+    await office.sees('wallet.failures.no-account');
     await office.look('dispute');
     await office.tap('office.disputes.ask');
     await office.type('disputes.add.label', '请企业核对加班单');

@@ -44,16 +44,21 @@ const Shift = ({ dispute: { subject }, crew, sheet, punches }) => {
     );
 };
 
-const Payslip = ({ payslip }) => (
-    <>
-        <AmountCard label={periodText(payslip, useWords().format)} fen={payslip.netFen}>
-            <PayslipStatus payslip={payslip} />
-        </AmountCard>
-        <PayBreakdown unlinked pay={payslip} />
-        <PayoutFacts payout={payslip} />
-        <WorkTrace unlinked earnings={earningsIn(payslip)} />
-    </>
-);
+const Payslip = ({ payslip }) => {
+    const { t, format } = useWords();
+    const { payoutFailure } = payslip;
+    return (
+        <>
+            <AmountCard label={periodText(payslip, format)} fen={payslip.netFen}>
+                <PayslipStatus payslip={payslip} />
+            </AmountCard>
+            <Callout tone="wait" title={payoutFailure && t(`wallet.failures.${payoutFailure}`)} />
+            <PayBreakdown unlinked pay={payslip} />
+            <PayoutFacts payout={payslip} />
+            <WorkTrace unlinked earnings={earningsIn(payslip)} />
+        </>
+    );
+};
 
 const Advance = ({ advance }) => (
     <>
