@@ -12,6 +12,7 @@ import { checkInput, parseInput } from '../../domain/schemas/check.js';
 import { documentId } from '../../domain/schemas/fields.js';
 import { admitCaller } from './caller.js';
 import { idFrom, readDocs } from './documents.js';
+import { sharedReaderOf } from './sharedReads.js';
 import { withoutLocks } from './withoutLocks.js';
 
 // Google's front end appends the caller's address; whatever stands before it is the caller's own word.
@@ -43,7 +44,7 @@ export const runCall = async (definitions, { action, input, requestId, token, ht
     const refs = definition.firstReads({ input: sound, uid: token.uid }, server);
     let task;
     const afterwards = (left) => (task = left);
-    const reply = await withoutLocks(server.db, async (transaction) => {
+    const attempt = async (transaction) => {
         let found;
         const caller = await admitCaller(token, definition, server, async (callerRefs) => {
             found = await readDocs(transaction, [...callerRefs, ...refs]);
@@ -51,7 +52,8 @@ export const runCall = async (definitions, { action, input, requestId, token, ht
             return found.splice(0, callerRefs.length);
         });
         return runAs(caller, sound, { transaction, refs, found, afterwards });
-    });
+    };
+    const reply = await withoutLocks(server.db, attempt, sharedReaderOf(server.db));
     await task?.();
     return reply;
 };

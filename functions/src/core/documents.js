@@ -12,7 +12,9 @@ export const rowsOf = (querySnapshot) => querySnapshot.docs.map(dataOf);
 
 // With a `fieldMask`, only those fields are fetched.
 export const readDocs = async (reader, refs, fieldMask) =>
-    refs.length === 0 ? [] : (await reader.getAll(...refs, { fieldMask })).map(dataOf);
+    refs.length === 0
+        ? []
+        : (await reader.getAll(...refs, ...(fieldMask ? [{ fieldMask }] : []))).map(dataOf);
 
 export const readDoc = async (reader, ref) => (await readDocs(reader, [ref]))[0];
 

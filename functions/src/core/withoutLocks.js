@@ -34,7 +34,7 @@ const checkUnchanged = async (db, { seen, reliedOn }) => {
     }
 };
 
-const attempt = async (db, work) => {
+const attempt = async (db, work, reader) => {
     const seen = new Map();
     const waived = new Set();
     const writes = [];
@@ -44,7 +44,7 @@ const attempt = async (db, work) => {
     const reads = { seen, reliedOn: () => [...seen.values()].filter(isReliedOn) };
     const transaction = {
         async getAll(...refsAndOptions) {
-            const snapshots = await db.getAll(...refsAndOptions);
+            const snapshots = await reader.getAll(...refsAndOptions);
             for (const { ref, updateTime } of snapshots) {
                 seen.set(ref.path, seen.get(ref.path) ?? { ref, updateTime });
             }
@@ -78,4 +78,4 @@ const attempt = async (db, work) => {
 // `work` gets a transaction with `getAll`, `create`, `set`, `update` and `delete`, and writes each document once.
 // Guarding a document that is only read costs a write. `mayChange` spares that; what is written stays guarded.
 // `afterCommit` hears the version of the last write, and `knows` guards a document by such a version, unread.
-export const withoutLocks = (db, work) => untilUnopposed(() => attempt(db, work));
+export const withoutLocks = (db, work, reader = db) => untilUnopposed(() => attempt(db, work, reader));
