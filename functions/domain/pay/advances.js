@@ -12,14 +12,17 @@ export const approvedStatusOf = ({ payoutStatus, amountFen, deductedFen }) => {
 };
 
 // The status, or what people need to hear instead: cancelled, failed or written-off.
-export const advanceStateOf = ({ status, cancelled, payoutStatus, writtenOffFen }) => {
+export const advanceStateOf = ({ status, cancelled, payoutStatus, paidOutside, writtenOffFen }) => {
     if (cancelled) {
         return 'cancelled';
     }
     if (payoutStatus === 'failed') {
         return 'failed';
     }
-    return writtenOffFen > 0 ? 'written-off' : status;
+    if (writtenOffFen > 0) {
+        return 'written-off';
+    }
+    return paidOutside && status === 'paid' ? 'outside' : status;
 };
 
 export const canWriteOff = (advance, crew, today) => stillOwedOf(advance) > 0 && crew.lastDate < today;

@@ -1,4 +1,5 @@
 // The status of a 'run', a 'payout' or an 'advance', as a dot and a word.
+import { payoutStateOf } from '@gongdao/functions/domain/pay/payoutAccount.js';
 import { useWords } from '../../hooks/useWords.js';
 import { StatusDot } from '../ui/index.js';
 
@@ -9,6 +10,7 @@ const TONES = {
     paying: 'info',
     pending: 'info',
     paid: 'good',
+    outside: 'good',
     partial: 'bad',
     failed: 'bad',
     rejected: 'bad',
@@ -19,9 +21,6 @@ const MoneyStatus = ({ of, status }) => {
     return <StatusDot tone={TONES[status] ?? 'quiet'} label={t(`payroll.statuses.${of}.${status}`)} />;
 };
 
-// A net of zero is settled without any money arriving.
-export const PayslipStatus = ({ payslip }) => (
-    <MoneyStatus of="payout" status={payslip.netFen === 0 ? 'settled' : payslip.payoutStatus} />
-);
+export const PayslipStatus = ({ payslip }) => <MoneyStatus of="payout" status={payoutStateOf(payslip)} />;
 
 export default MoneyStatus;

@@ -27,7 +27,13 @@ export default {
     kinds: ITEM_NAMES.en,
     statuses: {
         run: { draft: 'Draft', paying: 'Paying', paid: 'All paid', partial: 'Partly paid', failed: 'Failed' },
-        payout: { pending: 'On its way', paid: 'Arrived', failed: 'Not paid', settled: 'Settled' },
+        payout: {
+            pending: 'On its way',
+            paid: 'Arrived',
+            failed: 'Not paid',
+            settled: 'Settled',
+            outside: 'Paid directly',
+        },
         advance: {
             requested: 'Waiting',
             approved: 'On its way',
@@ -35,6 +41,7 @@ export default {
             cancelled: 'Withdrawn',
             failed: 'Not paid',
             paid: 'Arrived',
+            outside: 'Paid directly',
             repaid: 'Repaid',
             'written-off': 'Written off',
         },
@@ -191,6 +198,10 @@ export default {
         'wages-paid': {
             title: 'Wages of {{amountFen, money}} arrived',
             body: 'From {{companyName}}. Open your payslip.',
+        },
+        'wages-paid-outside': {
+            title: 'Wages of {{amountFen, money}} were paid another way',
+            body: '{{companyName}} has shown proof. If you were not paid, open a dispute.',
         },
         'wages-failed': {
             title: 'Wages of {{amountFen, money}} did not arrive',

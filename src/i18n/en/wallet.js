@@ -214,6 +214,10 @@ export default {
             title: 'Your advance of {{amountFen, money}} arrived',
             body: 'It comes off your next wages from {{companyName}}.',
         },
+        'advance-paid-outside': {
+            title: 'Your advance of {{amountFen, money}} was paid another way',
+            body: '{{companyName}} has shown proof. If you were not paid, open a dispute.',
+        },
         'advance-failed': {
             title: 'Your advance of {{amountFen, money}} did not arrive',
             body: '$t(wallet.failures.{{failure}}). The money is kept for you.',

@@ -23,7 +23,13 @@ export default {
     kinds: ITEM_NAMES.zh,
     statuses: {
         run: { draft: '草稿', paying: '发放中', paid: '已发完', partial: '部分失败', failed: '发放失败' },
-        payout: { pending: '转账中', paid: '已到账', failed: '未到账', settled: '已结清' },
+        payout: {
+            pending: '转账中',
+            paid: '已到账',
+            failed: '未到账',
+            settled: '已结清',
+            outside: '线下已付',
+        },
         advance: {
             requested: '待审批',
             approved: '转账中',
@@ -31,6 +37,7 @@ export default {
             cancelled: '已撤回',
             failed: '未到账',
             paid: '已到账',
+            outside: '线下已付',
             repaid: '已还清',
             'written-off': '已免还',
         },
@@ -165,6 +172,10 @@ export default {
         'wages-paid': {
             title: '工资{{amountFen, money}}已到账',
             body: '来自{{companyName}}，点开看工资条。',
+        },
+        'wages-paid-outside': {
+            title: '工资{{amountFen, money}}已线下支付',
+            body: '{{companyName}}已提供付款凭证。没收到的话，请申诉。',
         },
         'wages-failed': {
             title: '工资{{amountFen, money}}未到账',

@@ -195,6 +195,10 @@ export default {
             title: '预支{{amountFen, money}}已到账',
             body: '{{companyName}}下次发工资时扣回。',
         },
+        'advance-paid-outside': {
+            title: '预支{{amountFen, money}}已线下支付',
+            body: '{{companyName}}已提供付款凭证。没收到的话，请申诉。',
+        },
         'advance-failed': {
             title: '预支{{amountFen, money}}未到账',
             body: '$t(wallet.failures.{{failure}})。这笔钱仍为你保留。',

@@ -19,6 +19,7 @@ export default {
     shared: { PayslipDetail: { screen: () => PayslipDetailScreen, title: 'payroll.payslip' } },
     alerts: {
         'wages-paid': toPayslip,
+        'wages-paid-outside': toPayslip,
         'wages-failed': toPayslip,
         'payslip-zero': toPayslip,
         'run-paid': toRun,

@@ -23,6 +23,7 @@ export default {
     alerts: {
         'advance-requested': toAdvance,
         'advance-paid': toAdvance,
+        'advance-paid-outside': toAdvance,
         'advance-failed': toAdvance,
         'advance-unsent': toAdvance,
         'advance-rejected': toAdvance,

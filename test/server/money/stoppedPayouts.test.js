@@ -36,6 +36,7 @@ test('wages that are being paid by hand go out by no retry, and the operator clo
     await settled(world);
     expect(pay.received()).toEqual([0, 20000]);
     expect(await pay.runNow(run)).toMatchObject({ status: 'paid', failedCount: 0, stoppedCount: 0 });
+    expect(await pay.alertsOf(byHand, /^wages/)).toMatchObject([{ kind: 'wages-paid-outside' }]);
     expect(await pay.wallet()).toMatchObject({ walletBalanceFen: 30000, heldFen: 0 });
     await pay.expectSoundBooks();
 });
@@ -68,7 +69,7 @@ test('the employer or the operator resumes a stopped advance, and it arrives onc
     const payout = { payoutId: advance.id };
 
     await employer.call('wallet.stopPayout', payout);
-    expect(await pay.alertsOf(employer, /^advance-unsent/)).toEqual([]);
+    expect(await pay.alertsOf(employer, /^advance-/)).toEqual([]);
     await retry(world, employer);
     await employer.call('wallet.resumePayout', payout);
     await settled(world);

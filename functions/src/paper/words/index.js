@@ -1,5 +1,6 @@
 // The wording of PDFs and spreadsheets.
 import { chinaDate, chinaTime } from '../../../domain/dates.js';
+import { payoutStateOf } from '../../../domain/pay/payoutAccount.js';
 import en from './en.js';
 import zh from './zh.js';
 
@@ -9,8 +10,7 @@ export const momentOf = (instant) => instant && `${chinaDate(instant)} ${chinaTi
 
 export const periodOf = ({ periodStart, periodEnd }) => `${periodStart} – ${periodEnd}`;
 
-export const payoutInWords = ({ payoutStatus, paidOutside, netFen }, words) =>
-    words.payouts[(netFen === 0 && 'settled') || (paidOutside && 'outside') || payoutStatus];
+export const payoutInWords = (payslip, words) => words.payouts[payoutStateOf(payslip)];
 
 export const accountInWords = ({ paidTo }, words) =>
     paidTo && `${words.channels[paidTo.channel]} ****${paidTo.ending}`;

@@ -3,6 +3,7 @@ import { chinaDate } from '../../../domain/dates.js';
 import { crewChangesForDraws, drawsFor, holdsOf } from '../../../domain/pay/jobHolds.js';
 import { refuse } from '../../../domain/refusal.js';
 import { decisionInput } from '../../../domain/schemas/wallet.js';
+import { dropAlert } from '../../alerts/addAlert.js';
 import { readDocs } from '../../core/documents.js';
 import { betweenConfirms } from '../../payroll/confirming/turns.js';
 import { fundPay } from '../jobHolds/fundPay.js';
@@ -11,7 +12,7 @@ import { newPayout, storedPayoutOf } from '../payouts/attempts.js';
 import { queuePayoutJob } from '../payouts/queueJob.js';
 import { payoutFieldsOf } from '../payouts/shown.js';
 import { checkCap } from './cap.js';
-import { changeAdvance, crewRefOf, readOwnAdvance, tellWorker } from './record.js';
+import { changeAdvance, crewRefOf, readOwnAdvance, requestAlertOf, tellWorker } from './record.js';
 
 const approve = async (transaction, advance, note, server) => {
     const { db, clock } = server;
@@ -56,6 +57,7 @@ export const decideAdvance = {
             if (advance.status !== 'requested') {
                 return verdictOn(advance) === verdict ? advance : refuse('advance-decided');
             }
+            dropAlert(transaction, requestAlertOf(advance), server);
             return { approve, reject }[verdict](transaction, advance, note, server);
         }),
 };

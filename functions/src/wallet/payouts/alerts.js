@@ -2,15 +2,16 @@
 import { STOPPED } from '../../../domain/pay/payoutAccount.js';
 import { addAlert, dropAlert } from '../../alerts/addAlert.js';
 
-const alertsOf = ({ id, runId, employerId, workerId, workerName, companyName, amountFen }) => {
+const alertsOf = ({ id, runId, employerId, workerId, workerName, companyName, amountFen, outside }) => {
     const facts = { [runId ? 'payslipId' : 'advanceId']: id, amountFen };
     const toWorker = (kind) => ({ to: workerId, kind, key: id, params: { ...facts, companyName } });
+    const how = outside ? 'paid-outside' : 'paid';
     // The employer hears of a run as a whole, when it ends.
     if (runId) {
-        return { paid: toWorker('wages-paid'), failed: [toWorker('wages-failed')] };
+        return { paid: toWorker(`wages-${how}`), failed: [toWorker('wages-failed')] };
     }
     const toEmployer = { to: employerId, kind: 'advance-unsent', key: id, params: { ...facts, workerName } };
-    return { paid: toWorker('advance-paid'), failed: [toWorker('advance-failed'), toEmployer] };
+    return { paid: toWorker(`advance-${how}`), failed: [toWorker('advance-failed'), toEmployer] };
 };
 
 export const alertOfStep = (transaction, { before, payout }, server) => {
