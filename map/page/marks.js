@@ -39,7 +39,7 @@ const workerMarks = (worker, site) => {
             fillColor: color,
             fillOpacity: 1,
         }),
-        label(worker.label, worker, beside(worker.lat > site.lat, 6)),
+        worker.label && label(worker.label, worker, beside(worker.lat > site.lat, 6)),
     ];
 };
 

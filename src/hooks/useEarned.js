@@ -38,3 +38,14 @@ export const useEarnedIn = (crewId) => {
     const { value, ...rest } = useFigures(read, read.value && [read.value]);
     return { ...rest, value: value && value[0] };
 };
+
+// Offline, the copies behind the worker's Wallet serve, so that each of its rows opens.
+export const useOwnEarnedIn = (workerId, crewId) => {
+    const read = useEarnedIn(crewId);
+    const { value: stored } = useEarnedEverywhere(
+        workerId,
+        read.state === 'offline' ? employersOf : () => null,
+    );
+    const value = stored?.find(({ crew }) => crew.id === crewId);
+    return value ? { ...read, value, state: 'ready' } : read;
+};

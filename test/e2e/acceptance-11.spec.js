@@ -28,6 +28,9 @@ test('offline, the Wallet shows stored payslips under a banner, and no advance c
     await expect(rowWith(phone, '¥450.00')).toHaveCount(1);
     await expect(phone.control('wallet.request.title')).toBeDisabled();
     await phone.look('wallet-offline');
+    await phone.tap('wallet.availableNote', { fen: 11_250 });
+    await phone.sees('wallet.beforeDeductions');
+    await phone.back();
     await openPayslip(phone);
     await expect(phone.text('08:00 – 17:00')).toHaveCount(2);
     await phone.text('payroll.roundedOnce').scrollIntoViewIfNeeded();

@@ -146,7 +146,7 @@ test('an employer reads the table, clears what waits, enters work and manages a 
     await phone.look('calendar-for-employer');
     await phone.tap('attendance.member.title');
     await phone.tap('attendance.member.end');
-    await phone.tap('contracts.end.confirm');
+    await phone.tap('contracts.end.confirm.employer');
     await dialogsOn(phone, 0);
     await phone.sees('contracts.end.lastDate');
 });

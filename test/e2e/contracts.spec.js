@@ -166,7 +166,7 @@ test('a worker declines one contract, sees the next voided, signs the third and 
     await own.tap('contracts.end.title.seeker');
     await own.pick('contracts.end.lastDate', '2027-03-15');
     await own.look('employment-end');
-    await own.tap('contracts.end.confirm');
+    await own.tap('contracts.end.confirm.seeker');
     await own.sees('contracts.ended.by.seeker');
     await own.look('employment-ended');
     expect(await storedDoc(world, `employments/${contractId}`)).toMatchObject({ endDate: '2027-03-15' });

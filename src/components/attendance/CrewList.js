@@ -1,6 +1,5 @@
 // The employer's workers with their job and pay, searchable. With a `date`, only those employed on it
 // can be picked. Later hires stay in the list, since skipping them could take reading the whole crew.
-import { termsOn } from '@gongdao/functions/domain/crew.js';
 import { useState } from 'react';
 import { useCrewSearch } from '../../hooks/useCrewSearch.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -21,14 +20,7 @@ const CrewList = ({ date, onPick }) => {
             {...found}
             header={<SearchBox label={search} value={typed} onChange={setTyped} />}
             empty={{ icon: 'users', title, message }}
-            renderRow={(crew) => (
-                <CrewItem
-                    crew={crew}
-                    now={now}
-                    disabled={Boolean(date) && !termsOn(crew, date)}
-                    onPress={() => onPick(crew)}
-                />
-            )}
+            renderRow={(crew) => <CrewItem crew={crew} now={now} date={date} onPress={() => onPick(crew)} />}
         />
     );
 };

@@ -19,7 +19,7 @@ const EndEmploymentDialog = ({ open, onClose, crew }) => {
             open={open}
             onClose={onClose}
             title={t(`contracts.end.title.${role}`)}
-            label={t('contracts.end.confirm')}
+            label={t(`contracts.end.confirm.${role}`)}
             tone="bad"
             schema={endEmploymentInput}
             service={endEmployment}

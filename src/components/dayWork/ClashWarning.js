@@ -1,10 +1,12 @@
 // Warns a worker whose new work falls in the hours of another employer's. It shows nothing otherwise.
 // The `brief` form fits a footer.
 import { clashOf } from '@gongdao/functions/domain/dayWork/clashes.js';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useValue } from '../../hooks/useValue.js';
 import { useWords } from '../../hooks/useWords.js';
 import { employersOf } from '../../services/crew.service.js';
+import { gap } from '../../theme/look.js';
 import { useJobWords } from '../jobs/useJobWords.js';
 import { Callout, Pill } from '../ui/index.js';
 
@@ -20,7 +22,12 @@ const ClashWarning = ({ values, employerId, brief }) => {
     const title = t('dayWork.clash.title');
     const hours = words.shift(clash);
     return brief ? (
-        <Pill tone="wait" icon="alert-triangle" label={`${title}\n${format.day(clash.date)} ${hours}`} />
+        <Pill
+            tone="wait"
+            icon="alert-triangle"
+            label={`${title}\n${format.day(clash.date)} ${hours}`}
+            style={styles.brief}
+        />
     ) : (
         <Callout
             tone="wait"
@@ -29,5 +36,7 @@ const ClashWarning = ({ values, employerId, brief }) => {
         />
     );
 };
+
+const styles = StyleSheet.create({ brief: { gap: gap.sm, paddingVertical: gap.sm } });
 
 export default ClashWarning;

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
         borderRadius: corner.md,
     },
     outlined: { borderWidth: 1, borderColor: hue.outline, backgroundColor: hue.surface },
-    faded: { borderColor: hue.line },
+    faded: { borderColor: hue.well, backgroundColor: hue.well },
     large: { minHeight: 64, borderRadius: corner.lg },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: gap.sm },
 });

@@ -64,7 +64,7 @@ const Item = ({
                 </View>
             ) : null}
             {trailing}
-            {onPress && !ticks && !tone ? (
+            {onPress && !disabled && !ticks && !tone ? (
                 <Ornament crowded={ended}>
                     <Icon name="chevron-right" size={18} tone="outline" />
                 </Ornament>

@@ -4,8 +4,8 @@ import { corner, gap, wash } from '../../theme/look.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-const Pill = ({ label, icon, tone = 'quiet' }) => (
-    <View style={[styles.pill, { backgroundColor: wash[tone] }]}>
+const Pill = ({ label, icon, tone = 'quiet', style }) => (
+    <View style={[styles.pill, { backgroundColor: wash[tone] }, style]}>
         {icon ? <Icon name={icon} size={13} tone={tone} /> : null}
         <AppText kind="detail" tone={tone}>
             {label}

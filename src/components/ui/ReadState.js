@@ -26,7 +26,7 @@ const ReadState = ({ state, fault, retry }) => {
             icon={ICONS[state]}
             title={t(`common.read.${state}.title`)}
             message={t(`common.read.${state}.message`)}
-            link={state === 'failed' ? { ...link, kind: 'outlined' } : undefined}
+            link={fault && online ? { ...link, kind: 'outlined' } : undefined}
         />
     );
 };

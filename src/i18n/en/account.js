@@ -147,7 +147,7 @@ export default {
         warning: 'This cannot be undone. Signing in again starts an empty account.',
         erased: {
             title: 'What is deleted',
-            detail: 'Your profile, phone number, ID photos, applications, messages and alerts, and any jobs and courses that you made.',
+            detail: 'Your profile, phone number, ID photos, applications, messages and alerts, and anything that you posted.',
         },
         kept: {
             title: 'What the other party keeps',

@@ -142,7 +142,14 @@ export default {
         emptyTitle: 'No piece workers on this day',
         emptyMessage: 'Workers with a piece-work contract show here.',
     },
-    crew: { title: 'Crew', working: 'At work', employed: 'Employed', coming: 'To start', left: 'Left' },
+    crew: {
+        title: 'Crew',
+        working: 'At work',
+        employed: 'Employed',
+        coming: 'To start',
+        left: 'Left',
+        notThen: 'No contract on this day',
+    },
     member: {
         open: 'See or message the worker',
         message: 'Send a message',

@@ -1,6 +1,6 @@
 export default {
     title: 'Check-in',
-    open: 'Go to check-in',
+    open: 'Check in or out',
     employer: 'Employer',
     punch: { in: 'Check in', out: 'Check out' },
     done: { in: 'Checked in at {{at, time}}', out: 'Checked out at {{at, time}}' },
@@ -41,6 +41,7 @@ export default {
         forgot: 'Your last shift has no check-out. To be paid for it, say when you left on the Work tab.',
         unended: 'Your last shift has no check-out. You can ask for a correction in your calendar.',
         mocked: 'A mock location app is on. Turn it off, or your employer will have to review this.',
+        offline: 'This works with no signal, and is sent later.',
         rough: 'Your position is weak. Go outdoors, or your employer will have to review this.',
     },
     earned: {

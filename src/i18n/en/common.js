@@ -28,8 +28,8 @@ export default {
         offline: { title: 'Not saved on this phone', message: 'This will load when you are back online.' },
         failed: { title: 'Could not load this', message: 'Check your signal, then try again.' },
         missing: {
-            title: 'This is no longer here',
-            message: 'It may have been removed. Go back to the list.',
+            title: 'Could not find this',
+            message: 'It may have been removed, or belong to another account.',
         },
         filtered: { title: 'Nothing matches', message: 'Try another word or fewer filters.' },
         outdated: 'Could not refresh. This may be out of date.',

@@ -152,7 +152,7 @@ export default {
         },
         lastDate: 'Last day of work',
         cancelsLater: 'A signed contract that starts after this day is cancelled too.',
-        confirm: 'Confirm the last day',
+        confirm: { employer: 'End it on this day', seeker: 'Leave on this day' },
         done: 'Last day set',
     },
     paper: {

@@ -21,7 +21,7 @@ export default {
         empty: { title: 'No day work in {{city}} right now', message: 'Look again this evening.' },
     },
     book: {
-        days: { button: 'Book now', about: '{{days}}. Sign within 30 minutes to keep your place.' },
+        days: { button: 'Book now', about: 'You book {{days}}. Sign within 30 minutes.' },
         steady: {
             button: 'Get the contract',
             about: 'Starts {{date, day}}. Sign within 30 minutes to keep your place.',

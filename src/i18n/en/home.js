@@ -18,7 +18,7 @@ export default {
         waitingPay: 'Not paid at check-out',
         disputes: 'Open disputes',
         advances: 'Advance requests',
-        review: 'Attendance to review',
+        review: 'Workers to review',
         applicants: 'New applicants',
     },
     steps: {

@@ -156,7 +156,7 @@ export default {
         full: 'At most {{max}} fit. Combine some first.',
     },
     shared: {
-        title: 'One item for many',
+        title: 'Adjust pay',
         additions: { open: 'Add for many', each: 'Add for each ticked worker' },
         deductions: { open: 'Deduct for many', each: 'Deduct from each ticked worker' },
         save_one: 'Save for {{count}} worker',
@@ -168,7 +168,15 @@ export default {
     confirm: {
         title_one: 'Pay {{count}} worker',
         title_other: 'Pay {{count}} workers',
-        flagged: 'Worth a look first',
+        flagged: 'Check before you pay',
+        warnings: {
+            suspect: 'Flagged shifts are paid for {{workers}}.',
+            unreviewed: 'Shifts still to review are left out for {{workers}}.',
+            untallied: 'Days with no pieces earn nothing for {{workers}}.',
+            earlier: 'Earlier unpaid work is left out for {{workers}}.',
+            ahead: 'Days after today are paid for {{workers}}.',
+            'paid-since': 'Another payslip has just gone to {{workers}}.',
+        },
         final: 'This cannot be undone.',
         pay: 'Pay {{fen, money}}',
     },
@@ -178,6 +186,7 @@ export default {
         issuing: 'Making the payslips',
         failed_one: '{{count}} worker was not paid',
         failed_other: '{{count}} workers were not paid',
+        remedy: 'The money stays held. Retry once they have fixed this. Before paying cash, open their payslip.',
         retry_one: 'Retry {{count}} payout',
         retry_other: 'Retry {{count}} payouts',
         retried: 'Sent again',

@@ -50,7 +50,7 @@ export default {
         emptyMessage: 'A day that cannot be paid at check-out shows here, with the reason.',
     },
     held: {
-        badge: 'Wages held',
+        badge: 'Wages secured',
         title: 'Wages held',
         promise:
             'The wages for this job are already held by Gongdao. The employer cannot take them back until the work is paid.',
@@ -102,6 +102,7 @@ export default {
         recounting: 'Counting again. It takes about a minute.',
         drafting: 'Working out the pay…',
         paydays: 'By payday',
+        offline: 'Go online to start a run.',
         note: 'Tap one to start its run. Pay by the end of the payday to be on time. A flagged shift counts unless you reject it.',
         by: 'Pay by {{payday, day}}',
         overdue: 'Overdue',

@@ -13,7 +13,7 @@ export default {
     notCounted: 'Not counted yet',
     notCountedNote: 'These count once your employer approves or corrects them.',
     noUnpaid: { title: 'No unpaid work', message: 'What you earn shows here after each day of work.' },
-    netIn: 'Net pay, {{month, month}}',
+    netIn: 'Payslips, {{month, month}}',
     views: {
         payslips: {
             name: 'Payslips',
@@ -42,8 +42,8 @@ export default {
     failures: {
         unverified: 'Real-name verification has lapsed',
         'no-account': 'No account has this phone number',
-        'name-mismatch': 'The account is in another name',
-        'account-limit': 'The account has reached its limit',
+        'name-mismatch': 'The payout account is in another name',
+        'account-limit': 'The payout account is at its limit',
         declined: 'The provider declined the transfer',
         stopped: 'To be paid another way',
     },
@@ -55,7 +55,7 @@ export default {
         remedy: {
             seeker: 'The money is kept for you. Change your account, or fix it and have the money sent again.',
             employer:
-                'The money stays held. Ask the worker to fix this, then retry. Before paying cash, stop the transfer.',
+                'The money stays held. Retry once the worker has fixed this. Before paying cash, tap “Pay another way”.',
         },
         stopped: {
             seeker: 'Your employer will pay you directly. The money is kept for you until Gongdao has seen proof. If you are not paid, open a dispute.',
@@ -82,7 +82,7 @@ export default {
         seeWhy: 'See why',
         checkAccount: 'Check my account',
         verify: 'Verify now',
-        openRun: 'Retry from the run',
+        openRun: 'Retry in Payroll',
     },
     request: {
         title: 'Request advance',
@@ -152,14 +152,14 @@ export default {
     },
     company: {
         balance: 'Balance',
-        held: 'On its way',
+        held: 'Going to workers',
         heldNote: 'Confirmed, not yet arrived',
         paidOut: 'Paid out so far',
         after: 'Balance afterwards',
         short: 'Short by',
         balanceThen: 'Balance then',
         left: '{{fen, money}} left',
-        fromHeld: 'From held money',
+        fromHeld: 'Same balance',
         emptyTitle: 'No money has moved yet',
         emptyMessage: 'Top up to pay wages and advances.',
     },
@@ -171,13 +171,13 @@ export default {
         'job-hold': 'Wages held for a job',
         'job-draw': 'Payroll, from held wages',
         'job-return': 'Held wages returned',
-        payout: 'Wages arrived',
+        payout: 'Wages delivered',
         'paid-outside': 'Wages paid another way',
     },
     advanceEntries: {
         hold: 'Advance',
         'job-draw': 'Advance, from held wages',
-        payout: 'Advance arrived',
+        payout: 'Advance delivered',
         'paid-outside': 'Advance paid another way',
     },
     topUp: {

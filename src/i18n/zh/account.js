@@ -132,7 +132,7 @@ export default {
         warning: '注销后不能恢复，再登录就是一个全新的账号。',
         erased: {
             title: '会删除',
-            detail: '你的资料、手机号、证件照片、报名记录、消息和通知，以及你发布的岗位和课程。',
+            detail: '你的资料、手机号、证件照片、报名记录、消息和通知，以及你发布过的内容。',
         },
         kept: { title: '对方会保留', detail: '已签的合同，以及考勤、工资和预支记录。' },
         copy: { title: '先留一份', detail: '返回上一页，点“导出我的数据”。' },
@@ -141,7 +141,7 @@ export default {
         notYet: '现在还不能注销',
         settleFirst: '请先处理好下面的事，免得有人少拿钱。',
         obstacles: {
-            employment: { title: '还有合同没有结束', detail: '先结束用工，过了最后一天再来。' },
+            employment: { title: '还有合同没有结束', detail: '先结束合同，过了最后工作日再来。' },
             offer: { title: '还有合同等待签署', detail: '需要先拒签或撤回。' },
             wages: { title: '还有工资没有结清', detail: '所有班次都处理完、工资都到账后才行。' },
             advance: { title: '还有预支没有结清', detail: '需要先撤回或拒绝，或等钱到账。' },

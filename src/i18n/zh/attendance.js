@@ -132,7 +132,14 @@ export default {
         emptyTitle: '这天没有计件工人',
         emptyMessage: '签了计件合同的工人会显示在这里。',
     },
-    crew: { title: '工人', working: '上班中', employed: '在职', coming: '待入职', left: '已离职' },
+    crew: {
+        title: '工人',
+        working: '上班中',
+        employed: '在职',
+        coming: '待入职',
+        left: '已离职',
+        notThen: '这天不在合同期内',
+    },
     member: {
         open: '查看或联系工人',
         message: '发消息',

@@ -27,7 +27,7 @@ export default {
     read: {
         offline: { title: '手机里还没有这些内容', message: '连上网络后会自动加载。' },
         failed: { title: '加载失败', message: '请检查网络后重试。' },
-        missing: { title: '内容不存在', message: '可能已被删除，请返回列表。' },
+        missing: { title: '没找到这项内容', message: '可能已被删除，或不属于这个账号。' },
         filtered: { title: '没有找到', message: '换个词，或少选几个条件试试。' },
         outdated: '刷新失败，内容可能不是最新的。',
     },
@@ -59,11 +59,11 @@ export default {
         shortMonth: 'M月',
     },
     units: {
-        minutes: '{{minutes}}分钟',
-        hours: '{{hours}}小时',
-        hoursAndMinutes: '{{hours}}小时{{minutes}}分',
-        metres: '{{metres}}米',
-        kilometres: '{{kilometres}}公里',
+        minutes: '{{minutes}}\u2060分\u2060钟',
+        hours: '{{hours}}\u2060小\u2060时',
+        hoursAndMinutes: '{{hours}}\u2060小\u2060时\u2060{{minutes}}\u2060分',
+        metres: '{{metres}}\u2060米',
+        kilometres: '{{kilometres}}\u2060公\u2060里',
     },
     refusals: {
         unexpected: '出了点问题，请重试。',

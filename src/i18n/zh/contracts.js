@@ -137,7 +137,7 @@ export default {
         },
         lastDate: '最后工作日',
         cancelsLater: '在这天之后才开始的已签合同，也会一并取消。',
-        confirm: '确认最后工作日',
+        confirm: { employer: '确认结束用工', seeker: '确认离职' },
         done: '已确定最后工作日',
     },
     paper: {

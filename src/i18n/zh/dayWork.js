@@ -15,8 +15,8 @@ export default {
         empty: { title: '{{city}}这两天暂时没有零工', message: '晚些时候再来看看。' },
     },
     book: {
-        days: { button: '马上预订', about: '{{days}}上班，名额为你保留30分钟' },
-        steady: { button: '领取合同', about: '{{date, day}}起上班，名额为你保留30分钟' },
+        days: { button: '马上预订', about: '{{days}}上班，名额保留30分钟' },
+        steady: { button: '领取合同', about: '{{date, day}}起上班，名额保留30分钟' },
     },
     lapsed: { message: '到期没有签字。还有名额的话，可以重新预订。', open: '查看岗位' },
     bookings: '我的预订',
@@ -39,7 +39,7 @@ export default {
     record: {
         title: '务工记录和证明',
         onCard: '务工记录',
-        daysWorked: '出工天数',
+        daysWorked: '出勤天数',
         jobsCompleted: '干完的工作',
         days: '出工{{count}}天',
         jobs: '干完{{count}}份工作',

@@ -18,7 +18,7 @@ export default {
         failedAdvances: '有预支没到账',
         disputes: '处理中的申诉',
         advances: '预支申请',
-        review: '待审核的考勤',
+        review: '考勤待审核的工人',
         applicants: '新来的报名',
     },
     steps: {

@@ -12,7 +12,7 @@ export default {
     notCounted: '还没算进去的班次',
     notCountedNote: '企业通过或更正后就会算上。',
     noUnpaid: { title: '没有未发的工资', message: '每干完一天，挣的钱都会记在这里。' },
-    netIn: '{{month, month}}实发',
+    netIn: '{{month, month}}工资条合计',
     views: {
         payslips: {
             name: '工资条',
@@ -53,7 +53,7 @@ export default {
         outside: '已线下支付',
         remedy: {
             seeker: '这笔钱仍为你保留。换一个收款账户会自动重发；原账户弄好了，也可以点下面重发。',
-            employer: '这些钱已为工人留好。请工人解决后再重发；要付现金，请先停止转账。',
+            employer: '这些钱已为工人留好。等工人解决后再重发；要付现金，先点“改为线下支付”。',
         },
         stopped: {
             seeker: '企业会直接把钱付给你。平台核实前，这笔钱仍为你保留。没收到的话，请申诉。',

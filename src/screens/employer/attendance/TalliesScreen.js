@@ -5,20 +5,20 @@ import { useRef, useState } from 'react';
 import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { ActionForm } from '../../../components/form/index.js';
 import LeaveGuard from '../../../components/form/LeaveGuard.js';
-import { AppText, Button, Callout, Page } from '../../../components/ui/index.js';
+import { ActionTrouble, AppText, Button, Page } from '../../../components/ui/index.js';
 import { useBackend } from '../../../context/OutsideContext.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { newRequestId } from '../../../services/calls.service.js';
 import { addTallies } from '../../../services/timesheets.service.js';
 import TallyList from './TallyList.js';
 
-const SaveBar = ({ values, error, submitButton }) => {
+const SaveBar = ({ action, values, error, submitButton }) => {
     const { t } = useWords();
     const counts = Object.values(values.counts ?? {});
     const sum = { count: counts.length, pieces: sumOf(counts, (count) => count || 0) };
     return (
         <>
-            <Callout tone="bad" message={error} />
+            <ActionTrouble action={action} error={error} />
             <AppText kind="detail" centred>
                 {counts.length > 0 ? t('attendance.tally.sum', sum) : t('attendance.tally.fillIn')}
             </AppText>

@@ -4,8 +4,7 @@ import { ActionButton, AppText, BottomDialog, Callout } from '../../../component
 import { useAction } from '../../../hooks/useAction.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { confirmRun } from '../../../services/payroll.service.js';
-import { dotted } from '../../../utils/dotted.js';
-import { flagsIn, needsALook } from './Flags.js';
+import { flagsIn, isWarning } from './Flags.js';
 import RunTotal from './RunTotal.js';
 
 const ConfirmRunDialog = ({ run, open, onClose, onStale }) => {
@@ -29,8 +28,12 @@ const ConfirmRunDialog = ({ run, open, onClose, onStale }) => {
     const shortFen = -useBalanceAfter(run.totalFen, run.netByJob);
     const short = shortFen > 0 && !confirm.busy;
     const warnings = flagsIn(run.flagCounts)
-        .filter(needsALook)
-        .map((flag) => t('payroll.flagCount', { flag, workers: run.flagCounts[flag] }));
+        .filter(isWarning)
+        .map((flag) =>
+            t(`payroll.confirm.warnings.${flag}`, {
+                workers: t('payroll.workers', { count: run.flagCounts[flag] }),
+            }),
+        );
 
     const footer = short ? (
         <>
@@ -61,7 +64,7 @@ const ConfirmRunDialog = ({ run, open, onClose, onStale }) => {
             <RunTotal run={run} />
             <WalletEffect fen={run.totalFen} draws={run.netByJob} />
             {warnings.length > 0 ? (
-                <Callout tone="wait" title={t('payroll.confirm.flagged')} message={dotted(...warnings)} />
+                <Callout tone="wait" title={t('payroll.confirm.flagged')} message={warnings.join('\n')} />
             ) : null}
         </BottomDialog>
     );

@@ -7,7 +7,9 @@ const TONES = { edited: 'quiet', 'back-pay': 'info', changed: 'info', 'over-dedu
 
 const toneOf = (flag) => TONES[flag] ?? 'wait';
 
-export const needsALook = (flag) => ['wait', 'bad'].includes(toneOf(flag));
+export const isWarning = (flag) => toneOf(flag) === 'wait';
+
+const needsALook = (flag) => ['wait', 'bad'].includes(toneOf(flag));
 
 export const flagsIn = (counts) => LINE_FLAGS.filter((flag) => counts[flag] > 0);
 

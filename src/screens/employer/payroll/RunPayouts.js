@@ -68,7 +68,7 @@ const RunPayouts = ({ run }) => {
                         <Callout
                             tone="bad"
                             title={t('payroll.progress.failed', { count: failedCount })}
-                            message={t('wallet.payout.remedy.employer')}
+                            message={t('payroll.progress.remedy')}
                         />
                     ) : (
                         <Callout

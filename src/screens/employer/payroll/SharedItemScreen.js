@@ -50,7 +50,12 @@ const SharedItemScreen = ({
             footer={
                 <>
                     <ActionTrouble action={action} error={error} />
-                    <Button {...submitButton} label={t('payroll.shared.save', { count: workerIds.length })} />
+                    <Button
+                        {...submitButton}
+                        label={t(workerIds.length > 0 ? 'payroll.shared.save' : 'common.save', {
+                            count: workerIds.length,
+                        })}
+                    />
                 </>
             }
         >

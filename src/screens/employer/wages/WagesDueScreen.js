@@ -34,7 +34,10 @@ const WagesDue = ({ due: { employerId, paydays, countedAt, outdated } }) => {
                 icon="refresh-cw"
                 message={draft.busy ? t('wages.due.drafting') : outdated && t('wages.due.recounting')}
             />
-            <Section title={t('wages.due.paydays')} note={t('wages.due.note')}>
+            <Section
+                title={t('wages.due.paydays')}
+                note={t(draft.disabled ? 'wages.due.offline' : 'wages.due.note')}
+            >
                 {paydays.slice(0, PAYDAYS_SHOWN).map((due) => (
                     <PaydayItem
                         key={due.payday}

@@ -48,10 +48,12 @@ const CallPreview = ({ interview, camera, onJoined }) => {
                     title={partyNameOf(interview, them)}
                     detail={dotted(interview.jobTitle, format.moment(interview.scheduledAt))}
                     tags={
-                        <StatusDot
-                            tone={there ? 'good' : 'quiet'}
-                            label={t(there ? 'talk.standings.waiting' : 'talk.call.notThere')}
-                        />
+                        !join.disabled && (
+                            <StatusDot
+                                tone={there ? 'good' : 'quiet'}
+                                label={t(there ? 'talk.standings.waiting' : 'talk.call.notThere')}
+                            />
+                        )
                     }
                 />
             </Section>

@@ -7,6 +7,9 @@ import { useWords } from '../../../hooks/useWords.js';
 const shownDistance = ({ inside, distanceM, site }) =>
     inside ? distanceM : Math.max(distanceM, site.radiusM + 1);
 
+// There, a label on the map would hide the pin.
+const isByThePin = ({ distanceM, site }) => distanceM < site.radiusM / 2;
+
 const DistanceCard = ({ circles, place, position }) => {
     const { t, format } = useWords();
     if (circles.length === 0) {
@@ -35,7 +38,7 @@ const DistanceCard = ({ circles, place, position }) => {
             <MapView
                 height={200}
                 places={place ? [place.site] : circles}
-                worker={place && { ...position, tone, label: distance }}
+                worker={place && { ...position, tone, label: isByThePin(place) ? undefined : distance }}
             />
         </Section>
     );

@@ -9,6 +9,7 @@ import { todayOf } from '../../../components/checkIn/todayOf.js';
 import { Page } from '../../../components/ui/index.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePosition } from '../../../hooks/usePosition.js';
+import { useOnline } from '../../../hooks/useOnline.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { siteListOf, sitesIn } from '../../../services/sites.service.js';
 import { timesheetOf } from '../../../services/timesheets.service.js';
@@ -42,7 +43,17 @@ const PunchPage = ({ header, others, onChoose, ...latest }) => {
     const sites = sitesIn(siteList.value);
     const circles = circlesFor(crew, sites, type);
     const place = located.position && placeAmong(circles, located.position);
-    const advice = adviceFor({ ...located, crew, now, type, circles, place, sitesState: siteList.state });
+    const online = useOnline();
+    const advice = adviceFor({
+        ...located,
+        crew,
+        now,
+        online,
+        type,
+        circles,
+        place,
+        sitesState: siteList.state,
+    });
     const away = Boolean(located.position) && siteList.state !== 'loading' && !place?.inside;
     const input = { crew, sites, type, forgot: swapped && type === 'in' };
     // Someone who has gone home cannot check out, but can say when they left.

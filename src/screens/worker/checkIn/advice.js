@@ -38,6 +38,7 @@ const ADVICE = {
         ),
     mocked: ({ position }) => position.mocked && warn('checkIn.advice.mocked'),
     rough: ({ position }) => position.accuracyM > WORST_ACCURACY_M && warn('checkIn.advice.rough'),
+    offline: ({ online }) => !online && warn('checkIn.advice.offline', { tone: 'info' }),
 };
 
 // Returns { words, values, tone, blocks, settings }, or null.

@@ -20,7 +20,7 @@ const BookBar = ({ job, values, fromTomorrow, onClosed }) => {
         <>
             <ClashWarning brief values={values} employerId={job.employerId} />
             <AppText kind="detail" centred>
-                {book.disabled ? t('jobs.detail.offline') : t(`dayWork.book.${kind}.about`, when)}
+                {book.disabled ? t('common.needsSignal') : t(`dayWork.book.${kind}.about`, when)}
             </AppText>
             <ActionButton
                 icon="zap"

@@ -19,7 +19,7 @@ const Reasons = ({ job }) => {
     const payType = t(`common.payTypes.${job.payType}`);
     const reasons = job.reasons.length > 0 ? job.reasons.slice(0, MOST_REASONS) : ['chosenCity'];
     return (
-        <AppText kind="detail" tone="accent" style={styles.reasons}>
+        <AppText kind="detail" style={styles.reasons}>
             {dotted(...reasons.map((reason) => t(`jobs.reasons.${reason}`, { payType })))}
         </AppText>
     );

@@ -4,7 +4,8 @@ import MenuItem from '../../../components/home/MenuItem.js';
 import AmountCard from '../../../components/money/AmountCard.js';
 import WorkTrace from '../../../components/money/WorkTrace.js';
 import { Figures, Guidance, Loaded, Page, Section, StatusDot } from '../../../components/ui/index.js';
-import { useEarnedIn } from '../../../hooks/useEarned.js';
+import { useAccount } from '../../../hooks/useAccount.js';
+import { useOwnEarnedIn } from '../../../hooks/useEarned.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWords } from '../../../hooks/useWords.js';
 
@@ -13,7 +14,7 @@ const EarnedSoFarScreen = ({ route }) => {
     const { t, format } = useWords();
     const now = useNow();
     return (
-        <Loaded page read={useEarnedIn(crewId)}>
+        <Loaded page read={useOwnEarnedIn(useAccount().uid, crewId)}>
             {({ crew, earnedFen, owedFen, capFen, earnings, waitingShifts }) => (
                 <Page>
                     <AmountCard
