@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import PeriodStepper from '../../../components/attendance/PeriodStepper.js';
 import { ActionForm } from '../../../components/form/index.js';
 import LeaveGuard from '../../../components/form/LeaveGuard.js';
-import { ActionTrouble, AppText, Button, Page } from '../../../components/ui/index.js';
+import { AppText, Button, Callout, Page } from '../../../components/ui/index.js';
 import { useBackend } from '../../../context/OutsideContext.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { newRequestId } from '../../../services/calls.service.js';
@@ -16,11 +16,12 @@ const SaveBar = ({ action, values, error, submitButton }) => {
     const { t } = useWords();
     const counts = Object.values(values.counts ?? {});
     const sum = { count: counts.length, pieces: sumOf(counts, (count) => count || 0) };
+    const progress = counts.length > 0 ? t('attendance.tally.sum', sum) : t('attendance.tally.fillIn');
     return (
         <>
-            <ActionTrouble action={action} error={error} />
+            <Callout tone="bad" message={error} />
             <AppText kind="detail" centred>
-                {counts.length > 0 ? t('attendance.tally.sum', sum) : t('attendance.tally.fillIn')}
+                {action.disabled ? t('common.needsSignal') : progress}
             </AppText>
             <Button
                 {...submitButton}
