@@ -10,6 +10,7 @@ import {
 } from '../services/crew.service.js';
 import { unpaidTimesheetsOf } from '../services/wallet.service.js';
 import { useNow } from './useNow.js';
+import { useOnline } from './useOnline.js';
 import { useValue } from './useValue.js';
 
 const useFigures = (crewsRead, crews) => {
@@ -39,13 +40,10 @@ export const useEarnedIn = (crewId) => {
     return { ...rest, value: value && value[0] };
 };
 
-// Offline, the copies behind the worker's Wallet serve, so that each of its rows opens.
+// Offline, the copies behind the worker's Wallet serve, so that each of its rows opens and agrees with it.
 export const useOwnEarnedIn = (workerId, crewId) => {
     const read = useEarnedIn(crewId);
-    const { value: stored } = useEarnedEverywhere(
-        workerId,
-        read.state === 'offline' ? employersOf : () => null,
-    );
+    const { value: stored } = useEarnedEverywhere(workerId, useOnline() ? () => null : employersOf);
     const value = stored?.find(({ crew }) => crew.id === crewId);
     return value ? { ...read, value, state: 'ready' } : read;
 };

@@ -1,5 +1,5 @@
 import { work } from '../../dev/actors/attendance.js';
-import { runPayroll } from '../../dev/actors/money.js';
+import { decideAdvance, requestAdvance, runPayroll } from '../../dev/actors/money.js';
 import { march } from '../server/money/payWorld.js';
 import { openPayslip, rowWith } from './steps/money.js';
 import { expect, test } from './support/fixtures.js';
@@ -39,4 +39,18 @@ test('offline, the Wallet shows stored payslips under a banner, and no advance c
     await phone.back();
     await phone.goOnline();
     await expect(phone.control('wallet.request.title')).toBeEnabled();
+
+    await test.step('a row that was opened before agrees with the Wallet, not with that visit', async () => {
+        await phone.tap('wallet.availableNote', { fen: 11_250 });
+        await phone.hasStored(`crew/${employer.uid}`);
+        await phone.restart();
+        await decideAdvance(employer, await requestAdvance(workers[0], employer, 5000), 'approve');
+        await phone.tap('wallet.title');
+        await phone.sees('wallet.availableNote', { fen: 6250 });
+        await phone.goOffline();
+        await phone.tap('wallet.availableNote', { fen: 6250 });
+        await phone.sees('wallet.beforeDeductions');
+        await phone.look('earned-so-far-offline');
+        await phone.sees('¥62.50');
+    });
 });

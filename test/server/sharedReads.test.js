@@ -20,3 +20,15 @@ test('reads that begin together share a request, and each gets its own documents
     await a.set({ text: 'changed' });
     expect(await read(a, b)).toEqual(['changed', 'B']);
 });
+
+test('a read of some fields takes none away from the reads beside it', async (t) => {
+    const { db } = await testWorld(t);
+    const note = db.doc('notes/a');
+    await note.set({ text: 'A', by: 'B' });
+    const read = (fieldMask) => readDocs(sharedReaderOf(db), [note], fieldMask);
+
+    expect(await Promise.all([read(), read(['by'])])).toEqual([
+        [{ id: 'a', text: 'A', by: 'B' }],
+        [{ id: 'a', by: 'B' }],
+    ]);
+});

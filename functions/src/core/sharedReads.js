@@ -17,5 +17,6 @@ export const sharedReaderOf = (db) => {
     if (!loaders.has(db)) {
         loaders.set(db, newLoader(db));
     }
-    return { getAll: (...refs) => loaders.get(db).load(refs) };
+    // A field mask holds for a whole request, so a read that ends in one goes alone.
+    return { getAll: (...refs) => (refs.at(-1).fieldMask ? db.getAll(...refs) : loaders.get(db).load(refs)) };
 };
