@@ -43,7 +43,7 @@ test('the sample week opens on two phones, obeys the panel and survives a restar
     const report = async (address) => (await fetch(`${address}/panel/world`)).json();
 
     const before = await whileRunning(outputDir, async (address) => {
-        catchUpListeners(page);
+        await catchUpListeners(page);
         await page.goto(address);
         const boss = await phoneIn(page, 'Left phone', '陈志远');
         const worker = await phoneIn(page, 'Right phone', '王建国');

@@ -1,10 +1,11 @@
 // The Firestore emulator can lose a write that commits just as a listener starts. That listener then stays
 // stale until the next write to its document or collection, so each gets one that changes nothing.
+import { redateLateNews } from './redateLateNews.js';
+
 const AFTER_MS = 3000;
 
 const AS_OWNER = { headers: { Authorization: 'Bearer owner' } };
 
-// A missing document is left alone: news of its deletion could overtake news of its creation.
 const nudge = (origin, { documents, query }) => {
     if (documents) {
         const unchanged = 'updateMask.fieldPaths=noSuchField&currentDocument.exists=true';
@@ -26,7 +27,8 @@ const messagesIn = (request) =>
         .filter(([name]) => name.endsWith('__data__'))
         .map(([, json]) => JSON.parse(json));
 
-export const catchUpListeners = (page) => {
+export const catchUpListeners = async (page) => {
+    await page.addInitScript(redateLateNews);
     const timers = new Map();
     page.on('requestfinished', (request) => {
         const { origin, pathname, searchParams } = new URL(request.url());

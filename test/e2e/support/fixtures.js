@@ -28,8 +28,7 @@ export const test = base.extend({
 
     newPhone: ({ browser, world, phones }, use) =>
         use(async (options) => {
-            const phone = await openPhone(browser, world, options);
-            catchUpListeners(phone.page);
+            const phone = await openPhone(browser, world, { ...options, prepare: catchUpListeners });
             phones.push(phone);
             return phone;
         }),

@@ -38,6 +38,7 @@ export const openPhone = async (browser, world, options = {}) => {
         language = process.env.E2E_LANGUAGE ?? 'zh',
         width = Number(process.env.E2E_WIDTH ?? 390),
         handset,
+        prepare,
         ...contextOptions
     } = options;
     const name = randomUUID();
@@ -52,6 +53,7 @@ export const openPhone = async (browser, world, options = {}) => {
     const page = await context.newPage();
     const errors = errorsOn(page);
 
+    await prepare?.(page);
     await page.addInitScript(tapAsAFinger);
     await page.addInitScript(
         ([key, state]) =>
