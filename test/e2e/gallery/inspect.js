@@ -6,6 +6,7 @@ import { scrollingPart, setFontScale, stillness } from './inPage.js';
 
 const TALLEST_PICTURE = 2400;
 const LEAST_SHARE_TO_SCROLL = 0.5;
+const LONGEST_SLIDE_MS = 1000;
 const COMPANY_NAMES = COMPANIES.map(({ companyName }) => companyName);
 
 export const resize = async (page, { width, height, fontScale }) => {
@@ -13,13 +14,23 @@ export const resize = async (page, { width, height, fontScale }) => {
     await page.setViewportSize({ width, height });
 };
 
-export const faultsInLayout = async (page, { height }) => {
+const measureLayout = async (page, { height }) => {
     const { shown } = await page.evaluate(scrollingPart);
     const cramped = shown < LEAST_SHARE_TO_SCROLL * height;
     return [
         ...(await page.evaluate(faultsInText, COMPANY_NAMES)),
         ...(cramped ? [`its pinned parts leave only ${shown} of ${height} dp to scroll in`] : []),
     ];
+};
+
+// A dialog whose slide has stalled looks still, so only a fault that lasts counts.
+export const faultsInLayout = async (page, size) => {
+    if ((await measureLayout(page, size)).length === 0) {
+        return [];
+    }
+    await page.waitForTimeout(LONGEST_SLIDE_MS);
+    await page.evaluate(stillness);
+    return measureLayout(page, size);
 };
 
 export const faultsInAccess = async (page, { colours }) => {

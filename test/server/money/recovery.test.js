@@ -43,8 +43,11 @@ test('a run that stops at any commit is finished by the sweep, and pays no more 
         const confirming = refusalOf(confirm(employer, run));
         const wake = await stalling;
         try {
-            await sweepLater(world);
-            await settled(world);
+            // A stalled job can renew its lease just after the clock has moved, and then a later sweep is due.
+            await eventually(async () => {
+                await sweepLater(world);
+                expect(await storedRows(world, 'payoutJobs')).toEqual([]);
+            });
             expect(await pay.runNow(run)).toMatchObject({ status: 'paid', paidCount: 2, paidFen: 20000 });
         } finally {
             wake();
