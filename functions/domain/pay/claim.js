@@ -39,12 +39,15 @@ const endedWaits = (crew, earnings) => {
 // `timesheets` are those of the unpaid months, with this payslip's work marked as paid.
 export const crewChangesForPayslip = (crew, timesheets, { earnings, repayments }) => {
     const monthlySpans = workIn(earnings.filter(({ payType }) => payType === 'monthly')).map(spanOf);
+    const lastPaidDate = latestOf([crew.lastPaidDate, ...workIn(earnings).map((item) => spanOf(item).last)]);
     return {
         ...endedWaits(crew, earnings),
         ...(monthlySpans.length > 0 && { paidSpans: joined([...crew.paidSpans, ...monthlySpans]) }),
         payslipCount: crew.payslipCount + 1,
         ...(repayments.length > 0 && { owedAdvances: owedAfter(crew.owedAdvances, repayments) }),
-        lastPaidDate: latestOf([crew.lastPaidDate, ...workIn(earnings).map((item) => spanOf(item).last)]),
-        unpaidMonths: timesheets.filter((sheet) => mayStillEarn(crew, sheet)).map(({ month }) => month),
+        lastPaidDate,
+        unpaidMonths: timesheets
+            .filter((sheet) => mayStillEarn({ ...crew, lastPaidDate }, sheet))
+            .map(({ month }) => month),
     };
 };

@@ -49,9 +49,11 @@ export const canMend = (crew, timesheet, date, now) =>
     hasPaidWorkOn(crew, timesheet, date) &&
     !waitingShiftsOf(crew, [timesheet], now).some((shift) => shift.date === date);
 
-// A rejected shift does not keep its month open: a later approval opens the month again.
+// A rejected shift does not keep its month open: a later approval opens the month again. A day with no
+// tally keeps it open until a later day is paid, so that a draft can point it out.
 export const mayStillEarn = (crew, timesheet) =>
     valuesIn(timesheet, 'tallies').some(({ count, payslipId }) => count > 0 && !payslipId) ||
+    untalliedShiftsOf(crew, [timesheet]).some(({ date }) => date > (crew.lastPaidDate ?? '')) ||
     valuesIn(timesheet, 'shifts').some(
         (shift) =>
             !shift.payslipId &&

@@ -249,3 +249,21 @@ test('a draft points out days of piece work that have no tally', async (t) => {
     await tally(employer, worker, { date: '2027-03-02', count: 80 });
     expect((await employer.call('payroll.refresh', { runId: run.id })).flagCounts.untallied).toBe(0);
 });
+
+test('a day with no tally is still pointed out after the rest of its month is paid', async (t) => {
+    const pay = await payWorld(t, { terms: [{ payType: 'piece', wageFen: 150 }] });
+    const { world, employer } = pay;
+    const [worker] = pay.workers;
+    await work(world, worker, pay.site, { dates: march(1, 2, 3) });
+    await tally(employer, worker, { date: '2027-03-01', count: 100 });
+    await runPayroll(world, employer, { period: march(1) });
+
+    const next = await draft(employer, { period: march(2, 3) });
+    expect(await pay.lineOf(next, worker)).toMatchObject({ untalliedDates: march(2, 3) });
+
+    // Paying a later day with the flag in sight settles it, so the month is not read for ever.
+    await tally(employer, worker, { date: '2027-03-03', count: 80 });
+    await runPayroll(world, employer, { period: march(2, 3) });
+    const crew = await storedDoc(world, `crew/${crewIdOf(employer.uid, worker.uid)}`);
+    expect(crew.unpaidMonths).toEqual([]);
+});
