@@ -87,6 +87,7 @@ export default {
         company: 'Company',
         ledger: 'Latest in the wallet',
         disputes: 'Latest disputes and reports',
+        payouts: 'Latest wages and advances',
         jobs: 'Latest jobs',
         bankReference: 'Bank reference',
     },

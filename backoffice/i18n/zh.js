@@ -80,6 +80,7 @@ export default {
         company: '企业',
         ledger: '最近的钱包流水',
         disputes: '最近的申诉与举报',
+        payouts: '最近的工资和预支',
         jobs: '最近的岗位',
         bankReference: '银行流水号',
     },

@@ -5,7 +5,7 @@ import { paidOutsideInput, resumePayoutInput } from '@gongdao/functions/domain/s
 import { useState } from 'react';
 import { FormText } from '../../src/components/form/index.js';
 import AmountCard from '../../src/components/money/AmountCard.js';
-import { accountText, periodText } from '../../src/components/money/wording.js';
+import { accountText } from '../../src/components/money/wording.js';
 import { ButtonBar, Callout, Item, Page, Pill, Section, Segments } from '../../src/components/ui/index.js';
 import { useList } from '../../src/hooks/useList.js';
 import { useWords } from '../../src/hooks/useWords.js';
@@ -13,11 +13,12 @@ import { dotted } from '../../src/utils/dotted.js';
 import AccountLink from '../components/AccountLink.js';
 import FormButton from '../components/FormButton.js';
 import ListAndDetail from '../components/ListAndDetail.js';
+import { payoutCause } from '../components/payoutCause.js';
 import { closePayout, resumePayout, stuckPayouts } from '../operator.service.js';
 
 const Payout = ({ payout }) => {
     const { t, format } = useWords();
-    const { status, failure, amountFen, period, payee, workerName } = payout;
+    const { status, failure, amountFen, payee, workerName } = payout;
     const stopped = failure === STOPPED;
     const subject = { about: dotted(workerName, format.money(amountFen)), input: { payoutId: payout.id } };
     const actions = (
@@ -50,14 +51,7 @@ const Payout = ({ payout }) => {
     );
     return (
         <Page footer={status === 'failed' ? actions : null}>
-            <AmountCard
-                fen={amountFen}
-                label={
-                    period
-                        ? dotted(t('disputes.kinds.payslip'), periodText(period, format))
-                        : t('disputes.kinds.advance')
-                }
-            />
+            <AmountCard fen={amountFen} label={payoutCause(payout, { t, format })} />
             <Callout
                 tone="wait"
                 title={failure && t(`wallet.failures.${failure}`)}

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { newEmployer, newOperator, submitCompany, submitPerson } from '../../dev/actors/accounts.js';
 import { newIdNumber, newPhoneNumber } from '../../dev/actors/identities.js';
-import { settled } from '../../dev/actors/money.js';
+import { decideAdvance, settled } from '../../dev/actors/money.js';
 import { specimensOf } from '../../dev/sample/specimens.js';
 import { revokeOperator } from '../../functions/src/operator/role.js';
 import { everyRecord, openDispute } from '../support/everyRecord.js';
@@ -241,9 +241,15 @@ test('the operator moves money, closes a payout, reads the books, suspends and r
     await office.sees(`${office.t('office.books.checks.walletBalanceFen')} +¥0.07`);
     await office.look('reconciliation');
 
+    await decideAdvance(employer, subjects.advance, 'approve');
+    await settled(world);
+    const { payoutRef } = await storedDoc(world, `advances/${subjects.advance.id}`);
     await office.tap('office.pages.accounts');
     await office.type('office.accounts.search', worker.phone);
     await office.tap('common.search');
+    await office.sees('payroll.statuses.payout.outside');
+    await expect(office.page.getByTestId('item').filter({ hasText: payoutRef })).toContainText('¥100.00');
+    await office.look('worker-account');
     await perform(office, 'suspend', { 'common.reason': '冒用他人身份' });
     await phone.sees('冒用他人身份');
     await phone.look('suspended');

@@ -156,6 +156,31 @@ test('the operator’s measures', async (t) => {
         },
     );
 
+    await t.test(
+        'a worker’s account shows the wages and advances sent to them, and no more of either',
+        async () => {
+            const payoutsOf = async ({ uid }) => (await call('account', { uid })).payouts;
+            const facts = { companyName: employer.companyName, paidOutside: false };
+
+            // The advance is only requested, so nothing has been sent for it.
+            expect(await payoutsOf(worker)).toEqual([
+                {
+                    ...facts,
+                    id: subjects.payslip.id,
+                    amountFen: 30_000,
+                    period: { periodStart: '2027-03-01', periodEnd: '2027-03-01' },
+                    createdAt: expect.any(Number),
+                    payoutStatus: 'failed',
+                    payoutFailure: 'no-account',
+                    payoutRef: null,
+                    paidAt: null,
+                    paidTo: { channel: 'alipay', ending: worker.phone.slice(-4) },
+                },
+            ]);
+            expect(await payoutsOf(seeker)).toEqual([]);
+        },
+    );
+
     await t.test('a suspension and a takedown hold from the next request', async () => {
         const contractId = await offer(world, employer, seeker, { job });
         await call('setSuspension', { uid: employer.uid, suspended: true, reason: '欠薪' });

@@ -24,6 +24,7 @@ import FormButton from '../../components/FormButton.js';
 import Photos from '../../components/Photos.js';
 import { accountRecord, rebindNumber, setSuspension } from '../../operator.service.js';
 import AccountDisputes from './AccountDisputes.js';
+import AccountPayouts from './AccountPayouts.js';
 import CompanyRecord from './CompanyRecord.js';
 
 const Measures = ({ profile: { id: uid, name, suspended, verifyStatus } }) => {
@@ -114,6 +115,7 @@ const Account = ({ account }) => {
             ) : (
                 disputes
             )}
+            <AccountPayouts payouts={account.payouts} />
         </Page>
     );
 };

@@ -4,6 +4,7 @@ import { accountRequest, suspension, takedown } from '../../domain/schemas/opera
 import { addAlert } from '../alerts/addAlert.js';
 import { readDoc, readDocs, rowsOf } from '../core/documents.js';
 import { latestDisputesOf } from './disputes.js';
+import { latestPayoutsTo } from './latestPayouts.js';
 import { actingCall, lookingCall } from './operatorCalls.js';
 
 const LATEST_JOBS = 100;
@@ -50,11 +51,12 @@ export const account = lookingCall('account', accountRequest, async ({ uid }, { 
         createdAt,
         deletedAt,
     };
-    const [disputes, business] = await Promise.all([
+    const [disputes, payouts, business] = await Promise.all([
         latestDisputesOf(profile, db),
+        role === 'seeker' ? latestPayoutsTo(uid, db) : [],
         employer && businessOf(uid, db),
     ]);
-    return { subjectId: uid, shown: { profile, employer, disputes, ...business } };
+    return { subjectId: uid, shown: { profile, employer, disputes, payouts, ...business } };
 });
 
 // Every call and every rule for a write reads `suspended`, so it holds from this commit on.
