@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useWords } from '../../hooks/useWords.js';
 import { resendPayouts } from '../../services/wallet.service.js';
 import { ActionButton, Callout } from '../ui/index.js';
+import StoppedCallout from './StoppedCallout.js';
 
 const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
     const { t } = useWords();
@@ -15,9 +16,8 @@ const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
     if (payoutStatus !== 'failed') {
         return null;
     }
-    const title = t(`wallet.failures.${payoutFailure}`);
     if (payoutFailure === STOPPED) {
-        return <Callout tone="wait" title={title} message={t(`wallet.payout.stopped.${role}`)} />;
+        return <StoppedCallout />;
     }
     const linkTo = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) });
     const links = {
@@ -31,7 +31,7 @@ const PayoutFailure = ({ payout: { payoutStatus, payoutFailure, runId } }) => {
         <>
             <Callout
                 tone="bad"
-                title={title}
+                title={t(`wallet.failures.${payoutFailure}`)}
                 message={t(`wallet.payout.remedy.${role}`)}
                 link={links[role]}
             />

@@ -1,3 +1,5 @@
+import { unbroken } from '../../utils/unbroken.js';
+
 export default {
     appName: '工道',
     motto: '干得明白，拿得踏实',
@@ -59,11 +61,11 @@ export default {
         shortMonth: 'M月',
     },
     units: {
-        minutes: '{{minutes}}\u2060分\u2060钟',
-        hours: '{{hours}}\u2060小\u2060时',
-        hoursAndMinutes: '{{hours}}\u2060小\u2060时\u2060{{minutes}}\u2060分',
-        metres: '{{metres}}\u2060米',
-        kilometres: '{{kilometres}}\u2060公\u2060里',
+        minutes: unbroken('{{minutes}}分钟'),
+        hours: unbroken('{{hours}}小时'),
+        hoursAndMinutes: unbroken('{{hours}}小时{{minutes}}分'),
+        metres: unbroken('{{metres}}米'),
+        kilometres: unbroken('{{kilometres}}公里'),
     },
     refusals: {
         unexpected: '出了点问题，请重试。',

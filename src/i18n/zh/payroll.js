@@ -1,4 +1,5 @@
 import { ITEM_NAMES } from '@gongdao/functions/domain/pay/itemNames.js';
+import { unbroken } from '../../utils/unbroken.js';
 
 export default {
     run: '工资单',
@@ -13,7 +14,7 @@ export default {
     dayByDay: '明细',
     monthDays: '整月{{monthDays}}天',
     roundedOnce: '工时先加总再算钱，所以单个班次可能差1分。',
-    workers: '{{count}}\u2060人',
+    workers: unbroken('{{count}}人'),
     quantities: {
         hourly: '{{count, duration}}',
         daily: '{{count}}天',

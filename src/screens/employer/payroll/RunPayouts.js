@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import AmountItem from '../../../components/money/AmountItem.js';
 import MoneyStatus, { PayslipStatus } from '../../../components/money/MoneyStatus.js';
+import StoppedCallout from '../../../components/money/StoppedCallout.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
 import {
     ActionButton,
@@ -71,11 +72,7 @@ const RunPayouts = ({ run }) => {
                             message={t('payroll.progress.remedy')}
                         />
                     ) : (
-                        <Callout
-                            tone="wait"
-                            title={t('wallet.failures.stopped')}
-                            message={t('wallet.payout.stopped.employer')}
-                        />
+                        <StoppedCallout />
                     )}
                     <Segments
                         value={view}
