@@ -24,6 +24,7 @@ export const jobsOn = (seeker, city, date, from = '00:00') =>
             ];
             return asFeedRows(await read(liveQuery('jobs', { where, orderBy, limit })), seeker, read);
         },
+        { excerptsOf: 'jobs' },
     );
 
 export const bookJob = serverCall('dayWork.book', { timeoutMs: 60_000 });

@@ -69,6 +69,6 @@ export const jobFeed = (seeker, { search = '', ...chosen }) => {
     return fetched(
         ['feed', filters, seeker.city, seeker.trades, seeker.prefersFlexible],
         ({ backend, limit }) => readFeed({ seeker, filters, limit }, (query) => query.readOnce({ backend })),
-        { freshFor: 30, ...storing, variant: seeker.appliedPayTypes?.join() },
+        { freshFor: 30, excerptsOf: 'jobs', ...storing, variant: seeker.appliedPayTypes?.join() },
     );
 };

@@ -1,6 +1,7 @@
 // A source says what to read, and useList or useValue reads it. Each takes these options:
 //   stored    false: never copied to the phone's storage. 'always': the last copy to be dropped for room.
 //   slot      a name under which only the newest copy is stored, whatever its key.
+//   excerptsOf  the collection whose documents a fetched list holds, with some fields left out.
 //   unchanging  true: a fetched answer that no action outdates.
 //   freshFor  seconds for which a fetched answer is reused when its screen comes back into view.
 //   variant   text for whatever else the answer depends on, where the key leaves that out.

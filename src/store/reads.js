@@ -7,8 +7,10 @@ const LAST_RETRY_MS = 60_000;
 
 const storeCopy = ({ source, serial }, value, { dispatch, getState }) => {
     if (source.stored !== false && getState().session.serial === serial) {
-        const { key, slot, head, stored } = source;
-        dispatch(copyStored({ key, slot, value, always: stored === 'always', partial: Boolean(head) }));
+        const { key, slot, excerptsOf, head, stored } = source;
+        dispatch(
+            copyStored({ key, slot, excerptsOf, value, always: stored === 'always', partial: Boolean(head) }),
+        );
     }
 };
 

@@ -1,6 +1,7 @@
 // The last answer of each source, kept on the phone for the next start and for reading offline.
 import { sumOf } from '@gongdao/functions/domain/numbers.js';
 import { createSlice, original } from '@reduxjs/toolkit';
+import { listedRowOf, valueRenewedBy } from './listedRows.js';
 import { userChanged } from './session.js';
 
 // Android cannot read back a key of over 2 MB, and a Chinese character takes three bytes.
@@ -54,7 +55,7 @@ const storedCopies = createSlice({
     name: 'storedCopies',
     initialState: { uid: null, copies: [] },
     reducers: {
-        copyStored: (state, { payload: { key, slot, value: answer, always, partial } }) => {
+        copyStored: (state, { payload: { key, slot, excerptsOf, value: answer, always, partial } }) => {
             const { copies } = original(state);
             const whole = partial
                 ? withRestOf(
@@ -63,9 +64,13 @@ const storedCopies = createSlice({
                   )
                 : answer;
             const value = Array.isArray(whole) && !always ? whole.slice(0, MOST_ROWS) : whole;
-            const copy = cutTo(MOST_LIST_CHARS, { key, slot, value, always });
+            const copy = cutTo(MOST_LIST_CHARS, { key, slot, excerptsOf, value, always });
             const isReplaced = (old) => old.key === key || (slot && old.slot === slot);
-            state.copies = withinRoom([copy, ...copies.filter((old) => !isReplaced(old))]);
+            const renewed = (old) => {
+                const newer = valueRenewedBy({ key, excerptsOf, value: answer }, old);
+                return newer ? cutTo(MOST_LIST_CHARS, { ...old, value: newer }) : old;
+            };
+            state.copies = withinRoom([copy, ...copies.filter((old) => !isReplaced(old)).map(renewed)]);
         },
     },
     extraReducers: (builder) => builder.addCase(userChanged, (_, { payload: uid }) => ({ uid, copies: [] })),
@@ -73,8 +78,13 @@ const storedCopies = createSlice({
 
 export const { copyStored } = storedCopies.actions;
 
+const valueIn = (copies, key) => {
+    const own = copies.find((copy) => copy.key === key);
+    return own ? own.value : listedRowOf(copies, key);
+};
+
 // The owner is checked because the app can die between storing a new session and clearing these.
 export const selectStoredCopy = ({ storedCopies: { uid, copies }, session }, key) =>
-    uid === session.uid ? copies.find((copy) => copy.key === key)?.value : undefined;
+    key && uid === session.uid ? valueIn(copies, key) : undefined;
 
 export default storedCopies.reducer;

@@ -15,7 +15,7 @@ test('offline, the Wallet shows stored payslips under a banner, and no advance c
     await work(world, workers, site, { dates: march(1, 3) });
     const run = await runPayroll(world, employer, { period: march(1, 2) });
 
-    // Neither the Wallet nor the payslip is opened while there is a signal.
+    // None of these screens is opened while there is a signal.
     const phone = await newPhone({ as: workers[0] });
     await phone.hasStored(run.id);
     await phone.hasStored('tallies');
@@ -37,6 +37,13 @@ test('offline, the Wallet shows stored payslips under a banner, and no advance c
     await phone.look('payslip-offline');
 
     await phone.back();
+    await phone.tap('home.workTab');
+    await phone.tap('home.menu.calendar');
+    await phone.sees('08:00 – 17:00');
+    await phone.look('calendar-offline');
+
+    await phone.back();
+    await phone.tap('wallet.title');
     await phone.goOnline();
     await expect(phone.control('wallet.request.title')).toBeEnabled();
 

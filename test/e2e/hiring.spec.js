@@ -109,6 +109,12 @@ test('a seeker finds a job, applies, withdraws, and still has the feed offline',
     await phone.restart();
     await phone.sees('common.offlineBanner');
     await expect(rowsOn(phone)).toContainText(['夜班装卸工', '仓库分拣员', '电焊工']);
+
+    // This job has never been opened.
+    await phone.tap('钢结构电焊工（包吃住，有证优先）');
+    await phone.sees('深圳市龙岗区坪地街道高桥工业园');
+    await phone.sees('jobs.detail.aboutOffline');
+    await phone.look('job-detail-offline');
 });
 
 test('an employer drafts, publishes, edits, closes, reopens and copies a job', async ({

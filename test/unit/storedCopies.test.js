@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import storedCopies, { copyStored } from '../../src/store/storedCopies.js';
+import storedCopies, { copyStored, selectStoredCopy } from '../../src/store/storedCopies.js';
 
 test('stored lists stay under Android’s 2 MB a key, dropping the oldest and keeping what a punch needs', () => {
     const rows = Array.from({ length: 500 }, (_, id) => ({ id, text: '工'.repeat(400) }));
@@ -68,4 +68,40 @@ test('a copy takes the place of an older one in its slot', () => {
     const kept = keptAfter([{ key: 'alerts', value: [] }, feedOf('Shenzhen'), feedOf('Wuhan')]);
 
     expect(Object.keys(kept)).toEqual(['Wuhan', 'alerts']);
+});
+
+const copyAfter = (reads, key) => {
+    const copies = reads.reduce((state, read) => storedCopies(state, copyStored(read)), undefined);
+    return selectStoredCopy({ storedCopies: copies, session: { uid: null } }, key);
+};
+
+test('a document with no copy of its own is found in a list of its collection, and of no other', () => {
+    const lists = [
+        { key: 'contracts {"where":[]}', value: [{ id: 'a', status: 'signed' }] },
+        { key: 'employments {"where":[]}', value: [{ id: 'a', active: true }] },
+    ];
+
+    expect(copyAfter(lists, 'contracts/a')).toEqual({ id: 'a', status: 'signed' });
+    expect(copyAfter(lists, 'contracts/b')).toBeUndefined();
+    expect(copyAfter(lists, 'payslips/a')).toBeUndefined();
+});
+
+test('of a document’s own copy and its row in a list, the newer is shown', () => {
+    const [failed, paid] = [
+        { id: 'a', failure: 'declined' },
+        { id: 'a', paidAt: 1 },
+    ];
+    const own = (value) => ({ key: 'payslips/a', value });
+    const listed = (row, partial) => ({ key: 'payslips {}', value: [row], partial });
+
+    expect(copyAfter([own(failed), listed(paid)], 'payslips/a')).toEqual(paid);
+    expect(copyAfter([own(null), listed(paid)], 'payslips/a')).toEqual(paid);
+    expect(copyAfter([listed(failed), own(paid), listed({ id: 'b' }, true)], 'payslips/a')).toEqual(paid);
+});
+
+test('a list of excerpts renews what it holds of a document, and leaves the rest', () => {
+    const job = { key: 'jobs/a', value: { id: 'a', payFen: 1, description: '包吃住' } };
+    const feed = { key: '["feed"]', excerptsOf: 'jobs', value: [{ id: 'a', payFen: 2 }] };
+
+    expect(copyAfter([job, feed], 'jobs/a')).toEqual({ id: 'a', payFen: 2, description: '包吃住' });
 });

@@ -1,11 +1,20 @@
 // What a job is, and when and where: the same for its employer as for a seeker.
 import { placesLeft } from '@gongdao/functions/domain/jobs/places.js';
 import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline.js';
 import { useWords } from '../../hooks/useWords.js';
 import { gap } from '../../theme/look.js';
 import MapView from '../map/MapView.js';
 import { AppText, Item, Section } from '../ui/index.js';
 import { useJobWords } from './useJobWords.js';
+
+// A job that opens from the feed's stored copy has everything but its description.
+const DescriptionToCome = () => {
+    const { t } = useWords();
+    return (
+        <AppText tone="secondary">{t(useOnline() ? 'common.loading' : 'jobs.detail.aboutOffline')}</AppText>
+    );
+};
 
 const JobFacts = ({ job }) => {
     const { t } = useWords();
@@ -26,6 +35,7 @@ const JobFacts = ({ job }) => {
             </Section>
             <Section padded title={t('jobs.detail.about')}>
                 {job.description ? <AppText selectable>{job.description}</AppText> : null}
+                {job.description === undefined ? <DescriptionToCome /> : null}
             </Section>
             <Section title={t('jobs.detail.where')}>
                 <Item icon="map-pin" title={job.address} detail={words.city(job.city)} />

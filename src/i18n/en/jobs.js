@@ -93,6 +93,7 @@ export default {
         places: 'Places',
         placesLeft: '{{left}} of {{headcount}} left',
         about: 'The work',
+        aboutOffline: 'Go online to read about the work.',
         where: 'Where',
         company: 'Employer',
         verifiedOn: 'Verified {{date, date}}',

@@ -93,6 +93,7 @@ export default {
         places: '名额',
         placesLeft: '招{{headcount}}人，缺{{left}}人',
         about: '工作内容',
+        aboutOffline: '连上网络后可以查看。',
         where: '工作地点',
         company: '招聘企业',
         verifiedOn: '{{date, date}}认证',

@@ -16,15 +16,10 @@ import {
     Section,
 } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useListedValue } from '../../../hooks/useListedValue.js';
 import { useOnline } from '../../../hooks/useOnline.js';
+import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
-import {
-    addToDispute,
-    disputeById,
-    disputesOf,
-    withdrawDispute,
-} from '../../../services/disputes.service.js';
+import { addToDispute, disputeById, withdrawDispute } from '../../../services/disputes.service.js';
 
 const RECORD_ROUTES = {
     shift: ({ crewId, date }) => ['WorkCalendar', { crewId, date }],
@@ -95,7 +90,7 @@ const Dispute = ({ dispute, navigation }) => {
 const DisputeScreen = ({ route, navigation }) => {
     const { disputeId } = route.params;
     return (
-        <Loaded page read={useListedValue(disputeById(disputeId), disputesOf(useAccount()), disputeId)}>
+        <Loaded page read={useValue(disputeById(disputeId))}>
             {(dispute) => <Dispute dispute={dispute} navigation={navigation} />}
         </Loaded>
     );

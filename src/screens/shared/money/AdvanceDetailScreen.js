@@ -10,16 +10,16 @@ import PayoutFacts from '../../../components/money/PayoutFacts.js';
 import PayoutFailure from '../../../components/money/PayoutFailure.js';
 import { Item, Loaded, Page, Section } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useListedValue } from '../../../hooks/useListedValue.js';
+import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { advanceById, advancesOf } from '../../../services/advances.service.js';
+import { advanceById } from '../../../services/advances.service.js';
 import { EmployerActions, WorkerActions } from './AdvanceActions.js';
 
 const AdvanceDetailScreen = ({ route, navigation }) => {
     const { advanceId } = route.params;
     const { t } = useWords();
-    const { uid, role } = useAccount();
-    const read = useListedValue(advanceById(advanceId), advancesOf(uid), advanceId);
+    const { role } = useAccount();
+    const read = useValue(advanceById(advanceId));
     const Actions = role === 'employer' ? EmployerActions : WorkerActions;
 
     return (

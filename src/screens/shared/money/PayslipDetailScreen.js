@@ -11,17 +11,16 @@ import PayoutFailure from '../../../components/money/PayoutFailure.js';
 import WorkTrace from '../../../components/money/WorkTrace.js';
 import PaperButton from '../../../components/paper/PaperButton.js';
 import { Loaded, Page } from '../../../components/ui/index.js';
-import { useAccount } from '../../../hooks/useAccount.js';
 import { useArrivalSeen } from '../../../hooks/useArrivalSeen.js';
-import { useListedValue } from '../../../hooks/useListedValue.js';
+import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
-import { payslipById, payslipsOf } from '../../../services/payroll.service.js';
+import { payslipById } from '../../../services/payroll.service.js';
 import PayAnotherWay from './PayAnotherWay.js';
 
 const PayslipDetailScreen = ({ route }) => {
     const { payslipId } = route.params;
     const { format } = useWords();
-    const read = useListedValue(payslipById(payslipId), payslipsOf(useAccount().uid), payslipId);
+    const read = useValue(payslipById(payslipId));
     useArrivalSeen(read.value);
     return (
         <Loaded page read={read}>
