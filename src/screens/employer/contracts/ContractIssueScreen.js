@@ -3,6 +3,7 @@ import { valuesAfter, valuesForJob } from '@gongdao/functions/domain/contracts/p
 import { earliestStartFor } from '@gongdao/functions/domain/contracts/terms.js';
 import { newTermsInput, offerInput } from '@gongdao/functions/domain/schemas/contracts.js';
 import { Callout, Loaded } from '../../../components/ui/index.js';
+import { useCurrent } from '../../../hooks/useCurrent.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
@@ -10,7 +11,6 @@ import { contractById } from '../../../services/contracts.service.js';
 import { crewRecord } from '../../../services/crew.service.js';
 import { jobById } from '../../../services/jobs.service.js';
 import ContractForm from './ContractForm.js';
-import { useCurrent } from './useCurrent.js';
 
 const ForApplicants = ({ jobId, applicationIds }) => {
     const { t, language } = useWords();

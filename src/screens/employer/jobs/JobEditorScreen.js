@@ -6,8 +6,8 @@ import { FormPage } from '../../../components/form/index.js';
 import { Button, ButtonBar, Loaded } from '../../../components/ui/index.js';
 import { useBackend } from '../../../context/OutsideContext.js';
 import { useAccount } from '../../../hooks/useAccount.js';
+import { useCurrent } from '../../../hooks/useCurrent.js';
 import { useToday } from '../../../hooks/useNow.js';
-import { useValue } from '../../../hooks/useValue.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { newRequestId } from '../../../services/calls.service.js';
 import { jobById, saveJob } from '../../../services/jobs.service.js';
@@ -64,7 +64,7 @@ const JobForm = ({ model, editing, navigation }) => {
 const JobEditorScreen = ({ navigation, route: { params: { jobId, copyOf } = {} } }) => {
     const { t } = useWords();
     const modelId = jobId ?? copyOf;
-    const read = useValue(modelId && jobById(modelId));
+    const read = useCurrent(modelId && jobById(modelId));
     useLayoutEffect(() => {
         navigation.setOptions({ title: t(jobId ? 'jobs.editor.edit' : 'jobs.editor.title') });
     }, [navigation, t, jobId]);

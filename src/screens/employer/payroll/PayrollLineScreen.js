@@ -18,9 +18,10 @@ import { FlagNotes } from './Flags.js';
 import LineReview from './LineReview.js';
 import PayItemDialog from './PayItemDialog.js';
 
-const DraftLine = ({ run, line }) => {
+const DraftLine = ({ run, line, fresh }) => {
     const { t, format } = useWords();
-    const editable = useOnline() && run.status === 'draft';
+    // An edit sends all the line's items, so one made on a stored copy would wipe any that came since.
+    const editable = useOnline() && fresh && run.status === 'draft';
     const [editing, setEditing] = useState(null);
     const crewId = crewIdOf(run.employerId, line.workerId);
     const max = LIMITS.itemsPerPayslip;
@@ -81,7 +82,7 @@ const PayrollLineScreen = ({ route }) => {
     const lineRead = useValue(run && lineOf(run, workerId));
     return (
         <Loaded page read={run ? lineRead : runRead}>
-            {(line) => <DraftLine run={run} line={line} />}
+            {(line) => <DraftLine run={run} line={line} fresh={lineRead.fresh} />}
         </Loaded>
     );
 };

@@ -1,7 +1,7 @@
 // Like useValue, but waits for the server's first answer: a form filled in from a stored copy could offer an old wage.
 import { useRef } from 'react';
-import { useOnline } from '../../../hooks/useOnline.js';
-import { useValue } from '../../../hooks/useValue.js';
+import { useOnline } from './useOnline.js';
+import { useValue } from './useValue.js';
 
 export const useCurrent = (source) => {
     const read = useValue(source);
