@@ -25,10 +25,11 @@ export const topUp = async (world, employer, amountFen) => {
 };
 
 // An item needs only its `amountFen`.
-export const editLine = (employer, run, { worker, additions = [], deductions = [] }) =>
+export const editLine = (employer, run, { worker, additions = [], deductions = [], shown }) =>
     employer.call('payroll.editLine', {
         runId: run.id,
         workerId: worker.uid,
+        shown,
         additions: additions.map((item) => ({ kind: 'bonus', reason: '全勤奖', ...item })),
         deductions: deductions.map((item) => ({ kind: 'board', reason: '伙食费', ...item })),
     });

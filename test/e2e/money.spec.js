@@ -1,7 +1,7 @@
 import { newEmployer } from '../../dev/actors/accounts.js';
 import { review, work } from '../../dev/actors/attendance.js';
 import { endEmployment, hire } from '../../dev/actors/contracts.js';
-import { decideAdvance, requestAdvance, runPayroll, settled } from '../../dev/actors/money.js';
+import { decideAdvance, editLine, requestAdvance, runPayroll, settled } from '../../dev/actors/money.js';
 import { daily, march } from '../server/money/payWorld.js';
 import { storedRows } from '../support/stored.js';
 import { confirmDraft, draftPayroll, payTopUp, rowWith } from './steps/money.js';
@@ -175,6 +175,19 @@ test('a bonus for everyone goes only to those whom a draft pays, and forgotten p
     await phone.seesNo('payroll.line.outdated', { fen: 15_000 });
     await phone.back();
     await phone.sees('¥750.00');
+
+    await test.step('a deduction typed here does not wipe a bonus given meanwhile on another phone', async () => {
+        await phone.tap('赵铁柱');
+        await phone.tap('payroll.line.deductions.add');
+        await phone.tap('payroll.kinds.board');
+        await phone.type('wallet.amount', '20');
+        await phone.type('common.reason', '伙食费');
+        const [run] = await storedRows(world, 'payrollRuns');
+        await editLine(employer, run, { worker: workers[2], additions: [{ amountFen: 5000 }] });
+        await phone.tap('common.save');
+        await phone.sees('refusals.items-changed');
+        await phone.look('payroll-items-changed');
+    });
 });
 
 test('a worker with two employers mends a failed payout, and their advances end in every way', async ({

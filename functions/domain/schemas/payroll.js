@@ -49,10 +49,13 @@ export const runInput = v.object({ runId: documentId });
 
 export const lineInput = v.object({ ...runInput.entries, workerId: documentId });
 
+const lineItems = v.object({ additions: items(additionInput), deductions: items(deductionInput) });
+
+// `shown` holds the items that the edit started from.
 export const editLineInput = v.object({
     ...lineInput.entries,
-    additions: items(additionInput),
-    deductions: items(deductionInput),
+    ...lineItems.entries,
+    shown: v.optional(lineItems),
 });
 
 // One item for many of a draft's lines.

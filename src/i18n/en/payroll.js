@@ -201,6 +201,7 @@ export default {
         'mend-unpaid': '{{date, day}} is not fully paid yet. Approve or correct its shift instead.',
         'nothing-to-pay': 'There is nothing to pay for these days.',
         'stale-draft': 'The records changed, so nothing was paid. Recalculate the draft.',
+        'items-changed': 'This worker’s pay has just been changed. Close this, check it, and try again.',
         'payroll-busy': 'Another run is being confirmed. Try again in a moment.',
     },
     alertKinds: {

@@ -176,6 +176,7 @@ export default {
         'mend-unpaid': '{{date, day}}的工资还没发完，请直接通过或更正那天的班次。',
         'nothing-to-pay': '这几天没有要发的工资。',
         'stale-draft': '记录有变化，工资还没有发出。请重新计算。',
+        'items-changed': '这位工人的工资刚被改过。请先关闭，核对后再修改。',
         'payroll-busy': '另一份工资单正在确认，请稍后再试。',
     },
     alertKinds: {

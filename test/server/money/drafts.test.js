@@ -267,3 +267,31 @@ test('a day with no tally is still pointed out after the rest of its month is pa
     const crew = await storedDoc(world, `crew/${crewIdOf(employer.uid, worker.uid)}`);
     expect(crew.unpaidMonths).toEqual([]);
 });
+
+test('an edit that has not seen an item cannot wipe it, and a repeated edit is taken once', async (t) => {
+    const pay = await payWorld(t, { terms: [daily(30000)] });
+    const { world, employer } = pay;
+    const [worker] = pay.workers;
+    await work(world, worker, pay.site, { dates: march(1) });
+    const run = await draft(employer, { period: march(1) });
+    const deductFrom = (shown) =>
+        editLine(employer, run, {
+            worker,
+            shown,
+            additions: shown.additions,
+            deductions: [{ amountFen: 4000 }],
+        });
+    const before = await pay.lineOf(run, worker);
+    const item = { kind: 'bonus', amountFen: 10000, reason: '全勤奖' };
+    await employer.call('payroll.addToLines', {
+        runId: run.id,
+        list: 'additions',
+        item,
+        workerIds: [worker.uid],
+    });
+
+    expect(await refusalOf(deductFrom(before))).toEqual({ reason: 'items-changed' });
+    const withBonus = await pay.lineOf(run, worker);
+    await deductFrom(withBonus);
+    expect(await deductFrom(withBonus)).toMatchObject({ totalFen: 36000 });
+});

@@ -55,10 +55,25 @@ const checkAmounts = ({ grossFen, otherDeductFen }) => {
     }
 };
 
+const itemsText = ({ additions = [], deductions = [] }) =>
+    JSON.stringify(
+        [additions, deductions].map((items) =>
+            items.map(({ kind, amountFen, reason, date }) => [kind, amountFen, reason, date]),
+        ),
+    );
+
+// An edit replaces all of a line's items, so it must have seen them. A repeat finds its own.
+const checkNothingUnseen = (stored, shown, edited) => {
+    if (shown && ![shown, edited].map(itemsText).includes(itemsText(stored ?? {}))) {
+        refuse('items-changed');
+    }
+};
+
 export const refreshLine = (target, server) => changeLine(target, server, ({ redraft }) => redraft());
 
-export const editLine = ({ additions, deductions, ...target }, server) =>
+export const editLine = ({ additions, deductions, shown, ...target }, server) =>
     changeLine(target, server, async ({ crew, previous, redraft }) => {
+        checkNothingUnseen(previous, shown, { additions, deductions });
         await checkMendedDates(crew, additions, server);
         const line = totalled({ ...(previous ?? (await redraft())), additions, deductions }, crew);
         // A line that a refresh left over-deducted may be mended one item at a time.

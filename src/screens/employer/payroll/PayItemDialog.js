@@ -31,7 +31,8 @@ const PayItemDialog = ({ runId, line, list, index, open, onClose }) => {
     const { workerId, additions, deductions, [list]: items } = line;
     const save = (item, context) => {
         const edited = [...items.slice(0, index), ...(item ? [item] : []), ...items.slice(index + 1)];
-        return editLine({ runId, workerId, additions, deductions, [list]: edited }, context);
+        const shown = { additions, deductions };
+        return editLine({ runId, workerId, shown, ...shown, [list]: edited }, context);
     };
     return (
         <FormDialog

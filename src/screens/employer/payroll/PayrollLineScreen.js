@@ -20,7 +20,7 @@ import PayItemDialog from './PayItemDialog.js';
 
 const DraftLine = ({ run, line, fresh }) => {
     const { t, format } = useWords();
-    // An edit sends all the line's items, so one made on a stored copy would wipe any that came since.
+    // An edit made on a stored copy would be refused if any item had come since.
     const editable = useOnline() && fresh && run.status === 'draft';
     const [editing, setEditing] = useState(null);
     const crewId = crewIdOf(run.employerId, line.workerId);
