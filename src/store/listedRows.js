@@ -1,4 +1,4 @@
-// A document can also be a row of a stored list. So whatever a list shows opens at once, and offline.
+// A document can also be a row of a stored list. Its screen then opens at once, and offline.
 
 // A list's key starts with its collection.
 const prefixOf = ({ key, excerptsOf }) => `${excerptsOf ?? key.split(' ', 1)[0]}/`;

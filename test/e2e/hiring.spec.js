@@ -174,6 +174,13 @@ test('an employer drafts, publishes, edits, closes, reopens and copies a job', a
     expect(await storedRows(world, 'jobs')).toMatchObject([
         { id, title: '快递分拣员', status: 'open', payFen: 22_050, lastDate: '2027-03-05' },
     ]);
+
+    await phone.tap('快递分拣员');
+    await phone.sees('jobs.posted.copy');
+    await phone.goOffline();
+    await expect(phone.control('jobs.editor.edit')).toBeDisabled();
+    await expect(phone.control('jobs.posted.copy')).toBeDisabled();
+    await phone.look('posted-job-offline');
 });
 
 test('an employer invites a suggested person, hires them, and rejects the rest at once', async ({

@@ -1,6 +1,7 @@
 // Edit a job, copy it, and close it or, while it is a draft, delete it.
 import { useState } from 'react';
 import { ConfirmDialog, Item, Section } from '../../../components/ui/index.js';
+import { useOnline } from '../../../hooks/useOnline.js';
 import { useWords } from '../../../hooks/useWords.js';
 import { closeJob, deleteDraft } from '../../../services/jobs.service.js';
 
@@ -11,6 +12,7 @@ const ENDINGS = {
 
 const JobMenu = ({ job, navigation }) => {
     const { t } = useWords();
+    const online = useOnline();
     const [asking, setAsking] = useState(false);
     const kind = job.status === 'draft' ? 'draft' : 'open';
     const say = (part) => t(`jobs.posted.end.${kind}.${part}`);
@@ -20,11 +22,13 @@ const JobMenu = ({ job, navigation }) => {
                 <Item
                     icon="edit-2"
                     title={t('jobs.editor.edit')}
+                    disabled={!online}
                     onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
                 />
                 <Item
                     icon="copy"
                     title={t('jobs.posted.copy')}
+                    disabled={!online}
                     onPress={() => navigation.navigate('JobEditor', { copyOf: job.id })}
                 />
                 {job.status === 'closed' ? null : (
